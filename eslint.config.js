@@ -1,0 +1,52 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const globals = require('globals');
+
+const DEV_IMPORTS = {
+  regex: '^(@|\\.{1,2})(/\\.\\.)*/dev/',
+  message: 'Only tests and benchmarks may import dev/.',
+};
+const NATIVE_IMPORTS = {
+  regex: '^[@.].*/native/',
+  message: 'Only index.ts may import the phone-only adapters.',
+};
+const IMPURE_IMPORTS = {
+  regex:
+    '^(react|expo|@expo|@react-|@reduxjs|firebase|@firebase|node:|@/(app|components|hooks)/|@/lib/(?!(analysis|formats|contracts|text)/))',
+  message: 'Pure modules import no React, Expo, Firebase or Node code.',
+};
+
+const restrictImports = (...patterns) => ({
+  'no-restricted-imports': ['error', { patterns }],
+});
+
+module.exports = defineConfig([
+  globalIgnores([
+    '**/dist/',
+    '**/.expo/',
+    'playwright-report/',
+    'test-results/',
+  ]),
+  expoConfig,
+  { rules: restrictImports(DEV_IMPORTS, NATIVE_IMPORTS) },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: ['__tests__/**'],
+    rules: { '@typescript-eslint/no-explicit-any': 'error' },
+  },
+  {
+    files: ['lib/{analysis,formats,contracts,text}/**', 'constants/**'],
+    rules: restrictImports(DEV_IMPORTS, NATIVE_IMPORTS, IMPURE_IMPORTS),
+  },
+  { files: ['index.ts', 'lib/native/**'], rules: restrictImports(DEV_IMPORTS) },
+  {
+    files: ['dev/**', 'bench/**', 'playwright.config.ts'],
+    rules: restrictImports(NATIVE_IMPORTS),
+  },
+  {
+    files: ['__tests__/**'],
+    languageOptions: { globals: { ...globals.jest, ...globals.node } },
+    rules: { 'no-restricted-imports': 'off' },
+  },
+  { files: ['**/*.config.js'], languageOptions: { globals: globals.node } },
+]);

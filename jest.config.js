@@ -1,0 +1,45 @@
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+
+// These packages ship ES modules only, or resolve to them under React Native's export conditions.
+const ES_MODULE_PACKAGES = [
+  'd3-[a-z]+',
+  'internmap',
+  'immer',
+  'react-redux',
+  '@reduxjs/toolkit',
+];
+const REACT_NATIVE_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+];
+
+const createIgnorePatterns = (packages) => [
+  `/node_modules/(?!(${packages.join('|')}))`,
+];
+
+module.exports = {
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/__tests__/{unit,integration}/**/*.test.ts'],
+      moduleNameMapper,
+      transformIgnorePatterns: createIgnorePatterns(ES_MODULE_PACKAGES),
+    },
+    {
+      displayName: 'native',
+      preset: 'jest-expo',
+      testMatch: ['<rootDir>/__tests__/native/**/*.test.{ts,tsx}'],
+      resolver: 'react-native-worklets/jest/resolver.js',
+      moduleNameMapper,
+      transformIgnorePatterns: createIgnorePatterns([
+        ...ES_MODULE_PACKAGES,
+        ...REACT_NATIVE_PACKAGES,
+      ]),
+    },
+  ],
+};

@@ -1,0 +1,42 @@
+import type { RiderSetup } from '@/types/profile';
+import type {
+  LiveStats,
+  RideReport,
+  RideSummary,
+  TrimRange,
+} from '@/types/report';
+import type { LatLon } from '@/types/track';
+
+/** A finished ride. Times are epoch milliseconds, UTC. The figures cover the trimmed range. */
+export interface Ride extends RiderSetup, TrimRange {
+  id: string;
+  name: string;
+  startedAt: number;
+  endedAt: number;
+  /** Minutes east of UTC where the ride started. */
+  utcOffsetMinutes: number;
+  /** Every stored fix, trimmed or not. */
+  fixCount: number;
+  summary: RideSummary;
+  /** A few dozen points of the route, for the list. */
+  thumbnail: LatLon[][];
+}
+
+export interface RideWithReport {
+  ride: Ride;
+  report: RideReport;
+}
+
+export interface ActiveRide {
+  id: string;
+  status: 'recording' | 'paused';
+  startedAt: number;
+  fixCount: number;
+  /** Clock time at which the newest stored fix arrived. */
+  lastFixAt: number | null;
+  stats: LiveStats;
+  /** The last write failed. Stored fixes are intact; newer ones wait in memory and are retried. */
+  hasWriteFailure: boolean;
+  /** No fix for more than 6 hours: the rider chooses to finish, resume or discard. */
+  isStale: boolean;
+}
