@@ -1,0 +1,22 @@
+export type RideFileErrorCode =
+  | 'unsupportedFormat'
+  | 'corruptGzip'
+  | 'malformedXml'
+  | 'tooLarge'
+  | 'tooLong'
+  | 'otherSport'
+  | 'plannedRoute'
+  | 'noPositions'
+  | 'noTimestamps';
+
+/** A file that cannot be read as a ride. `message` names the cause in words fit for the rider. */
+export class RideFileError extends Error {
+  override readonly name = 'RideFileError';
+
+  constructor(
+    readonly code: RideFileErrorCode,
+    message: string,
+  ) {
+    super(message);
+  }
+}

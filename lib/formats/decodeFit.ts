@@ -1,0 +1,153 @@
+import { FIT_PROFILE, type FitMessage } from '@/lib/formats/fitProfile';
+
+interface BaseType {
+  size: number;
+  invalidValue: number;
+  read(this: DataView, offset: number, isLittleEndian: boolean): number;
+}
+
+interface Definition {
+  /** Undefined for a message outside `FIT_PROFILE`. */
+  name: string | undefined;
+  isLittleEndian: boolean;
+  fields: { name: string; offset: number; type: BaseType }[];
+  messageSize: number;
+  definitionSize: number;
+}
+
+const { getInt8, getUint8, getInt16, getUint16, getInt32, getUint32 } =
+  DataView.prototype;
+
+// Indexed by base type number: enum, sint8, uint8, sint16, uint16, sint32, uint32.
+const BASE_TYPES: (BaseType | undefined)[] = [
+  { size: 1, invalidValue: 0xff, read: getUint8 },
+  { size: 1, invalidValue: 0x7f, read: getInt8 },
+  { size: 1, invalidValue: 0xff, read: getUint8 },
+  { size: 2, invalidValue: 0x7fff, read: getInt16 },
+  { size: 2, invalidValue: 0xffff, read: getUint16 },
+  { size: 4, invalidValue: 0x7fffffff, read: getInt32 },
+  { size: 4, invalidValue: 0xffffffff, read: getUint32 },
+];
+const PROFILE: Partial<
+  Record<number, { name: string; fields: Partial<Record<number, string>> }>
+> = FIT_PROFILE;
+
+const COMPRESSED_TIMESTAMP_FLAG = 0x80;
+const DEFINITION_FLAG = 0x40;
+const DEVELOPER_DATA_FLAG = 0x20;
+const TIMESTAMP_FIELD_NUMBER = 253;
+const CRC_SIZE = 2;
+
+export const isFit = (bytes: Uint8Array) =>
+  bytes[0] >= 12 && String.fromCharCode(...bytes.subarray(8, 12)) === '.FIT';
+
+/** `bytes` starts after the record header. Returns null for a truncated or invalid definition. */
+function decodeDefinition(
+  bytes: Uint8Array,
+  hasDeveloperData: boolean,
+): Definition | null {
+  if (bytes.length < 5 || bytes[1] > 1) return null;
+  const isLittleEndian = bytes[1] === 0;
+  const entry =
+    PROFILE[
+      isLittleEndian ? bytes[2] | (bytes[3] << 8) : (bytes[2] << 8) | bytes[3]
+    ];
+  const fields: Definition['fields'] = [];
+  let messageSize = 0;
+  let offset = 5;
+
+  // Each field is three bytes: number, size and base type.
+  for (let count = bytes[4]; count > 0; count--, offset += 3) {
+    const name =
+      bytes[offset] === TIMESTAMP_FIELD_NUMBER
+        ? 'timestamp'
+        : entry?.fields[bytes[offset]];
+    const size = bytes[offset + 1];
+    const type = BASE_TYPES[bytes[offset + 2] & 0x1f];
+    if (name && type && type.size <= size)
+      fields.push({ name, offset: messageSize, type });
+    messageSize += size;
+  }
+  if (hasDeveloperData) {
+    for (let count = bytes[offset++]; count > 0; count--, offset += 3) {
+      messageSize += bytes[offset + 1];
+    }
+  }
+  if (offset > bytes.length) return null;
+  return {
+    name: entry?.name,
+    isLittleEndian,
+    fields,
+    messageSize,
+    definitionSize: offset,
+  };
+}
+
+function decodeRecords(
+  bytes: Uint8Array,
+  visit: (message: FitMessage) => void,
+): void {
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  const definitions: (Definition | undefined)[] = [];
+  let lastTimestamp: number | undefined;
+
+  for (let offset = 0; offset < bytes.length;) {
+    const header = bytes[offset++];
+    const isCompressed = (header & COMPRESSED_TIMESTAMP_FLAG) !== 0;
+    const localType = isCompressed ? (header >> 5) & 0x03 : header & 0x0f;
+
+    if (!isCompressed && header & DEFINITION_FLAG) {
+      const definition = decodeDefinition(
+        bytes.subarray(offset),
+        (header & DEVELOPER_DATA_FLAG) !== 0,
+      );
+      if (!definition) return;
+      definitions[localType] = definition;
+      offset += definition.definitionSize;
+      continue;
+    }
+
+    const definition = definitions[localType];
+    if (!definition || offset + definition.messageSize > bytes.length) return;
+    const { name, fields, isLittleEndian } = definition;
+    const message: { timestamp?: number; [field: string]: unknown } = { name };
+    if (isCompressed && lastTimestamp !== undefined) {
+      // The header holds the low five bits of the timestamp, which roll over.
+      message.timestamp = lastTimestamp + ((header - lastTimestamp) & 0x1f);
+    }
+    for (let index = 0; index < fields.length; index++) {
+      const field = fields[index];
+      const value = field.type.read.call(
+        view,
+        offset + field.offset,
+        isLittleEndian,
+      );
+      if (value !== field.type.invalidValue) message[field.name] = value;
+    }
+    lastTimestamp = message.timestamp ?? lastTimestamp;
+    offset += definition.messageSize;
+    if (name) visit(message as FitMessage);
+  }
+}
+
+/**
+ * Visits the messages of `FIT_PROFILE` in a FIT file, or in several chained ones, up to the first
+ * record that cannot be decoded. CRCs are not checked: a device that loses power writes none.
+ *
+ * fit-file-parser is not used here because it decodes every field, which takes several times as
+ * long, and because it gives nothing for a file whose tail is damaged.
+ */
+export function decodeFit(
+  bytes: Uint8Array,
+  visit: (message: FitMessage) => void,
+): void {
+  for (let file = bytes; isFit(file);) {
+    const headerSize = file[0];
+    // The data size stays 0 until the device closes the file.
+    const dataSize =
+      new DataView(file.buffer, file.byteOffset).getUint32(4, true) ||
+      file.length;
+    decodeRecords(file.subarray(headerSize, headerSize + dataSize), visit);
+    file = file.subarray(headerSize + dataSize + CRC_SIZE);
+  }
+}

@@ -1,0 +1,161 @@
+import { getFitSportName } from 'fit-file-parser/profile';
+
+import { decodeFit } from '@/lib/formats/decodeFit';
+import type { FitMessage } from '@/lib/formats/fitProfile';
+import type { TrackFile, TrackPoint } from '@/lib/formats/trackFile';
+
+const FIT_EPOCH_MS = Date.UTC(1989, 11, 31);
+// A smaller timestamp counts seconds since the device was switched on.
+const MIN_ABSOLUTE_TIMESTAMP = 0x10000000;
+const DEGREES_PER_SEMICIRCLE = 180 / 2 ** 31;
+const COURSE_FILE_TYPE = 6;
+const TIMER_EVENT = 0;
+const START_EVENT_TYPE = 0;
+// stop, stop_all, stop_disable and stop_disable_all
+const STOP_EVENT_TYPES = new Set<number | undefined>([1, 4, 8, 9]);
+const MAX_UTC_OFFSET_MINUTES = 14 * 60;
+
+type Message<Name> = Extract<FitMessage, { name: Name }>;
+
+interface TimerEvent {
+  t: number;
+  isStart: boolean;
+  /** The number of points before the event in the file. */
+  pointIndex: number;
+}
+
+interface Leg {
+  sport: number | undefined;
+  startIndex: number;
+}
+
+const toEpochMs = (timestamp: number | undefined) =>
+  timestamp === undefined || timestamp < MIN_ABSOLUTE_TIMESTAMP
+    ? null
+    : FIT_EPOCH_MS + timestamp * 1000;
+
+function toTrackPoint(record: Message<'record'>): TrackPoint {
+  const { positionLat, positionLong } = record;
+  const altitude = record.enhancedAltitude ?? record.altitude;
+  const speed = record.enhancedSpeed ?? record.speed;
+  return {
+    t: toEpochMs(record.timestamp),
+    lat:
+      positionLat === undefined ? null : positionLat * DEGREES_PER_SEMICIRCLE,
+    lon:
+      positionLong === undefined ? null : positionLong * DEGREES_PER_SEMICIRCLE,
+    altM: altitude === undefined ? null : altitude / 5 - 500,
+    speedMps: speed === undefined ? null : speed / 1000,
+    accuracyM: null,
+    hr: record.heartRate ?? null,
+    cadence: record.cadence ?? null,
+    powerW: record.power ?? null,
+    isAfterPause: false,
+  };
+}
+
+function getUtcOffsetMinutes({
+  timestamp,
+  localTimestamp,
+}: Message<'activity'>) {
+  if (timestamp === undefined || localTimestamp === undefined) return null;
+  // Zones are whole quarter hours; the two clocks are not always read in the same second.
+  const minutes = Math.round((localTimestamp - timestamp) / 900) * 15 + 0;
+  return Math.abs(minutes) <= MAX_UTC_OFFSET_MINUTES ? minutes : null;
+}
+
+/**
+ * Marks the first point after each timer stop, and clears the position of points that the device
+ * wrote while stopped. A stop that no start follows is ignored: some devices omit the start.
+ */
+function markPauses(points: TrackPoint[], events: TimerEvent[]): void {
+  let index = 0;
+  let stop: TimerEvent | null = null;
+  for (const event of events) {
+    if (!event.isStart) stop ??= event;
+    if (!event.isStart || !stop) continue;
+
+    // File order places a stop even where the clock stepped back, unless the events come last.
+    if (stop.pointIndex < points.length)
+      index = Math.max(index, stop.pointIndex);
+    for (; index < points.length; index++) {
+      const t = points[index].t ?? 0;
+      if (t <= stop.t) continue;
+      if (t >= event.t) {
+        points[index].isAfterPause = true;
+        break;
+      }
+      points[index].lat = null;
+    }
+    stop = null;
+  }
+}
+
+/** Sessions are placed by time, since devices write them before, between or after the records. */
+function locateSessions(
+  points: TrackPoint[],
+  sessions: Message<'session'>[],
+): Leg[] {
+  let index = 0;
+  return sessions.map(({ sport, startTime }) => {
+    const startT = toEpochMs(startTime) ?? 0;
+    while (index < points.length && (points[index].t ?? 0) < startT) index++;
+    return { sport, startIndex: index };
+  });
+}
+
+export function readFit(bytes: Uint8Array): TrackFile {
+  const points: TrackPoint[] = [];
+  const timerEvents: TimerEvent[] = [];
+  const sessions: Message<'session'>[] = [];
+  const sportChanges: Leg[] = [];
+  let isPlanned = false;
+  let utcOffsetMinutes: number | null = null;
+
+  decodeFit(bytes, (message) => {
+    switch (message.name) {
+      case 'record':
+        points.push(toTrackPoint(message));
+        break;
+      case 'event': {
+        const t = toEpochMs(message.timestamp);
+        const isStart = message.eventType === START_EVENT_TYPE;
+        const isStop = STOP_EVENT_TYPES.has(message.eventType);
+        if (
+          message.event === TIMER_EVENT &&
+          t !== null &&
+          (isStart || isStop)
+        ) {
+          timerEvents.push({ t, isStart, pointIndex: points.length });
+        }
+        break;
+      }
+      case 'session':
+        sessions.push(message);
+        break;
+      case 'sport':
+        sportChanges.push({ sport: message.sport, startIndex: points.length });
+        break;
+      case 'activity':
+        utcOffsetMinutes ??= getUtcOffsetMinutes(message);
+        break;
+      case 'fileId':
+        isPlanned ||= message.type === COURSE_FILE_TYPE;
+    }
+  });
+  markPauses(points, timerEvents);
+
+  // A truncated file lacks its last sessions, but has a sport message at the start of each leg.
+  const legs =
+    sessions.length >= sportChanges.length
+      ? locateSessions(points, sessions)
+      : sportChanges;
+  legs[0] = { sport: legs.at(0)?.sport, startIndex: 0 };
+  const tracks = legs.map(({ sport, startIndex }, index) => ({
+    name: null,
+    sport: getFitSportName(sport),
+    isPlanned,
+    points: points.slice(startIndex, legs.at(index + 1)?.startIndex),
+  }));
+  return { tracks, utcOffsetMinutes };
+}

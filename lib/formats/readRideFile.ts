@@ -1,0 +1,99 @@
+import { classifySport } from '@/lib/formats/classifySport';
+import { assertRideDuration } from '@/lib/formats/limits';
+import { readTrackFile } from '@/lib/formats/readTrackFile';
+import { RideFileError } from '@/lib/formats/RideFileError';
+import { roundFix } from '@/lib/formats/roundFix';
+import {
+  appendSegmentStart,
+  type FileTrack,
+  hasPosition,
+  type TrackPoint,
+} from '@/lib/formats/trackFile';
+import type { Fix, RideFile } from '@/types/track';
+
+const isFix = (point: TrackPoint): point is Fix =>
+  point.t !== null && hasPosition(point);
+
+/** A track of unknown sport counts as a ride, unless it is a leg beside one of a known sport. */
+function selectRideTracks(tracks: FileTrack[]): FileTrack[] {
+  const recorded = tracks.filter(
+    (track) => !track.isPlanned && track.points.length > 0,
+  );
+  if (recorded.length === 0 && tracks.some((track) => track.isPlanned)) {
+    throw new RideFileError(
+      'plannedRoute',
+      'The file is a planned route with no recorded times, not a ride.',
+    );
+  }
+
+  const cycling = recorded.filter(
+    ({ sport }) => classifySport(sport) === 'cycling',
+  );
+  if (cycling.length > 0) return cycling;
+
+  const otherSport = recorded.find(
+    ({ sport }) => classifySport(sport) === 'other',
+  )?.sport;
+  if (otherSport) {
+    throw new RideFileError(
+      'otherSport',
+      `The file's sport is ${otherSport.toLowerCase().replaceAll('_', ' ')}, not cycling.`,
+    );
+  }
+  return recorded;
+}
+
+function joinTracks(tracks: FileTrack[]): TrackPoint[] {
+  const joined: TrackPoint[] = [];
+  for (const { points } of tracks) {
+    appendSegmentStart(joined, points[0]);
+    for (let index = 1; index < points.length; index++)
+      joined.push(points[index]);
+  }
+  return joined;
+}
+
+function toFixes(points: TrackPoint[]): Fix[] {
+  const fixes: Fix[] = [];
+  let isAfterPause = false;
+  for (const point of points) {
+    isAfterPause ||= point.isAfterPause;
+    if (!isFix(point)) continue;
+    const fix = roundFix(point);
+    // Phone apps write speed -1 and heart rate 0 for "unknown".
+    if (fix.speedMps !== null && fix.speedMps < 0) fix.speedMps = null;
+    if (fix.hr === 0) fix.hr = null;
+    fix.isAfterPause = isAfterPause && fixes.length > 0;
+    isAfterPause = false;
+    fixes.push(fix);
+  }
+  return fixes;
+}
+
+/**
+ * Reads the cycling part of a GPX, TCX or FIT file, plain or gzipped. Fixes keep the file's order
+ * and are not cleaned. Throws `RideFileError` for a file that holds no ride.
+ */
+export function readRideFile(fileName: string, bytes: Uint8Array): RideFile {
+  const file = readTrackFile(fileName, bytes);
+  const tracks = selectRideTracks(file.tracks);
+  const points = joinTracks(tracks);
+  if (!points.some(hasPosition)) {
+    throw new RideFileError('noPositions', 'The file has no GPS positions.');
+  }
+
+  const fixes = toFixes(points);
+  // Route planners that must write a time give every point the same one.
+  if (fixes.length !== 1 && fixes.every(({ t }) => t === fixes[0].t)) {
+    throw new RideFileError(
+      'noTimestamps',
+      'The file has no usable timestamps, so it may be a planned route.',
+    );
+  }
+  assertRideDuration(fixes);
+  return {
+    name: tracks[0].name,
+    utcOffsetMinutes: file.utcOffsetMinutes,
+    fixes,
+  };
+}

@@ -1,0 +1,62 @@
+import type { Fix } from '@/types/track';
+
+/** A point as the file has it: unrounded, and possibly without a time or a position. */
+export interface TrackPoint extends Omit<Fix, 't' | 'lat' | 'lon'> {
+  t: number | null;
+  lat: number | null;
+  lon: number | null;
+}
+
+/** A GPX track or route, a TCX activity or course, or a FIT session. */
+export interface FileTrack {
+  name: string | null;
+  /** The file's own label, such as "Biking" or "trail_running". */
+  sport: string | null;
+  /** A route or course. Its times, if any, were not recorded. */
+  isPlanned: boolean;
+  points: TrackPoint[];
+}
+
+/** What every format is read into, before it is interpreted as a ride or a course. */
+export interface TrackFile {
+  tracks: FileTrack[];
+  utcOffsetMinutes: number | null;
+}
+
+const MIN_PAUSE_MS = 10_000;
+
+export const createTrackPoint = (): TrackPoint => ({
+  t: null,
+  lat: null,
+  lon: null,
+  altM: null,
+  speedMps: null,
+  accuracyM: null,
+  hr: null,
+  cadence: null,
+  powerW: null,
+  isAfterPause: false,
+});
+
+/** Devices without a satellite fix write 0, 0 or a value out of range. */
+export const hasPosition = ({ lat, lon }: TrackPoint) =>
+  lat !== null &&
+  lon !== null &&
+  Math.abs(lat) <= 90 &&
+  Math.abs(lon) <= 180 &&
+  (lat !== 0 || lon !== 0);
+
+/**
+ * Appends the first point of a segment. Files also start a segment at each lap, so the break is a
+ * pause only if it lasts longer than `MIN_PAUSE_MS` and than twice the sampling interval before it.
+ */
+export function appendSegmentStart(points: TrackPoint[], point: TrackPoint) {
+  const lastT = points.at(-1)?.t ?? null;
+  if (lastT !== null && point.t !== null) {
+    const intervalMs = lastT - (points.at(-2)?.t ?? lastT);
+    const samplingMs = points.at(-1)?.isAfterPause ? 0 : intervalMs;
+    point.isAfterPause ||=
+      point.t - lastT > Math.max(MIN_PAUSE_MS, 2 * samplingMs);
+  }
+  points.push(point);
+}
