@@ -1,3 +1,5 @@
+import { ExplainedError } from '@/lib/text/failures';
+
 export type RideFileErrorCode =
   | 'unsupportedFormat'
   | 'corruptGzip'
@@ -10,13 +12,13 @@ export type RideFileErrorCode =
   | 'noTimestamps';
 
 /** A file that cannot be read as a ride. `message` names the cause in words fit for the rider. */
-export class RideFileError extends Error {
+export class RideFileError extends ExplainedError {
   override readonly name = 'RideFileError';
 
   constructor(
     readonly code: RideFileErrorCode,
     message: string,
   ) {
-    super(message);
+    super(message, message);
   }
 }

@@ -1,16 +1,21 @@
 import { getFitSportId } from 'fit-file-parser/profile';
 
-const UNSPECIFIC_SPORT = /^(generic|all|multisport)$/i;
-const OTHER_SPORT =
-  /motor|horse|run|jog|walk|hik|swim|ski|skat|snow|kayak|canoe|paddl|sail|driv/i;
-const CYCLING = /cycl|bik|ride/i;
+type SportClass = 'cycling' | 'other' | 'unknown';
+
+// The first match wins.
+const SPORT_PATTERNS: [RegExp, SportClass][] = [
+  [/^(generic|all|multisport|training)$/, 'unknown'],
+  [/motor|horse/, 'other'],
+  [/cycl|bik|\b(ride|mtb)\b/, 'cycling'],
+  [
+    /\b(run(ning)?\b|jog|walk|hik|swim|ski|skat|snow|kayak|canoe|paddl|sail)/,
+    'other',
+  ],
+];
 
 /** GPX has no fixed list of sports, so `label` is matched by word stem and against FIT's list. */
-export function classifySport(
-  label: string | null,
-): 'cycling' | 'other' | 'unknown' {
-  if (label === null || UNSPECIFIC_SPORT.test(label)) return 'unknown';
-  if (OTHER_SPORT.test(label)) return 'other';
-  if (CYCLING.test(label)) return 'cycling';
-  return getFitSportId(label) === null ? 'unknown' : 'other';
+export function classifySport(label: string | null): SportClass {
+  const words = (label ?? '').replace(/_|\B(?=[A-Z][a-z])/g, ' ').toLowerCase();
+  const match = SPORT_PATTERNS.find(([pattern]) => pattern.test(words));
+  return match?.[1] ?? (getFitSportId(label) === null ? 'unknown' : 'other');
 }

@@ -2,17 +2,14 @@ import { classifySport } from '@/lib/formats/classifySport';
 import { assertRideDuration } from '@/lib/formats/limits';
 import { readTrackFile } from '@/lib/formats/readTrackFile';
 import { RideFileError } from '@/lib/formats/RideFileError';
-import { roundFix } from '@/lib/formats/roundFix';
+import { toFixes } from '@/lib/formats/toFixes';
 import {
   appendSegmentStart,
   type FileTrack,
   hasPosition,
   type TrackPoint,
 } from '@/lib/formats/trackFile';
-import type { Fix, RideFile } from '@/types/track';
-
-const isFix = (point: TrackPoint): point is Fix =>
-  point.t !== null && hasPosition(point);
+import type { RideFile } from '@/types/track';
 
 /** A track of unknown sport counts as a ride, unless it is a leg beside one of a known sport. */
 function selectRideTracks(tracks: FileTrack[]): FileTrack[] {
@@ -43,6 +40,9 @@ function selectRideTracks(tracks: FileTrack[]): FileTrack[] {
   return recorded;
 }
 
+const getStartT = ({ points }: FileTrack) =>
+  points.find(({ t }) => t !== null)?.t ?? 0;
+
 function joinTracks(tracks: FileTrack[]): TrackPoint[] {
   const joined: TrackPoint[] = [];
   for (const { points } of tracks) {
@@ -53,30 +53,15 @@ function joinTracks(tracks: FileTrack[]): TrackPoint[] {
   return joined;
 }
 
-function toFixes(points: TrackPoint[]): Fix[] {
-  const fixes: Fix[] = [];
-  let isAfterPause = false;
-  for (const point of points) {
-    isAfterPause ||= point.isAfterPause;
-    if (!isFix(point)) continue;
-    const fix = roundFix(point);
-    // Phone apps write speed -1 and heart rate 0 for "unknown".
-    if (fix.speedMps !== null && fix.speedMps < 0) fix.speedMps = null;
-    if (fix.hr === 0) fix.hr = null;
-    fix.isAfterPause = isAfterPause && fixes.length > 0;
-    isAfterPause = false;
-    fixes.push(fix);
-  }
-  return fixes;
-}
-
 /**
  * Reads the cycling part of a GPX, TCX or FIT file, plain or gzipped. Fixes keep the file's order
  * and are not cleaned. Throws `RideFileError` for a file that holds no ride.
  */
 export function readRideFile(fileName: string, bytes: Uint8Array): RideFile {
   const file = readTrackFile(fileName, bytes);
-  const tracks = selectRideTracks(file.tracks);
+  const tracks = selectRideTracks(file.tracks).sort(
+    (a, b) => getStartT(a) - getStartT(b),
+  );
   const points = joinTracks(tracks);
   if (!points.some(hasPosition)) {
     throw new RideFileError('noPositions', 'The file has no GPS positions.');
@@ -87,7 +72,7 @@ export function readRideFile(fileName: string, bytes: Uint8Array): RideFile {
   if (fixes.length !== 1 && fixes.every(({ t }) => t === fixes[0].t)) {
     throw new RideFileError(
       'noTimestamps',
-      'The file has no usable timestamps, so it may be a planned route.',
+      'The file has no usable timestamps. A ride needs an ISO 8601 time at each point.',
     );
   }
   assertRideDuration(fixes);

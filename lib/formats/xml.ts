@@ -29,7 +29,7 @@ function parseElement(xml: string, pos: number) {
 
 // Comments match too, so that a tag inside one is skipped.
 const createStartTagPattern = () =>
-  /<!--[^]*?(?:-->|$)|<([A-Za-z_][\w.:-]*)[^<>]*>/g;
+  /<!--[^]*?(?:-->|$)|<([A-Za-z_][\w.:-]*)(?:[\s/][^<>]*)?>/g;
 
 export function findRootName(xml: string): string | null {
   for (const [, tagName] of xml.matchAll(createStartTagPattern())) {

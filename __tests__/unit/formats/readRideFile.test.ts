@@ -1,0 +1,171 @@
+import fc from 'fast-check';
+import { gzipSync } from 'node:zlib';
+
+import {
+  createFileFixes,
+  encodeText,
+  FILE_START_T,
+  RIDE_ENCODERS,
+} from '@/__tests__/helpers/rideFiles';
+import { readRideFile } from '@/lib/formats/readRideFile';
+import { RideFileError } from '@/lib/formats/RideFileError';
+
+const HALF_HOUR_MS = 1_800_000;
+
+const readFixes = (bytes) => readRideFile('ride', bytes).fixes;
+
+function expectRejection(bytes, code) {
+  expect(() => readFixes(bytes)).toThrow(expect.objectContaining({ code }));
+}
+
+function readFixesOrNone(bytes) {
+  try {
+    return readFixes(bytes);
+  } catch (error) {
+    if (error instanceof RideFileError) return [];
+    throw error;
+  }
+}
+
+describe.each(Object.entries(RIDE_ENCODERS))('%s', (_format, encodeRide) => {
+  const fixes = createFileFixes(5);
+  const bytes = encodeRide(fixes);
+
+  test('reads back every value', () => {
+    const values = fc.record({
+      lat: fc.double({ min: -89, max: 89, noNaN: true }),
+      lon: fc
+        .double({ min: -179, max: 179, noNaN: true })
+        .filter((lon) => Math.abs(lon) > 0.001),
+      altM: fc.option(fc.integer({ min: -400, max: 8000 }).filter(Boolean)),
+      speedMps: fc.option(fc.double({ min: 0.1, max: 40, noNaN: true })),
+      hr: fc.option(fc.integer({ min: 1, max: 254 })),
+      cadence: fc.option(fc.integer({ min: 1, max: 254 })),
+      powerW: fc.option(fc.integer({ min: 1, max: 2500 })),
+    });
+    fc.assert(
+      fc.property(fc.array(values, { minLength: 1 }), (rows) => {
+        const expected = createFileFixes(rows.length, (index) => rows[index]);
+        expect(readFixes(encodeRide(expected))).toEqual(expected);
+      }),
+      { seed: 1, numRuns: 30 },
+    );
+  });
+
+  test('reads a gzipped file, also without its trailer', () => {
+    expect(readFixes(gzipSync(bytes))).toEqual(fixes);
+    expect(readFixes(gzipSync(bytes).subarray(0, -8))).toEqual(fixes);
+  });
+
+  test('reads the first fixes of a truncated gzip stream', () => {
+    const longRide = createFileFixes(2000);
+    const compressed = gzipSync(encodeRide(longRide));
+    const actual = readFixes(compressed.subarray(0, compressed.length / 2));
+    expect(actual.length).toBeGreaterThan(800);
+    expect(actual).toEqual(longRide.slice(0, actual.length));
+  });
+
+  test('reads a view into a larger buffer', () => {
+    expect(readFixes(Uint8Array.of(1, 2, 3, ...bytes).subarray(3))).toEqual(
+      fixes,
+    );
+  });
+
+  test('gives the complete fixes of a file truncated at any byte', () => {
+    let fixCount = 0;
+    for (let length = 0; length < bytes.length; length++) {
+      const actual = readFixesOrNone(bytes.subarray(0, length));
+      expect([fixCount, fixCount + 1]).toContain(actual.length);
+      fixCount = actual.length;
+      expect(actual).toEqual(fixes.slice(0, fixCount));
+    }
+    expect(fixCount).toBe(fixes.length);
+  });
+
+  test('gives finite values or a RideFileError for a damaged byte', () => {
+    fc.assert(
+      fc.property(fc.nat(bytes.length - 1), fc.nat(255), (index, value) => {
+        const values = readFixesOrNone(bytes.with(index, value)).flatMap(
+          Object.values,
+        );
+        expect(values.map(Number).every(Number.isFinite)).toBe(true);
+      }),
+      { seed: 1, numRuns: 500 },
+    );
+  });
+
+  test('skips points without a position', () => {
+    const positions = [
+      {},
+      { lat: null, lon: null },
+      { lat: 0, lon: 0 },
+      { lat: 120 },
+      {},
+    ];
+    const file = encodeRide(createFileFixes(5, (index) => positions[index]));
+    expect(readFixes(file)).toEqual([fixes[0], fixes[4]]);
+  });
+
+  test('reads a channel that is 0 throughout as unknown, and keeps other zeros', () => {
+    const file = encodeRide(
+      createFileFixes(2, (index) => ({
+        powerW: 0,
+        speedMps: 0,
+        cadence: index * 90,
+        hr: index * 120,
+      })),
+    );
+    expect(readFixes(file)).toMatchObject([
+      { powerW: null, speedMps: null, cadence: 0, hr: null },
+      { powerW: null, speedMps: null, cadence: 90, hr: 120 },
+    ]);
+  });
+
+  test('rejects a ride without positions', () => {
+    expectRejection(
+      encodeRide(createFileFixes(5, () => ({ lat: null, lon: null }))),
+      'noPositions',
+    );
+  });
+
+  test('rejects points that all have the same time', () => {
+    expectRejection(
+      encodeRide(createFileFixes(5, () => ({ t: FILE_START_T }))),
+      'noTimestamps',
+    );
+  });
+
+  test('accepts 100 hours and rejects more', () => {
+    const longRide = createFileFixes(202, (index) => ({
+      t: FILE_START_T + index * HALF_HOUR_MS,
+    }));
+    expect(readFixes(encodeRide(longRide.slice(1)))).toHaveLength(201);
+    expectRejection(encodeRide(longRide), 'tooLong');
+  });
+
+  test('keeps a fix whose clock is wrong by years', () => {
+    const expected = fixes.with(4, { ...fixes[4], t: Date.UTC(2030, 0) });
+    expect(readFixes(encodeRide(expected))).toEqual(expected);
+  });
+});
+
+test.each([
+  '',
+  'lat,lon\n45,5',
+  '<!DOCTYPE html><html><body>Sign in</body></html>',
+  '<kml/>',
+])('rejects the content %j', (text) => {
+  expectRejection(encodeText(text), 'unsupportedFormat');
+});
+
+test('rejects a damaged gzip stream', () => {
+  expectRejection(gzipSync('<gpx></gpx>').fill(0xff, 10), 'corruptGzip');
+});
+
+test('rejects more than 250 MB, before or after decompression', () => {
+  expectRejection(new Uint8Array(250e6 + 1), 'tooLarge');
+  expectRejection(
+    gzipSync(new Uint8Array(250e6 + 1), { level: 1 }),
+    'tooLarge',
+  );
+});
