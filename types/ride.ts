@@ -40,3 +40,10 @@ export interface ActiveRide {
   /** No fix for more than 6 hours: the rider chooses to finish, resume or discard. */
   isStale: boolean;
 }
+
+/** A manual pause of the active ride, on the phone's clock. */
+export interface Pause {
+  pausedAt: number;
+  /** Null while the ride is paused. */
+  resumedAt: number | null;
+}

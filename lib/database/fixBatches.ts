@@ -1,0 +1,35 @@
+import { eq } from 'drizzle-orm';
+
+import type { Transaction } from '@/lib/database/database';
+import { decodeFixBatch, encodeFixBatch } from '@/lib/database/fixCodec';
+import { fixBatches } from '@/lib/database/schema';
+import type { Fix } from '@/types/track';
+
+/** Even an incompressible batch of this size fits in a 1 MiB Firestore document. */
+export const FIXES_PER_BATCH = 8192;
+
+export async function insertFixBatches(
+  tx: Transaction,
+  rideId: string,
+  fixes: Fix[],
+): Promise<void> {
+  for (let start = 0; start < fixes.length; start += FIXES_PER_BATCH) {
+    await tx.insert(fixBatches).values({
+      rideId,
+      batchIndex: start / FIXES_PER_BATCH,
+      data: encodeFixBatch(fixes.slice(start, start + FIXES_PER_BATCH)),
+    });
+  }
+}
+
+export async function selectFixes(
+  tx: Transaction,
+  rideId: string,
+): Promise<Fix[]> {
+  const batches = await tx
+    .select({ data: fixBatches.data })
+    .from(fixBatches)
+    .where(eq(fixBatches.rideId, rideId))
+    .orderBy(fixBatches.batchIndex);
+  return batches.flatMap(({ data }) => decodeFixBatch(data));
+}

@@ -1,0 +1,94 @@
+import { runInTransaction } from '@/lib/database/transaction';
+import type { SqlConnection } from '@/types/services';
+
+/** Migration N is at index N - 1. Append only: a released migration never changes. */
+export const MIGRATIONS: readonly string[] = [
+  `-- 1: profile, finished rides and the active ride
+  CREATE TABLE profiles (
+    id TEXT PRIMARY KEY NOT NULL,
+    createdAt INTEGER NOT NULL,
+    units TEXT,
+    riderWeightKg REAL,
+    bikeWeightKg REAL NOT NULL,
+    bikeType TEXT NOT NULL
+  );
+
+  CREATE TABLE rides (
+    id TEXT PRIMARY KEY NOT NULL,
+    name TEXT NOT NULL,
+    startedAt INTEGER NOT NULL,
+    endedAt INTEGER NOT NULL,
+    utcOffsetMinutes INTEGER NOT NULL,
+    fixCount INTEGER NOT NULL,
+    trimStartIdx INTEGER NOT NULL,
+    trimEndIdx INTEGER NOT NULL,
+    riderWeightKg REAL,
+    bikeWeightKg REAL NOT NULL,
+    bikeType TEXT NOT NULL,
+    analysisVersion INTEGER,
+    summary TEXT NOT NULL,
+    thumbnail TEXT NOT NULL
+  );
+  CREATE INDEX ridesByStart ON rides (startedAt, id);
+
+  CREATE TABLE rideReports (
+    rideId TEXT PRIMARY KEY NOT NULL REFERENCES rides (id) ON DELETE CASCADE,
+    report BLOB NOT NULL
+  );
+
+  CREATE TABLE fixBatches (
+    rideId TEXT NOT NULL REFERENCES rides (id) ON DELETE CASCADE,
+    batchIndex INTEGER NOT NULL,
+    data BLOB NOT NULL,
+    PRIMARY KEY (rideId, batchIndex)
+  );
+
+  CREATE TABLE deletedRides (
+    id TEXT PRIMARY KEY NOT NULL,
+    deletedAt INTEGER NOT NULL
+  );
+
+  CREATE TABLE activeRides (
+    id TEXT PRIMARY KEY NOT NULL,
+    startedAt INTEGER NOT NULL,
+    utcOffsetMinutes INTEGER NOT NULL,
+    pauses TEXT NOT NULL
+  );
+
+  CREATE TABLE activeFixes (
+    idx INTEGER PRIMARY KEY NOT NULL,
+    t INTEGER NOT NULL,
+    lat REAL NOT NULL,
+    lon REAL NOT NULL,
+    altM REAL,
+    speedMps REAL,
+    accuracyM REAL,
+    hr INTEGER,
+    cadence INTEGER,
+    powerW INTEGER,
+    isAfterPause INTEGER NOT NULL,
+    receivedAt INTEGER NOT NULL,
+    clockOffsetMs INTEGER NOT NULL,
+    segmentIndex INTEGER NOT NULL
+  );`,
+];
+
+/** Applies each pending migration, with its `user_version`, in a transaction of its own. */
+export async function migrateDatabase(
+  connection: SqlConnection,
+  migrations = MIGRATIONS,
+): Promise<void> {
+  const rows = await connection.executeQuery('PRAGMA user_version', []);
+  const version = Number(rows[0][0]);
+  if (version > migrations.length) {
+    throw new Error(
+      `Database user_version (${version}) must be <= ${migrations.length}: it was written by a newer version of the app`,
+    );
+  }
+  for (let index = version; index < migrations.length; index++) {
+    await runInTransaction(connection, async () => {
+      await connection.executeScript(migrations[index]);
+      await connection.executeScript(`PRAGMA user_version = ${index + 1}`);
+    });
+  }
+}

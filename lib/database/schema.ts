@@ -1,0 +1,117 @@
+import {
+  customType,
+  index,
+  integer,
+  primaryKey,
+  real,
+  sqliteTable,
+  text,
+} from 'drizzle-orm/sqlite-core';
+import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
+
+import type { BikeType, Units } from '@/types/profile';
+import type { RideReport, RideSummary } from '@/types/report';
+import type { Pause } from '@/types/ride';
+import type { LatLon } from '@/types/track';
+
+// Drizzle's own blob column needs Buffer, which Hermes lacks.
+const bytes = customType<{ data: Uint8Array }>({ dataType: () => 'blob' });
+
+const deflatedJson = customType<{ data: unknown; driverData: Uint8Array }>({
+  dataType: () => 'blob',
+  toDriver: (value) =>
+    deflateSync(strToU8(JSON.stringify(value)), { level: 1 }),
+  fromDriver: (data) => JSON.parse(strFromU8(inflateSync(data))),
+});
+
+const createSetupColumns = () => ({
+  riderWeightKg: real(),
+  bikeWeightKg: real().notNull(),
+  bikeType: text().$type<BikeType>().notNull(),
+});
+
+const createRideIdColumn = () =>
+  text()
+    .notNull()
+    .references(() => rides.id, { onDelete: 'cascade' });
+
+/** At most one row. */
+export const profiles = sqliteTable('profiles', {
+  id: text().primaryKey(),
+  createdAt: integer().notNull(),
+  /** Null until the app supplies the locale's default. */
+  units: text().$type<Units>(),
+  ...createSetupColumns(),
+});
+
+export const rides = sqliteTable(
+  'rides',
+  {
+    id: text().primaryKey(),
+    name: text().notNull(),
+    startedAt: integer().notNull(),
+    endedAt: integer().notNull(),
+    utcOffsetMinutes: integer().notNull(),
+    fixCount: integer().notNull(),
+    trimStartIdx: integer().notNull(),
+    trimEndIdx: integer().notNull(),
+    ...createSetupColumns(),
+    /** The version that computed summary, thumbnail and report. Null when their inputs have changed since. */
+    analysisVersion: integer(),
+    summary: text({ mode: 'json' }).$type<RideSummary>().notNull(),
+    thumbnail: text({ mode: 'json' }).$type<LatLon[][]>().notNull(),
+  },
+  (table) => [index('ridesByStart').on(table.startedAt, table.id)],
+);
+
+export const rideReports = sqliteTable('rideReports', {
+  rideId: createRideIdColumn().primaryKey(),
+  report: deflatedJson().$type<RideReport>().notNull(),
+});
+
+export const fixBatches = sqliteTable(
+  'fixBatches',
+  {
+    rideId: createRideIdColumn(),
+    batchIndex: integer().notNull(),
+    data: bytes().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.rideId, table.batchIndex] })],
+);
+
+export const deletedRides = sqliteTable('deletedRides', {
+  id: text().primaryKey(),
+  deletedAt: integer().notNull(),
+});
+
+/** At most one row. */
+export const activeRides = sqliteTable('activeRides', {
+  id: text().primaryKey(),
+  startedAt: integer().notNull(),
+  utcOffsetMinutes: integer().notNull(),
+  pauses: text({ mode: 'json' }).$type<Pause[]>().notNull(),
+});
+
+export const activeFixes = sqliteTable('activeFixes', {
+  idx: integer().primaryKey(),
+  t: integer().notNull(),
+  lat: real().notNull(),
+  lon: real().notNull(),
+  altM: real(),
+  speedMps: real(),
+  accuracyM: real(),
+  hr: integer(),
+  cadence: integer(),
+  powerW: integer(),
+  isAfterPause: integer({ mode: 'boolean' }).notNull(),
+  /** The phone's clock at delivery. */
+  receivedAt: integer().notNull(),
+  /** The phone's clock minus the fixes' clock, as estimated at delivery. */
+  clockOffsetMs: integer().notNull(),
+  /** The number of pauses before this fix. */
+  segmentIndex: integer().notNull(),
+});
+
+export type RideRow = typeof rides.$inferSelect;
+export type ActiveRideRow = typeof activeRides.$inferSelect;
+export type ActiveFixRow = typeof activeFixes.$inferSelect;

@@ -1,0 +1,175 @@
+import { Mutex } from 'async-mutex';
+
+import type { Database } from '@/lib/database/database';
+import { Recording } from '@/lib/recording/Recording';
+import type { LocationHandler, RawLocation } from '@/types/location';
+import type { ActiveRide } from '@/types/ride';
+import type { Adapters } from '@/types/services';
+
+/** A registered task can stop delivering. After this long without a delivery it is restarted. */
+const DELIVERY_TIMEOUT_MS = 10_000;
+
+type RideListener = (ride: ActiveRide | null) => void;
+
+/** Calls take effect one at a time, in call order. Repeating a command changes nothing. */
+export interface Recorder {
+  /** The background task's handler. It never rejects. */
+  handleLocations: LocationHandler;
+  /** Call at launch and on each return to the foreground. */
+  restoreRide(): Promise<ActiveRide | null>;
+  /** Rejects, leaving no ride, if location updates cannot start. */
+  startRide(): Promise<void>;
+  pauseRide(): Promise<void>;
+  /** Continues a paused or stale ride. */
+  resumeRide(): Promise<void>;
+  /** Resolves with the ride's id. If it rejects, the ride is still active. */
+  finishRide(): Promise<string>;
+  discardRide(): Promise<void>;
+  getActiveRide(): ActiveRide | null;
+  subscribe(listener: RideListener): () => void;
+}
+
+const logFailure = (error: unknown) => console.warn('Recorder:', error);
+
+/** Needs no React tree, store or timer, since a background process has none. */
+export function createRecorder(
+  database: Database,
+  {
+    clock,
+    location,
+    createId,
+  }: Pick<Adapters, 'clock' | 'location' | 'createId'>,
+): Recorder {
+  const mutex = new Mutex();
+  const listeners = new Set<RideListener>();
+  /** Holds more than one delivery only while the active ride cannot be loaded. */
+  const pendingDeliveries: [locations: RawLocation[], receivedAt: number][] =
+    [];
+  /** Undefined until loaded. */
+  let recording: Recording | null | undefined;
+  let snapshot: ActiveRide | null = null;
+  let finishedRideId: string | null = null;
+  let lastDeliveryAt = -Infinity;
+
+  async function loadRecording(now: number) {
+    if (recording === undefined) {
+      recording = await Recording.load(database);
+      recording?.updateStaleness(pendingDeliveries[0]?.[1] ?? now);
+    }
+    for (const delivery of pendingDeliveries.splice(0)) {
+      recording?.addLocations(...delivery);
+    }
+  }
+
+  async function flushAndPublish() {
+    await recording?.flush().catch((error) => {
+      if (!snapshot?.hasWriteFailure) logFailure(error);
+    });
+    if (!recording && !snapshot) return;
+    snapshot = recording?.getSnapshot() ?? null;
+    for (const listener of listeners) {
+      try {
+        listener(snapshot);
+      } catch (error) {
+        logFailure(error);
+      }
+    }
+  }
+
+  function runCommand<T>(command: (now: number) => Promise<T> | T): Promise<T> {
+    const now = clock.now();
+    return mutex.runExclusive(async () => {
+      await loadRecording(now);
+      try {
+        return await command(now);
+      } finally {
+        await flushAndPublish();
+      }
+    });
+  }
+
+  /** A failure is harmless: the next delivery stops the updates again. */
+  async function stopUpdates() {
+    lastDeliveryAt = -Infinity;
+    await location.stopUpdates().catch(logFailure);
+  }
+
+  async function ensureUpdates(now: number) {
+    if (!recording || recording.isStale) return;
+    if (Math.abs(now - lastDeliveryAt) <= DELIVERY_TIMEOUT_MS) return;
+    await location.startUpdates().catch(logFailure);
+  }
+
+  return {
+    handleLocations(locations) {
+      const now = clock.now();
+      const handleDelivery = async () => {
+        lastDeliveryAt = now;
+        pendingDeliveries.push([locations, now]);
+        await loadRecording(now);
+        await flushAndPublish();
+        if (!recording || recording.isStale) await stopUpdates();
+      };
+      return mutex.runExclusive(handleDelivery).catch(logFailure);
+    },
+
+    async restoreRide() {
+      await runCommand((now) => {
+        recording?.updateStaleness(now);
+        return ensureUpdates(now);
+      });
+      return snapshot;
+    },
+
+    startRide: () =>
+      runCommand(async (now) => {
+        if (recording) return;
+        finishedRideId = null;
+        try {
+          await location.startUpdates();
+          recording = await Recording.create(database, {
+            id: createId(),
+            startedAt: now,
+            utcOffsetMinutes: clock.getUtcOffsetMinutes(now),
+            pauses: [],
+          });
+        } catch (error) {
+          await stopUpdates();
+          throw error;
+        }
+      }),
+
+    pauseRide: () => runCommand((now) => recording?.pause(now)),
+
+    resumeRide: () =>
+      runCommand((now) => {
+        recording?.resume(now);
+        return ensureUpdates(now);
+      }),
+
+    finishRide: () =>
+      runCommand(async () => {
+        if (recording) {
+          finishedRideId = await recording.finish();
+          recording = null;
+          await stopUpdates();
+        }
+        if (!finishedRideId) throw new Error('finishRide needs an active ride');
+        return finishedRideId;
+      }),
+
+    discardRide: () =>
+      runCommand(async () => {
+        await recording?.discard();
+        recording = null;
+        await stopUpdates();
+      }),
+
+    getActiveRide: () => snapshot,
+
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,26 @@
+import type { Pause } from '@/types/ride';
+
+/** A ride's start and pauses on the phone's clock. Segment N is the recording time after N pauses. */
+export interface Timeline {
+  startedAt: number;
+  pauses: Pause[];
+}
+
+export const isPaused = ({ pauses }: Timeline) =>
+  pauses.at(-1)?.resumedAt === null;
+
+/** Null while the ride is paused. */
+export const getCurrentSegmentIndex = (timeline: Timeline) =>
+  isPaused(timeline) ? null : timeline.pauses.length;
+
+/** Null if `time` is before the start or inside a pause. */
+export function findSegmentIndex(
+  { startedAt, pauses }: Timeline,
+  time: number,
+): number | null {
+  const segmentIndex =
+    pauses.findLastIndex(({ pausedAt }) => pausedAt < time) + 1;
+  const segmentStart =
+    segmentIndex === 0 ? startedAt : pauses[segmentIndex - 1].resumedAt;
+  return segmentStart !== null && time >= segmentStart ? segmentIndex : null;
+}
