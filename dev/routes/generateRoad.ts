@@ -1,5 +1,6 @@
 import { mean } from 'd3-array';
 
+import { offsetPosition } from '@/dev/routes/offsetPosition';
 import {
   createCorrelatedNoise,
   createRandom,
@@ -8,7 +9,6 @@ import {
 import type { LatLon } from '@/types/track';
 
 export const ROAD_STEP_M = 5;
-const METRES_PER_DEGREE = 111_195;
 const MIN_TURN_RADIUS_M = 14;
 const MEAN_JUNCTION_SPACING_M = 700;
 const SWITCHBACK_ANGLE_RAD = 1.3;
@@ -46,17 +46,6 @@ export interface Road {
 interface RoadStep {
   headingRad: number;
   gradePct: number;
-}
-
-export function offsetPosition(
-  { lat, lon }: LatLon,
-  eastM: number,
-  northM: number,
-): LatLon {
-  return {
-    lat: lat + northM / METRES_PER_DEGREE,
-    lon: lon + eastM / (METRES_PER_DEGREE * Math.cos((lat * Math.PI) / 180)),
-  };
 }
 
 function generateSteps(plan: RoadPlan, random: Random): RoadStep[] {

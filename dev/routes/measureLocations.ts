@@ -1,8 +1,5 @@
-import {
-  getRoadPoint,
-  offsetPosition,
-  type Road,
-} from '@/dev/routes/generateRoad';
+import { getRoadPoint, type Road } from '@/dev/routes/generateRoad';
+import { offsetPosition } from '@/dev/routes/offsetPosition';
 import { createCorrelatedNoise, createRandom } from '@/dev/routes/random';
 import type { MotionSample } from '@/dev/routes/simulateMotion';
 import type { RawLocation } from '@/types/location';

@@ -1,0 +1,78 @@
+import { useState, useSyncExternalStore, type ChangeEvent } from 'react';
+
+import { Select, Switch } from '@/dev/panel/controls';
+import { RouteProgress } from '@/dev/panel/RouteProgress';
+import { useWorldField } from '@/dev/panel/useWorld';
+import {
+  BUILT_IN_ROUTES,
+  type BuiltInRouteId,
+} from '@/dev/routes/builtInRoutes';
+import type { Simulator } from '@/dev/simulator/startSimulator';
+
+const PLAYBACK_RATES = [1, 2, 5, 10, 20, 50, 100, 200];
+const ROUTE_OPTIONS = Object.entries(BUILT_IN_ROUTES).map(
+  ([routeId, { label }]) => [routeId as BuiltInRouteId, label] as const,
+);
+
+export function RouteSection({ simulator }: { simulator: Simulator }) {
+  const { world, playback } = simulator;
+  const routeId = useWorldField(world, 'routeId').value;
+  const fileName = useWorldField(world, 'fileName').value;
+  const [fileError, setFileError] = useState<string | null>(null);
+  const [isLoading, setIsLoading] = useState(false);
+  const phase = useSyncExternalStore(
+    world.subscribe,
+    () => playback.getStatus().phase,
+  );
+  const isRouteFixed = isLoading || phase !== 'waiting';
+
+  async function loadFile({ target }: ChangeEvent<HTMLInputElement>) {
+    const file = target.files?.[0];
+    if (!file) return;
+    setFileError(null);
+    setIsLoading(true);
+    try {
+      await simulator.loadFile(file);
+    } catch (error) {
+      setFileError(`Could not load ${file.name}: ${(error as Error).message}`);
+    }
+    // An unchanged value would fire no change event when the same file is chosen again.
+    target.value = '';
+    setIsLoading(false);
+  }
+
+  return (
+    <fieldset aria-busy={isLoading}>
+      <legend>Ride</legend>
+      <Select<BuiltInRouteId | null>
+        label="Route"
+        value={fileName ? null : routeId}
+        options={
+          fileName ? [...ROUTE_OPTIONS, [null, fileName]] : ROUTE_OPTIONS
+        }
+        isDisabled={isRouteFixed}
+        onChange={(selectedId) => {
+          setFileError(null);
+          if (selectedId) simulator.selectRoute(selectedId);
+        }}
+      />
+      <label className="button">
+        Load a GPX, TCX, FIT or trace file
+        <input
+          type="file"
+          accept=".gpx,.tcx,.fit,.gz,.jsonl"
+          disabled={isRouteFixed}
+          onChange={loadFile}
+        />
+      </label>
+      {fileError && <p role="alert">{fileError}</p>}
+      <Select
+        label="Playback speed"
+        options={PLAYBACK_RATES.map((rate) => [rate, `${rate}×`])}
+        {...useWorldField(world, 'playbackRate')}
+      />
+      <Switch label="Freeze time" {...useWorldField(world, 'isFrozen')} />
+      <RouteProgress simulator={simulator} />
+    </fieldset>
+  );
+}

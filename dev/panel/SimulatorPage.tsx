@@ -1,0 +1,66 @@
+import { Barlow_500Medium } from '@expo-google-fonts/barlow/500Medium';
+import { Barlow_700Bold } from '@expo-google-fonts/barlow/700Bold';
+import { useFonts } from 'expo-font';
+import type { ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { App } from '@/app/App';
+import { THEMES } from '@/constants/themes';
+import { DeviceSection } from '@/dev/panel/DeviceSection';
+import { LocationSection } from '@/dev/panel/LocationSection';
+import { PhoneFrame } from '@/dev/panel/PhoneFrame';
+import { RouteSection } from '@/dev/panel/RouteSection';
+import type { Simulator } from '@/dev/simulator/startSimulator';
+
+import './panel.css';
+import './phone.css';
+
+function Page({ children }: { children: ReactNode }) {
+  // Under names of their own, so that they cannot hide a font that the app fails to load.
+  useFonts({ PanelMedium: Barlow_500Medium, PanelBold: Barlow_700Bold });
+  const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const colorVariables = Object.fromEntries(
+    Object.entries(THEMES[colorScheme]).map(([name, color]) => [
+      `--${name}`,
+      color,
+    ]),
+  );
+  return (
+    <main className="page" style={{ ...colorVariables, colorScheme }}>
+      {children}
+    </main>
+  );
+}
+
+export function NoticePage({
+  title,
+  message,
+}: {
+  title: string;
+  message: string;
+}) {
+  return (
+    <Page>
+      <div className="panel" role="alert">
+        <h1>{title}</h1>
+        <p>{message}</p>
+      </div>
+    </Page>
+  );
+}
+
+export function SimulatorPage({ simulator }: { simulator: Simulator }) {
+  return (
+    <Page>
+      <PhoneFrame world={simulator.world}>
+        <App services={simulator.services} />
+      </PhoneFrame>
+      <section className="panel" aria-label="Simulator">
+        <h1>Simulator</h1>
+        <RouteSection simulator={simulator} />
+        <LocationSection world={simulator.world} />
+        <DeviceSection simulator={simulator} />
+      </section>
+    </Page>
+  );
+}

@@ -1,0 +1,10 @@
+export const EXPO_CLI_PATH = require.resolve('expo/bin/cli');
+
+/** Turns off the version checks, telemetry and debugger download, which all need the network. */
+export const OFFLINE_EXPO_ENV = {
+  ...process.env,
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_NO_TYPESCRIPT_SETUP: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+};

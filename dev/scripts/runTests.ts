@@ -1,0 +1,61 @@
+import { spawnSync } from 'node:child_process';
+import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import type { JSONReport } from '@playwright/test/reporter';
+
+interface TestCounts {
+  passedCount: number;
+  failedCount: number;
+}
+
+interface JestReport {
+  numPassedTests: number;
+  numFailedTests: number;
+  numRuntimeErrorTestSuites: number;
+}
+
+const reportDirectory = mkdtempSync(path.join(tmpdir(), 'wheelwake-tests-'));
+const reportPath = path.join(reportDirectory, 'report.json');
+
+/** A runner that exits with an error or writes no report counts as at least one failure. */
+function runTestRunner<Report>(
+  nodeArguments: string[],
+  countTests: (report: Report) => TestCounts,
+): TestCounts {
+  rmSync(reportPath, { force: true });
+  const { status } = spawnSync(process.execPath, nodeArguments, {
+    stdio: 'inherit',
+    env: { ...process.env, PLAYWRIGHT_JSON_OUTPUT_FILE: reportPath },
+  });
+  if (!existsSync(reportPath)) return { passedCount: 0, failedCount: 1 };
+  const { passedCount, failedCount } = countTests(
+    JSON.parse(readFileSync(reportPath, 'utf8')),
+  );
+  return {
+    passedCount,
+    failedCount: Math.max(failedCount, status === 0 ? 0 : 1),
+  };
+}
+
+const jestCounts = runTestRunner<JestReport>(
+  [require.resolve('jest/bin/jest'), '--json', `--outputFile=${reportPath}`],
+  (report) => ({
+    passedCount: report.numPassedTests,
+    failedCount: report.numFailedTests + report.numRuntimeErrorTestSuites,
+  }),
+);
+const playwrightCounts = runTestRunner<JSONReport>(
+  [require.resolve('@playwright/test/cli'), 'test', '--reporter=list,json'],
+  ({ stats, errors }) => ({
+    passedCount: stats.expected,
+    failedCount: stats.unexpected + stats.flaky + errors.length,
+  }),
+);
+rmSync(reportDirectory, { recursive: true });
+
+const passedCount = jestCounts.passedCount + playwrightCounts.passedCount;
+const failedCount = jestCounts.failedCount + playwrightCounts.failedCount;
+console.log(`${passedCount} passed, ${failedCount} failed`);
+process.exitCode = failedCount > 0 ? 1 : 0;

@@ -1,0 +1,63 @@
+import type { BuiltInRouteId } from '@/dev/routes/builtInRoutes';
+import type { GpsQuality } from '@/dev/simulator/gpsQuality';
+import type { LocationAccess } from '@/types/location';
+
+/** Everything outside the app. It is JSON-safe, and survives when the app is killed. */
+export interface WorldState extends LocationAccess {
+  /** Simulated time, in epoch milliseconds. */
+  nowMs: number;
+  routeId: BuiltInRouteId;
+  /** A loaded file, which is played in place of routeId. */
+  fileName: string | null;
+  /** Null while the rider waits at the start. */
+  progress: { rideId: string; startedAt: number; stepIndex: number } | null;
+  playbackRate: number;
+  isFrozen: boolean;
+  promptResult: Exclude<LocationAccess['permission'], 'undetermined'>;
+  gpsQuality: GpsQuality;
+  isUpdating: boolean;
+  /** The app has asked for the system settings. */
+  isSettingsOpen: boolean;
+  isLocked: boolean;
+  isOnline: boolean;
+  isStorageFull: boolean;
+  frameWidth: 320 | 390 | 430;
+}
+
+const DEFAULT_STATE: Omit<WorldState, 'nowMs'> = {
+  routeId: 'hilly-loop',
+  fileName: null,
+  progress: null,
+  playbackRate: 50,
+  isFrozen: false,
+  permission: 'always',
+  promptResult: 'always',
+  isPrecise: true,
+  isServiceEnabled: true,
+  gpsQuality: 'good',
+  isUpdating: false,
+  isSettingsOpen: false,
+  isLocked: false,
+  isOnline: true,
+  isStorageFull: false,
+  frameWidth: 390,
+};
+
+export class World {
+  state: WorldState;
+  private readonly listeners = new Set<() => void>();
+
+  constructor(initialState: Partial<WorldState>) {
+    this.state = { ...DEFAULT_STATE, nowMs: Date.now(), ...initialState };
+  }
+
+  update(changes: Partial<WorldState>): void {
+    this.state = { ...this.state, ...changes };
+    this.listeners.forEach((listener) => listener());
+  }
+
+  subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+}

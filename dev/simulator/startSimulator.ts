@@ -1,0 +1,117 @@
+import { randomUUID } from 'expo-crypto';
+
+import { SvgRouteMap } from '@/components/map/SvgRouteMap';
+import type { BuiltInRouteId } from '@/dev/routes/builtInRoutes';
+import {
+  eraseAppDataIfRequested,
+  openPersistentWorld,
+  readSavedRouteFile,
+  requestErase,
+  saveRouteFile,
+} from '@/dev/simulator/browserStorage';
+import { createDevice } from '@/dev/simulator/createDevice';
+import {
+  createRouteSchedule,
+  readFileSchedule,
+} from '@/dev/simulator/loadSchedule';
+import { Playback } from '@/dev/simulator/Playback';
+import type { Schedule } from '@/dev/simulator/schedule';
+import type { World } from '@/dev/simulator/World';
+import { openExpoConnection } from '@/lib/database/openExpoConnection';
+import { assertFileSize } from '@/lib/formats/limits';
+
+const TICK_INTERVAL_MS = 100;
+/** Bounds a batch: if the app cannot keep up, simulated time slows down. */
+const MAX_TICK_MS = 1000;
+
+async function restoreSchedule(world: World): Promise<Schedule> {
+  const { fileName, routeId } = world.state;
+  const bytes = fileName && (await readSavedRouteFile());
+  if (bytes) return readFileSchedule(fileName, bytes);
+  world.update({ fileName: null });
+  return createRouteSchedule(routeId);
+}
+
+/** A rider changes location access in the system settings, and the app then returns to the foreground. */
+function emitForegroundOnAccessChange(world: World): void {
+  let previous = world.state;
+  world.subscribe(() => {
+    const hasChanged = (
+      ['permission', 'isPrecise', 'isServiceEnabled'] as const
+    ).some((key) => world.state[key] !== previous[key]);
+    previous = world.state;
+    // react-native-web's AppState listens to this event.
+    if (hasChanged) document.dispatchEvent(new Event('visibilitychange'));
+  });
+}
+
+async function runPlayback(playback: Playback, signal: AbortSignal) {
+  let previousTickAt = Math.round(performance.now());
+  while (!signal.aborted) {
+    const tickAt = Math.round(performance.now());
+    await playback.advanceTime(Math.min(tickAt - previousTickAt, MAX_TICK_MS));
+    previousTickAt = tickAt;
+    await new Promise((resolve) => setTimeout(resolve, TICK_INTERVAL_MS));
+  }
+}
+
+export async function startSimulator() {
+  await eraseAppDataIfRequested();
+  const abortController = new AbortController();
+  const world = openPersistentWorld(abortController.signal);
+  if (!world.state.progress) {
+    world.update({ nowMs: Math.max(world.state.nowMs, Date.now()) });
+  }
+  const { services, location } = createDevice(world, {
+    openConnection: openExpoConnection,
+    createId: randomUUID,
+    RouteMap: SvgRouteMap,
+  });
+  const schedule = await restoreSchedule(world);
+  const playback = new Playback(world, location, services.recorder, schedule);
+  emitForegroundOnAccessChange(world);
+  void runPlayback(playback, abortController.signal);
+
+  function killApp(): void {
+    abortController.abort();
+    window.location.reload();
+  }
+
+  return {
+    world,
+    services,
+    playback,
+    killApp,
+    selectRoute(routeId: BuiltInRouteId): void {
+      playback.schedule = createRouteSchedule(routeId);
+      world.update({ routeId, fileName: null });
+    },
+    async loadFile(file: File): Promise<void> {
+      assertFileSize(file.size);
+      const bytes = new Uint8Array(await file.arrayBuffer());
+      playback.schedule = readFileSchedule(file.name, bytes);
+      await saveRouteFile(file);
+      world.update({ fileName: file.name });
+    },
+    /** The rider stays where they are while the phone is off. */
+    powerOff(durationMs: number): void {
+      const { nowMs, progress } = world.state;
+      world.update({
+        nowMs: nowMs + durationMs,
+        progress: progress && {
+          ...progress,
+          startedAt: progress.startedAt + durationMs,
+        },
+        isUpdating: false,
+      });
+      killApp();
+    },
+    eraseAppData(): void {
+      requestErase();
+      world.update({ progress: null, isUpdating: false, isStorageFull: false });
+      killApp();
+    },
+  };
+}
+
+export type Simulator = Awaited<ReturnType<typeof startSimulator>>;
