@@ -1,0 +1,161 @@
+import { smoothAltitudes } from '@/lib/analysis/altitudeSmoothing';
+import type { MotionColumns } from '@/lib/analysis/cleanTrack';
+import {
+  clamp,
+  createInterpolator,
+  createWindowDelta,
+  getTotal,
+  splitRuns,
+} from '@/lib/analysis/numeric';
+
+export const GRADE_WINDOW_M = 100;
+/** Readings closer than this along the road repeat the same place. */
+export const MIN_READING_SPACING_M = 2;
+
+const STEP_TOLERANCE_M = 15;
+const MAX_GRADE = 0.4;
+const MAX_SPIKE_S = 30;
+/** Altitude drifts during a longer stop, with the weather or the satellites. */
+const MAX_BRIDGED_STOP_S = 60;
+const MAX_CHARTED_GAP_M = 1000;
+const MIN_HYSTERESIS_M = 0.6;
+const MAX_HYSTERESIS_M = 8;
+const HYSTERESIS_PER_NOISE = 7;
+
+export interface ElevationColumns {
+  hasElevation: boolean;
+  /** Smoothed altitude. NaN where it is unknown. */
+  altitudeM: Float64Array;
+  /** Net height ridden since the start, without changes during pauses, long stops and sensor steps. */
+  riseM: Float64Array;
+  /** Climbing since the start. */
+  gainM: Float64Array;
+  /** Rise over distance in the `GRADE_WINDOW_M` around the row, as a fraction. */
+  grade: Float64Array;
+}
+
+/** Whether no road could change altitude by `riseM` within `distanceM`. */
+export function isAltitudeStep(riseM: number, distanceM: number): boolean {
+  return Math.abs(riseM) > STEP_TOLERANCE_M + MAX_GRADE * distanceM;
+}
+
+/** The rows with a usable altitude, in sections within which altitude changes only by riding. */
+function findSections({
+  fixes,
+  distanceM,
+  elapsedS,
+  movingS,
+  segment,
+}: MotionColumns): number[][] {
+  const rows: number[] = [];
+  for (let row = 0, nextM = 0; row < fixes.length; row++) {
+    if (distanceM[row] < nextM || !Number.isFinite(fixes[row].altM)) continue;
+    rows.push(row);
+    nextM = distanceM[row] + MIN_READING_SPACING_M;
+  }
+  const isStep = (from: number, to: number) =>
+    isAltitudeStep(
+      fixes[to].altM! - fixes[from].altM!,
+      distanceM[to] - distanceM[from],
+    );
+  const lastingRuns = splitRuns(rows, isStep).filter(
+    (run) => elapsedS[run[run.length - 1]] - elapsedS[run[0]] > MAX_SPIKE_S,
+  );
+  return splitRuns(
+    lastingRuns.length > 0 ? ([] as number[]).concat(...lastingRuns) : rows,
+    (from, to) =>
+      segment[from] !== segment[to] ||
+      elapsedS[to] - elapsedS[from] - (movingS[to] - movingS[from]) >
+        MAX_BRIDGED_STOP_S ||
+      isStep(from, to),
+  );
+}
+
+/** Counts each ascent in full, from valley to peak, once it exceeds the hysteresis. */
+function accumulateGainM(
+  riseM: Float64Array,
+  noiseM: Float64Array,
+): Float64Array {
+  const gainM = new Float64Array(riseM.length);
+  let isAscending = false;
+  let extremeRow = 0;
+  for (let row = 1; row < riseM.length; row++) {
+    const hysteresisM = Math.min(
+      MAX_HYSTERESIS_M,
+      MIN_HYSTERESIS_M + HYSTERESIS_PER_NOISE * noiseM[row],
+    );
+    const deltaM = riseM[row] - riseM[extremeRow];
+    gainM[row] = gainM[row - 1];
+    if (deltaM > (isAscending ? 0 : hysteresisM)) {
+      // Credited where it was ridden, so that the difference of two rows is the gain between them.
+      for (let index = extremeRow + 1; index <= row; index++) {
+        gainM[index] = Math.max(
+          gainM[index - 1],
+          gainM[extremeRow] + riseM[index] - riseM[extremeRow],
+        );
+      }
+      isAscending = true;
+      extremeRow = row;
+    } else if (-deltaM > (isAscending ? hysteresisM : 0)) {
+      isAscending = false;
+      extremeRow = row;
+    }
+  }
+  return gainM;
+}
+
+function computeGrades(
+  distanceM: Float64Array,
+  riseM: Float64Array,
+): Float64Array {
+  const getRiseM = createWindowDelta(distanceM, riseM);
+  const lastStartM = Math.max(0, getTotal(distanceM) - GRADE_WINDOW_M);
+  return distanceM.map((centreM) => {
+    const startM = clamp(centreM - GRADE_WINDOW_M / 2, 0, lastStartM);
+    return getRiseM(startM, startM + GRADE_WINDOW_M) / GRADE_WINDOW_M;
+  });
+}
+
+export function computeElevation(motion: MotionColumns): ElevationColumns {
+  const { fixes, distanceM } = motion;
+  const altitudeM = new Float64Array(fixes.length).fill(NaN);
+  const riseM = new Float64Array(fixes.length);
+  const noiseM = new Float64Array(fixes.length);
+  const sections = findSections(motion);
+
+  sections.forEach((rows, sectionIndex) => {
+    const readingDistancesM = new Float64Array(
+      rows.map((row) => distanceM[row]),
+    );
+    const readings = smoothAltitudes(
+      readingDistancesM,
+      new Float64Array(rows.map((row) => fixes[row].altM!)),
+    );
+    const getAltitudeM = createInterpolator(
+      readingDistancesM,
+      readings.smoothedM,
+    );
+    const startRow = sectionIndex === 0 ? 0 : rows[0];
+    const endRow = sections[sectionIndex + 1]?.[0] ?? fixes.length;
+    const startRiseM = startRow === 0 ? 0 : riseM[startRow - 1];
+    for (let row = startRow, reading = 0; row < endRow; row++) {
+      if (reading + 1 < rows.length && rows[reading + 1] === row) reading++;
+      const smoothedM = getAltitudeM(distanceM[row]);
+      riseM[row] = startRiseM + (smoothedM - readings.smoothedM[0]);
+      noiseM[row] = readings.noiseM[reading];
+      if (
+        Math.abs(distanceM[row] - readingDistancesM[reading]) <=
+        MAX_CHARTED_GAP_M
+      )
+        altitudeM[row] = smoothedM;
+    }
+  });
+
+  return {
+    hasElevation: sections.length > 0,
+    altitudeM,
+    riseM,
+    gainM: accumulateGainM(riseM, noiseM),
+    grade: computeGrades(distanceM, riseM),
+  };
+}

@@ -1,0 +1,70 @@
+export function clamp(value: number, min: number, max: number): number {
+  return value < min ? min : value > max ? max : value;
+}
+
+/** `numerator / denominator`, or 0 when `denominator` is 0. */
+export function divideOrZero(numerator: number, denominator: number): number {
+  return denominator > 0 ? numerator / denominator : 0;
+}
+
+/** The final value of a cumulative column, or 0 when it is empty. */
+export function getTotal(column: ArrayLike<number>): number {
+  return column.length > 0 ? column[column.length - 1] : 0;
+}
+
+/**
+ * Linear interpolation of `ys` over the non-decreasing, non-empty `xs`, constant beyond their ends.
+ * It resumes from the previous query, so a sweep of queries takes linear time in total.
+ */
+export function createInterpolator(
+  xs: ArrayLike<number>,
+  ys: ArrayLike<number>,
+): (x: number) => number {
+  const lastIndex = xs.length - 1;
+  let index = 0;
+  return (x) => {
+    while (index < lastIndex && xs[index + 1] <= x) index++;
+    while (index > 0 && xs[index] > x) index--;
+    const offset = x - xs[index];
+    if (index === lastIndex || offset <= 0) return ys[index];
+    return (
+      ys[index] +
+      ((ys[index + 1] - ys[index]) * offset) / (xs[index + 1] - xs[index])
+    );
+  };
+}
+
+/** The change of `ys` between two values of `xs`, for a window that slides along them. */
+export function createWindowDelta(
+  xs: ArrayLike<number>,
+  ys: ArrayLike<number>,
+): (startX: number, endX: number) => number {
+  const getStartY = createInterpolator(xs, ys);
+  const getEndY = createInterpolator(xs, ys);
+  return (startX, endX) => getEndY(endX) - getStartY(startX);
+}
+
+/** A cumulative column that starts at 0. `getIncrement(row)` covers the interval from `row - 1` to `row`. */
+export function accumulateRows(
+  rowCount: number,
+  getIncrement: (row: number) => number,
+): Float64Array {
+  const totals = new Float64Array(rowCount);
+  for (let row = 1; row < rowCount; row++)
+    totals[row] = totals[row - 1] + getIncrement(row);
+  return totals;
+}
+
+/** Splits `items` into runs, with a new run wherever `isBreak` holds for two neighbours. */
+export function splitRuns<Item>(
+  items: readonly Item[],
+  isBreak: (previous: Item, item: Item) => boolean,
+): Item[][] {
+  const runs: Item[][] = [];
+  for (let start = 0, end = 1; end <= items.length; end++) {
+    if (end < items.length && !isBreak(items[end - 1], items[end])) continue;
+    runs.push(items.slice(start, end));
+    start = end;
+  }
+  return runs;
+}

@@ -1,0 +1,58 @@
+import { max } from 'd3-array';
+
+import { computeBestEfforts } from '@/lib/analysis/bestEfforts';
+import { createCleanTrack, getTrackTotals } from '@/lib/analysis/cleanTrack';
+import { detectClimbs } from '@/lib/analysis/climbs';
+import { divideOrZero, getTotal } from '@/lib/analysis/numeric';
+import { createRoute } from '@/lib/analysis/route';
+import { applyMedianFilter, createSeries } from '@/lib/analysis/series';
+import { computeSplits } from '@/lib/analysis/splits';
+import { SPLIT_LENGTH_M } from '@/lib/analysis/units';
+import { computeNormalizedPowerW, computeWork } from '@/lib/analysis/work';
+import type { RiderSetup } from '@/types/profile';
+import type { RideReport } from '@/types/report';
+import type { Fix } from '@/types/track';
+
+/** Increment when the same fixes would give a different report, so that stored reports are recomputed. */
+export const ANALYSIS_VERSION = 1;
+
+/** `fixes` is the trimmed range. Time and memory are linear in its length. */
+export function computeRideReport(
+  fixes: readonly Fix[],
+  setup: RiderSetup,
+): RideReport {
+  const track = createCleanTrack(fixes);
+  const totals = getTrackTotals(track);
+  const { powerSource, workJ } = computeWork(track, fixes, setup);
+  const avgPowerW = workJ && divideOrZero(getTotal(workJ), totals.movingTimeS);
+  const speedSeries = createSeries(
+    track.distanceM,
+    applyMedianFilter(track.speedMps),
+  );
+  return {
+    summary: {
+      ...totals,
+      avgSpeedMps: divideOrZero(totals.distanceM, totals.movingTimeS),
+      maxSpeedMps: max(speedSeries.values, (speedMps) => speedMps) ?? 0,
+      avgPowerW,
+      normalizedPowerW: workJ && computeNormalizedPowerW(track.movingS, workJ),
+      wattsPerKg:
+        avgPowerW !== null && setup.riderWeightKg
+          ? avgPowerW / setup.riderWeightKg
+          : null,
+      powerSource,
+      hasElevation: track.hasElevation,
+    },
+    splits: {
+      metric: computeSplits(track, SPLIT_LENGTH_M.metric),
+      imperial: computeSplits(track, SPLIT_LENGTH_M.imperial),
+    },
+    climbs: detectClimbs(track),
+    bestEfforts: computeBestEfforts(track, workJ),
+    route: createRoute(track),
+    speedSeries,
+    elevationSeries: track.hasElevation
+      ? createSeries(track.distanceM, track.altitudeM)
+      : null,
+  };
+}

@@ -1,0 +1,96 @@
+import { range, sort, sum } from 'd3-array';
+
+import type { CleanTrack } from '@/lib/analysis/cleanTrack';
+import { getDistanceM, wrapLongitude } from '@/lib/analysis/geometry';
+import type { Route, RoutePoint } from '@/types/report';
+
+export const MAX_ROUTE_POINTS = 1000;
+const MIN_MEAN_POINTS_PER_LINE = 5;
+
+/** Twice the triangle's area in square degrees. Nearby triangles rank as they do in square metres. */
+function getTriangleArea(a: RoutePoint, b: RoutePoint, c: RoutePoint): number {
+  return Math.abs(
+    wrapLongitude(b.lon - a.lon) * (c.lat - a.lat) -
+      wrapLongitude(c.lon - a.lon) * (b.lat - a.lat),
+  );
+}
+
+/** Largest-Triangle-Three-Buckets: keeps both ends, and the sharpest corner of each bucket between them. */
+function simplifyLine(line: RoutePoint[], bucketCount: number): RoutePoint[] {
+  const lastIndex = line.length - 1;
+  if (lastIndex - 1 <= bucketCount) return line;
+  const getBucketStart = (bucket: number) =>
+    Math.min(
+      lastIndex,
+      1 + Math.floor((bucket * (lastIndex - 1)) / bucketCount),
+    );
+  const points = [line[0]];
+  for (let bucket = 0; bucket < bucketCount; bucket++) {
+    const endIndex = getBucketStart(bucket + 1);
+    let cornerIndex = 0;
+    let maxArea = -1;
+    for (let index = getBucketStart(bucket); index < endIndex; index++) {
+      const area = getTriangleArea(points[bucket], line[index], line[endIndex]);
+      if (area <= maxArea) continue;
+      maxArea = area;
+      cornerIndex = index;
+    }
+    points.push(line[cornerIndex]);
+  }
+  return [...points, line[lastIndex]];
+}
+
+/** Closes the narrowest breaks, such as those of a unit that pauses at every traffic light. */
+function limitLineCount(route: Route, maxLineCount: number): Route {
+  if (route.length <= maxLineCount) return route;
+  const getBreakWidthM = (index: number) =>
+    getDistanceM(
+      route[index - 1][route[index - 1].length - 1],
+      route[index][0],
+    );
+  const widestBreaks = sort(
+    range(1, route.length),
+    (index) => -getBreakWidthM(index),
+  ).slice(0, maxLineCount - 1);
+  const starts = [0, ...sort(widestBreaks)];
+  return starts.map((start, index) =>
+    route.slice(start, starts[index + 1]).flat(),
+  );
+}
+
+/** Reduces `route` to at most `maxPointCount` points, in linear time. */
+export function simplifyRoute(route: Route, maxPointCount: number): Route {
+  const lines = limitLineCount(
+    route,
+    Math.floor(maxPointCount / MIN_MEAN_POINTS_PER_LINE),
+  );
+  const bucketsPerPoint =
+    (maxPointCount - 2 * lines.length) / sum(lines, (line) => line.length);
+  return lines.map((line) =>
+    simplifyLine(line, Math.floor(bucketsPerPoint * line.length)),
+  );
+}
+
+/** The ridden lines, without the drift at stops. A ride that never moved is a single point. */
+export function createRoute({
+  fixes,
+  segment,
+  distanceM,
+  grade,
+}: CleanTrack): Route {
+  const lines: Route = [];
+  fixes.forEach(({ lat, lon }, row) => {
+    if (segment[row] === lines.length) lines.push([]);
+    else if (distanceM[row] === distanceM[row - 1]) return;
+    lines[segment[row]].push({
+      lat,
+      lon,
+      distanceM: distanceM[row],
+      gradePct: 100 * grade[row],
+    });
+  });
+  const riddenLines = lines.filter((line) => line.length > 1);
+  return riddenLines.length > 0
+    ? simplifyRoute(riddenLines, MAX_ROUTE_POINTS)
+    : lines.slice(-1);
+}

@@ -1,0 +1,24 @@
+import type { Fix } from '@/types/track';
+
+/**
+ * How a point follows the previous one.
+ * - `continuous`: the time and the displacement are both real.
+ * - `jump`: the time is real, but the receiver corrected its position.
+ * - `restart`: a jump which shows that the positions since the last pause were wrong.
+ * - `pause`: neither counts. The first point has this link too.
+ */
+export type Link = 'continuous' | 'jump' | 'restart' | 'pause';
+
+/** A fix that passed the filter, with the ride's running totals at that fix. */
+export interface TrackPoint {
+  readonly fix: Fix;
+  /** Index of `fix` in the input. */
+  readonly idx: number;
+  readonly link: Link;
+  readonly elapsedS: number;
+  movingS: number;
+  distanceM: number;
+  /** The speed measured at this fix, which is drift unless `isUnderway`. */
+  speedMps: number;
+  isUnderway: boolean;
+}

@@ -1,0 +1,90 @@
+import { bisectLeft, bisectRight, bisectCenter } from 'd3-array';
+
+import {
+  createCleanTrack,
+  getTrackTotals,
+  type CleanTrack,
+} from '@/lib/analysis/cleanTrack';
+import { clamp, createInterpolator, getTotal } from '@/lib/analysis/numeric';
+import { createRoute } from '@/lib/analysis/route';
+import type { RideTotals, Route, TrimRange } from '@/types/report';
+import type { Fix } from '@/types/track';
+
+/** The least `trimEndIdx - trimStartIdx`. */
+export const MIN_TRIM_SPAN = 10;
+const MAX_PROFILE_POINTS = 300;
+
+/** An `idx` indexes the untrimmed fixes. A `fraction` is a share of the clock time without pauses. */
+export interface TrimPreview {
+  route: Route;
+  /** From the first movement to the last. */
+  suggestedRange: TrimRange;
+  /** Smoothed altitudes at evenly spaced fractions, from 0 to 1. */
+  profile: (number | null)[];
+  getIdxAtFraction(fraction: number): number;
+  getFractionAtIdx(idx: number): number;
+  getDistanceAtIdx(idx: number): number;
+  getElapsedAtIdx(idx: number): number;
+  getTotals(range: TrimRange): RideTotals;
+}
+
+function suggestRange(
+  { distanceM, sourceIdx }: CleanTrack,
+  lastIdx: number,
+): TrimRange {
+  const totalM = getTotal(distanceM);
+  if (totalM === 0 || lastIdx < MIN_TRIM_SPAN)
+    return { trimStartIdx: 0, trimEndIdx: lastIdx };
+  const trimStartIdx = Math.min(
+    sourceIdx[bisectRight(distanceM, 0) - 1],
+    lastIdx - MIN_TRIM_SPAN,
+  );
+  return {
+    trimStartIdx,
+    trimEndIdx: Math.max(
+      sourceIdx[bisectLeft(distanceM, totalM)],
+      trimStartIdx + MIN_TRIM_SPAN,
+    ),
+  };
+}
+
+function createProfile({ elapsedS, altitudeM }: CleanTrack): (number | null)[] {
+  const pointCount = Math.min(MAX_PROFILE_POINTS, elapsedS.length);
+  const intervalS = getTotal(elapsedS) / Math.max(1, pointCount - 1);
+  const getAltitudeM = createInterpolator(elapsedS, altitudeM);
+  return Array.from({ length: pointCount }, (_, index) => {
+    const valueM = getAltitudeM(index * intervalS);
+    return Number.isNaN(valueM) ? null : valueM;
+  });
+}
+
+/** Analyses the whole ride once, so that each query of a drag takes logarithmic time. */
+export function createTrimPreview(fixes: readonly Fix[]): TrimPreview {
+  const track = createCleanTrack(fixes);
+  const { sourceIdx, elapsedS, distanceM } = track;
+  const lastIdx = Math.max(0, fixes.length - 1);
+  const totalS = getTotal(elapsedS);
+  /** The last row at or before `idx`, or -1. */
+  const getRow = (idx: number) => bisectRight(sourceIdx, idx) - 1;
+  const getElapsedAtIdx = (idx: number) => elapsedS[getRow(idx)] ?? 0;
+
+  return {
+    route: createRoute(track),
+    suggestedRange: suggestRange(track, lastIdx),
+    profile: createProfile(track),
+    getIdxAtFraction: (fraction) =>
+      fraction > 0 && fraction < 1 && totalS > 0
+        ? sourceIdx[bisectCenter(elapsedS, fraction * totalS)]
+        : Math.round(clamp(fraction, 0, 1) * lastIdx),
+    getFractionAtIdx: (idx) =>
+      totalS > 0 ? getElapsedAtIdx(idx) / totalS : idx / Math.max(1, lastIdx),
+    getDistanceAtIdx: (idx) => distanceM[getRow(idx)] ?? 0,
+    getElapsedAtIdx,
+    getTotals: ({ trimStartIdx, trimEndIdx }) =>
+      getTrackTotals(
+        track,
+        bisectLeft(sourceIdx, trimStartIdx),
+        getRow(trimEndIdx),
+      ),
+  };
+}
