@@ -2,6 +2,11 @@ import type { Route } from '@/types/report';
 import type { LatLon } from '@/types/track';
 import type { Units } from '@/types/profile';
 
+export interface DistanceRange {
+  startDistanceM: number;
+  endDistanceM: number;
+}
+
 export interface MapMarker extends LatLon {
   id: string;
   color: string;
@@ -14,6 +19,6 @@ export interface RouteMapProps {
   height: number;
   accessibilityLabel: string;
   /** The route outside this range is dimmed, and start and finish move to its ends. */
-  highlightRange?: { startDistanceM: number; endDistanceM: number };
+  highlightRange?: DistanceRange;
   markers?: MapMarker[];
 }
