@@ -12,7 +12,7 @@ const NATIVE_IMPORTS = {
 };
 const IMPURE_IMPORTS = {
   regex:
-    '^(react|expo|@expo|@react-|@reduxjs|firebase|@firebase|node:|@/(app|components|hooks)/|@/lib/(?!(analysis|formats|contracts|text)/))',
+    '^(react|expo|@expo|@react-|@reduxjs|firebase|@firebase|node:|@/(app|components|hooks)/|@/lib/(?!(analysis|formats|contracts|drawing|text)/))',
   message: 'Pure modules import no React, Expo, Firebase or Node code.',
 };
 
@@ -35,7 +35,7 @@ module.exports = defineConfig([
     rules: { '@typescript-eslint/no-explicit-any': 'error' },
   },
   {
-    files: ['lib/{analysis,formats,contracts,text}/**', 'constants/**'],
+    files: ['lib/{analysis,formats,contracts,drawing,text}/**', 'constants/**'],
     rules: restrictImports(DEV_IMPORTS, NATIVE_IMPORTS, IMPURE_IMPORTS),
   },
   { files: ['index.ts', 'lib/native/**'], rules: restrictImports(DEV_IMPORTS) },

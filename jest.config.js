@@ -1,4 +1,5 @@
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+const transform = { '\\.mjs$': 'babel-jest' };
 
 // These packages ship ES modules only, or resolve to them under React Native's export conditions.
 const ES_MODULE_PACKAGES = [
@@ -28,6 +29,7 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/__tests__/{unit,integration}/**/*.test.ts'],
       moduleNameMapper,
+      transform: { ...transform, '\\.[jt]sx?$': 'babel-jest' },
       transformIgnorePatterns: createIgnorePatterns(ES_MODULE_PACKAGES),
     },
     {
@@ -36,6 +38,7 @@ module.exports = {
       testMatch: ['<rootDir>/__tests__/native/**/*.test.{ts,tsx}'],
       resolver: 'react-native-worklets/jest/resolver.js',
       moduleNameMapper,
+      transform,
       transformIgnorePatterns: createIgnorePatterns([
         ...ES_MODULE_PACKAGES,
         ...REACT_NATIVE_PACKAGES,

@@ -1,4 +1,8 @@
-export const BRAND = { accent: '#1F2A7A', companion: '#FFD8A8' } as const;
+export const BRAND = {
+  accent: '#1F2A7A',
+  companion: '#FFD8A8',
+  companionDeep: '#FFBC73',
+} as const;
 
 /** For lines, bars and icons. Too light for text on white. */
 export const METRIC_COLORS = {
@@ -34,6 +38,8 @@ const LIGHT_COLORS = {
   warning: '#A34900',
   error: '#C70014',
   onError: '#FFFFFF',
+  /** The fill of the stop button, under white text in both themes. */
+  stop: '#D70015',
   scrim: 'rgba(8, 10, 32, 0.62)',
 };
 
@@ -58,6 +64,7 @@ const DARK_COLORS: ThemeColors = {
   warning: '#FF9F0A',
   error: '#FF6B61',
   onError: '#1A0000',
+  stop: '#D70015',
   scrim: 'rgba(0, 0, 0, 0.72)',
 };
 

@@ -1,0 +1,47 @@
+import { setupListeners } from '@reduxjs/toolkit/query';
+import { useEffect, useState } from 'react';
+import { AppState, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Provider } from 'react-redux';
+
+import { AppRoot } from '@/app/AppRoot';
+import { ServicesContext } from '@/hooks/useServices';
+import type { Services } from '@/lib/services';
+import { connectStore, createAppStore } from '@/lib/store/createAppStore';
+
+interface AppProps {
+  services: Services;
+  /** Called when the first screen can be drawn. */
+  onReady?: () => void;
+}
+
+/** The entry point supplies the services and the safe-area contexts. */
+export function App({ services, onReady }: AppProps) {
+  const [store] = useState(() => createAppStore(services));
+
+  useEffect(() => connectStore(store, services), [store, services]);
+  useEffect(
+    () =>
+      setupListeners(store.dispatch, (dispatch, { onFocus, onFocusLost }) => {
+        const subscription = AppState.addEventListener('change', (state) =>
+          dispatch(state === 'active' ? onFocus() : onFocusLost()),
+        );
+        return () => subscription.remove();
+      }),
+    [store],
+  );
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <ServicesContext value={services}>
+        <Provider store={store}>
+          <AppRoot onReady={onReady} />
+        </Provider>
+      </ServicesContext>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

@@ -1,0 +1,72 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useSelector } from 'react-redux';
+
+import { EventsScreen } from '@/app/events/EventsScreen';
+import { LogScreen } from '@/app/log/LogScreen';
+import { TabBar } from '@/app/navigation/TabBar';
+import { ReportScreen } from '@/app/report/ReportScreen';
+import { TrimScreen } from '@/app/report/TrimScreen';
+import { LiveRideScreen } from '@/app/ride/LiveRideScreen';
+import { RideScreen } from '@/app/ride/RideScreen';
+import { SettingsScreen } from '@/app/settings/SettingsScreen';
+import { DialogHost } from '@/components/ui/DialogHost';
+import { useTheme } from '@/hooks/useTheme';
+import { selectHasActiveRide } from '@/lib/store/recordingSlice';
+import type { StackParamList, TabParamList } from '@/types/navigation';
+
+const Stack = createNativeStackNavigator<StackParamList>();
+const Tab = createBottomTabNavigator<TabParamList>();
+
+function TabNavigator() {
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tab.Screen name="Ride" component={RideScreen} />
+      <Tab.Screen name="Log" component={LogScreen} />
+      <Tab.Screen name="Events" component={EventsScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}
+
+export function RootNavigator() {
+  const { colors, isDark } = useTheme();
+  const hasActiveRide = useSelector(selectHasActiveRide);
+  const theme = {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: { ...DefaultTheme.colors, background: colors.screen },
+  };
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <DialogHost>
+        <Stack.Navigator
+          initialRouteName={hasActiveRide ? 'LiveRide' : 'Tabs'}
+          screenOptions={{ headerShown: false }}
+        >
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen
+            name="LiveRide"
+            component={LiveRideScreen}
+            options={{ animation: 'fade' }}
+          />
+          {/* The swipe that goes back would compete with a drag on a chart or a trim handle. */}
+          <Stack.Screen
+            name="Report"
+            component={ReportScreen}
+            options={{ fullScreenGestureEnabled: false }}
+          />
+          <Stack.Screen
+            name="Trim"
+            component={TrimScreen}
+            options={{ gestureEnabled: false }}
+          />
+        </Stack.Navigator>
+      </DialogHost>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ComponentProps } from 'react';
+
+import { DistanceChart } from '@/components/charts/DistanceChart';
+import { AppText } from '@/components/ui/AppText';
+import { TitledCard } from '@/components/ui/Card';
+import type { IconName } from '@/components/ui/Icon';
+import { METRIC_COLORS } from '@/constants/themes';
+import { useProfile } from '@/hooks/useProfile';
+import { getSeriesValueAt } from '@/lib/drawing/series';
+import { formatQuantity, QUANTITIES } from '@/lib/text/quantities';
+
+type ChartProps = ComponentProps<typeof DistanceChart>;
+
+interface ChartCardProps extends Pick<
+  ChartProps,
+  | 'series'
+  | 'totalDistanceM'
+  | 'startsAtZero'
+  | 'highlights'
+  | 'cursorDistanceM'
+  | 'onCursorChange'
+> {
+  title: string;
+  icon: IconName;
+  kind: 'speed' | 'elevation';
+  /** The least range of the value axis, in SI units. */
+  minSiSpan?: number;
+}
+
+export function ChartCard({
+  title,
+  icon,
+  kind,
+  minSiSpan = 0,
+  ...chartProps
+}: ChartCardProps) {
+  const { units } = useProfile();
+  const { series, cursorDistanceM } = chartProps;
+  const { factor, unit } = QUANTITIES[kind][units];
+  const readout =
+    cursorDistanceM === null
+      ? null
+      : `${formatQuantity(kind, getSeriesValueAt(series, cursorDistanceM), units)} at ${formatQuantity('distance', cursorDistanceM, units)}`;
+
+  return (
+    <TitledCard
+      title={title}
+      icon={icon}
+      color={METRIC_COLORS[kind]}
+      accessory={
+        <AppText variant="small" color={readout ? 'text' : 'textMuted'}>
+          {readout ?? unit}
+        </AppText>
+      }
+    >
+      <DistanceChart
+        {...chartProps}
+        height={160}
+        units={units}
+        color={METRIC_COLORS[kind]}
+        valueFactor={factor}
+        minValueSpan={minSiSpan * factor}
+        accessibilityLabel={`${title} chart`}
+        accessibilityValueText={readout ?? 'No point selected'}
+      />
+    </TitledCard>
+  );
+}

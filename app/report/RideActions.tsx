@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { ActionDialog } from '@/components/ui/ActionDialog';
+import { Button } from '@/components/ui/Button';
+import { InputDialog } from '@/components/ui/InputDialog';
+import { Row, RowGroup } from '@/components/ui/RowGroup';
+import { useDialog } from '@/hooks/useDialog';
+import { MIN_TRIM_SPAN } from '@/lib/analysis/trimPreview';
+import { rideNameSchema } from '@/lib/contracts/inputs';
+import {
+  useDeleteRideMutation,
+  useRenameRideMutation,
+} from '@/lib/store/rideEndpoints';
+import type { Ride } from '@/types/ride';
+
+/** The frequent actions, for the header. */
+export function EditButtons({ ride }: { ride: Ride }) {
+  const navigation = useNavigation();
+  const { showDialog } = useDialog();
+  const [renameRide] = useRenameRideMutation();
+  const renameDialog = (
+    <InputDialog
+      title="Rename ride"
+      icon="pencil-outline"
+      field={{ label: 'Ride name' }}
+      schema={rideNameSchema}
+      initialText={ride.name}
+      onSubmit={(name) => renameRide({ rideId: ride.id, name }).unwrap()}
+    />
+  );
+  return (
+    <>
+      <Button
+        label="Rename"
+        icon="pencil-outline"
+        isLabelHidden
+        variant="onScreen"
+        onPress={() => showDialog(renameDialog)}
+      />
+      {ride.fixCount > MIN_TRIM_SPAN && (
+        <Button
+          label="Trim"
+          icon="content-cut"
+          isLabelHidden
+          variant="onScreen"
+          onPress={() => navigation.navigate('Trim', { rideId: ride.id })}
+        />
+      )}
+    </>
+  );
+}
+
+export function RideActions({ ride }: { ride: Ride }) {
+  const navigation = useNavigation();
+  const { showDialog } = useDialog();
+  const [deleteRide] = useDeleteRideMutation();
+
+  async function deleteAndLeave() {
+    await deleteRide(ride.id).unwrap();
+    navigation.goBack();
+  }
+
+  const deleteDialog = (
+    <ActionDialog
+      icon="trash-can-outline"
+      tone="error"
+      title="Delete this ride?"
+      message={`“${ride.name}” and its route will be erased. This can’t be undone.`}
+      actions={[
+        {
+          label: 'Delete ride',
+          variant: 'destructive',
+          onPress: deleteAndLeave,
+        },
+      ]}
+    />
+  );
+  return (
+    <RowGroup>
+      <Row
+        icon="trash-can-outline"
+        label="Delete"
+        isDestructive
+        onPress={() => showDialog(deleteDialog)}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,70 @@
+import { useMemo, useState } from 'react';
+
+import { ChartCard } from '@/app/report/ChartCard';
+import { MapCard } from '@/components/map/MapCard';
+import { METRIC_COLORS } from '@/constants/themes';
+import { getRoutePointAt } from '@/lib/drawing/route';
+import type { RideReport } from '@/types/report';
+
+/** A smaller range would draw the noise of a flat ride as hills. */
+const MIN_ELEVATION_SPAN_M = 60;
+
+/** The map and the charts, which share one cursor. They are adjacent so that a touch on a chart shows on the map. */
+export function RouteExplorer({ report }: { report: RideReport }) {
+  const [cursorDistanceM, setCursorDistanceM] = useState<number | null>(null);
+  const cursorPoint =
+    cursorDistanceM === null
+      ? null
+      : getRoutePointAt(report.route, cursorDistanceM);
+  const climbRanges = useMemo(
+    () =>
+      report.climbs.map(({ startDistanceM, lengthM }) => ({
+        startDistanceM,
+        endDistanceM: startDistanceM + lengthM,
+      })),
+    [report.climbs],
+  );
+  const sharedProps = {
+    totalDistanceM: report.summary.distanceM,
+    cursorDistanceM,
+    onCursorChange: setCursorDistanceM,
+  };
+
+  return (
+    <>
+      <MapCard
+        route={report.route}
+        height={250}
+        accessibilityLabel="Map of the route"
+        markers={
+          cursorPoint
+            ? [{ ...cursorPoint, id: 'cursor', color: METRIC_COLORS.distance }]
+            : []
+        }
+      />
+      {report.summary.distanceM > 0 && (
+        <>
+          <ChartCard
+            title="Speed"
+            icon="speedometer"
+            kind="speed"
+            series={report.speedSeries}
+            startsAtZero
+            {...sharedProps}
+          />
+          {report.elevationSeries && (
+            <ChartCard
+              title="Elevation"
+              icon="image-filter-hdr"
+              kind="elevation"
+              series={report.elevationSeries}
+              minSiSpan={MIN_ELEVATION_SPAN_M}
+              highlights={climbRanges}
+              {...sharedProps}
+            />
+          )}
+        </>
+      )}
+    </>
+  );
+}

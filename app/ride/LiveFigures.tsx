@@ -1,0 +1,102 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { AppText, type TextVariant } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { MetricLabel } from '@/components/ui/Metric';
+import { SPACING } from '@/constants/design';
+import { METRIC_COLORS, type Metric } from '@/constants/themes';
+import { useProfile } from '@/hooks/useProfile';
+import { formatNumber, getQuantityParts } from '@/lib/text/quantities';
+import { formatStopwatch } from '@/lib/text/time';
+import type { LiveStats } from '@/types/report';
+
+/** Below this width, "10:00:00" does not fit half the screen at the display size. */
+const MIN_DISPLAY_WIDTH = 430;
+
+interface FigureProps {
+  label: string;
+  metric: Metric;
+  value: string;
+  unit?: string;
+  isPrimary?: boolean;
+}
+
+function Figure({ label, metric, value, unit = '', isPrimary }: FigureProps) {
+  const { width } = useSafeAreaFrame();
+  const maxDisplayLength = Math.floor((8 * width) / MIN_DISPLAY_WIDTH);
+  const secondaryVariant: TextVariant =
+    value.length > maxDisplayLength ? 'metric' : 'display';
+  return (
+    <Card
+      accessible
+      role="group"
+      aria-label={`${label}: ${value} ${unit}`.trim()}
+      style={[styles.figure, isPrimary ? styles.primary : styles.secondary]}
+    >
+      <MetricLabel label={label} color={METRIC_COLORS[metric]} />
+      <AppText
+        variant={isPrimary ? 'hero' : secondaryVariant}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {value}
+      </AppText>
+      <AppText variant="strong" color="textMuted">
+        {unit || ' '}
+      </AppText>
+    </Card>
+  );
+}
+
+export function LiveFigures({ stats }: { stats: LiveStats }) {
+  const { units } = useProfile();
+  return (
+    <>
+      <Figure
+        isPrimary
+        label="Speed"
+        metric="speed"
+        {...getQuantityParts('speed', stats.speedMps, units)}
+      />
+      <View style={styles.row}>
+        <Figure
+          label="Distance"
+          metric="distance"
+          {...getQuantityParts('distance', stats.distanceM, units)}
+        />
+        <Figure
+          label="Moving time"
+          metric="time"
+          value={formatStopwatch(stats.movingTimeS)}
+        />
+      </View>
+      <View style={styles.row}>
+        <Figure
+          label="Average"
+          metric="speed"
+          {...getQuantityParts('speed', stats.avgSpeedMps, units)}
+        />
+        <Figure
+          label="Grade"
+          metric="elevation"
+          value={formatNumber(stats.gradePct, 1)}
+          unit="%"
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 1, flexDirection: 'row', gap: SPACING.md },
+  figure: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 0,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.sm,
+  },
+  primary: { flexGrow: 2 },
+  secondary: { flex: 1 },
+});

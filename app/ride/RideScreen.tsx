@@ -1,0 +1,63 @@
+import { Image, StyleSheet } from 'react-native';
+
+import { RideListItem } from '@/app/log/RideListItem';
+import { GpsStatus } from '@/app/ride/GpsStatus';
+import { StartButton } from '@/app/ride/StartButton';
+import { useStartRide } from '@/app/ride/useStartRide';
+import { AppText } from '@/components/ui/AppText';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { SPACING } from '@/constants/design';
+import { useListRidesInfiniteQuery } from '@/lib/store/rideEndpoints';
+
+export function RideScreen() {
+  const { startRide, isStarting, failureMessage } = useStartRide();
+  const ridesQuery = useListRidesInfiniteQuery();
+  const lastRide = ridesQuery.data?.pages[0]?.at(0);
+  return (
+    <Screen
+      title="Wheelwake"
+      leading={
+        <Image
+          aria-hidden
+          source={require('@/assets/images/logo-mark.png')}
+          resizeMode="contain"
+          style={styles.logo}
+        />
+      }
+    >
+      <GpsStatus />
+      {failureMessage && (
+        <Notice
+          icon="alert-circle-outline"
+          tone="error"
+          title="The ride didn’t start"
+          message={failureMessage}
+        />
+      )}
+      <StartButton isBusy={isStarting} onPress={startRide} />
+      {lastRide && (
+        <>
+          <SectionTitle title="Last ride" />
+          <RideListItem ride={lastRide} />
+        </>
+      )}
+      {ridesQuery.isSuccess && !lastRide && (
+        <AppText color="onScreenMuted" style={styles.hint}>
+          Press Start, lock your phone and put it in a pocket. No account
+          needed.
+        </AppText>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  logo: { width: 40, height: 40 },
+  hint: {
+    textAlign: 'center',
+    paddingHorizontal: SPACING.xl,
+    paddingBottom: SPACING.xl,
+  },
+});

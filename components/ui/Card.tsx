@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { IconBadge, type IconName } from '@/components/ui/Icon';
+import { RADIUS, SPACING } from '@/constants/design';
+import { useTheme } from '@/hooks/useTheme';
+
+export function Card({ style, ...viewProps }: ViewProps) {
+  const { colors } = useTheme();
+  return (
+    <View
+      {...viewProps}
+      style={[styles.card, { backgroundColor: colors.card }, style]}
+    />
+  );
+}
+
+interface TitledCardProps {
+  title: string;
+  icon: IconName;
+  /** Defaults to the accent colour. */
+  color?: string;
+  /** Shown at the end of the title row. */
+  accessory?: ReactNode;
+  children: ReactNode;
+}
+
+export function TitledCard({
+  title,
+  icon,
+  color,
+  accessory,
+  children,
+}: TitledCardProps) {
+  const { colors } = useTheme();
+  return (
+    <Card role="region" aria-label={title}>
+      <View style={styles.header}>
+        <IconBadge name={icon} color={color ?? colors.accent} />
+        <AppText variant="heading" role="heading" style={styles.title}>
+          {title}
+        </AppText>
+        {accessory}
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    borderRadius: RADIUS.card,
+    padding: SPACING.lg,
+    gap: SPACING.md,
+    overflow: 'hidden',
+  },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 10,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,108 @@
+import { useEffect, type ReactNode } from 'react';
+import {
+  BackHandler,
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import type { Tone } from '@/components/ui/Chip';
+import { IconBadge, type IconName } from '@/components/ui/Icon';
+import { SPACING } from '@/constants/design';
+import { useDialog } from '@/hooks/useDialog';
+import { useTheme } from '@/hooks/useTheme';
+
+export interface DialogProps {
+  title: string;
+  icon: IconName;
+  tone?: Tone;
+  message?: string;
+}
+
+/** The frame of every dialog. A touch outside it does not close it, so typed text is not lost by accident. */
+export function Dialog({
+  title,
+  icon,
+  tone = 'accent',
+  message,
+  children,
+}: DialogProps & { children: ReactNode }) {
+  const { colors } = useTheme();
+  const { closeDialog } = useDialog();
+  const { top, bottom } = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        closeDialog();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, [closeDialog]);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+    >
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={{ marginTop: top, marginBottom: bottom }}
+        contentContainerStyle={styles.backdrop}
+      >
+        <Card
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={closeDialog}
+          style={styles.card}
+        >
+          <View style={[styles.toneBar, { backgroundColor: colors[tone] }]} />
+          <View style={styles.introduction}>
+            <IconBadge name={icon} color={colors[tone]} size={52} />
+            <AppText variant="heading" role="heading" style={styles.text}>
+              {title}
+            </AppText>
+            {message && (
+              <AppText color="textMuted" style={styles.text}>
+                {message}
+              </AppText>
+            )}
+          </View>
+          {children}
+        </Card>
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: SPACING.lg,
+  },
+  card: {
+    width: '100%',
+    maxWidth: 350,
+    padding: 20,
+    paddingTop: SPACING.xl,
+    gap: SPACING.sm,
+  },
+  toneBar: { position: 'absolute', top: 0, left: 0, right: 0, height: 4 },
+  introduction: {
+    alignItems: 'center',
+    gap: SPACING.sm,
+    marginBottom: SPACING.sm,
+  },
+  text: { textAlign: 'center', maxWidth: '100%' },
+});

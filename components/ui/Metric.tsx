@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, type TextVariant } from '@/components/ui/AppText';
+import { SPACING } from '@/constants/design';
+
+interface MetricProps {
+  label: string;
+  value: string;
+  unit?: string;
+  /** The colour of the dot beside the label. */
+  color?: string;
+  size?: 'large' | 'small';
+}
+
+const VALUE_VARIANTS: Record<'large' | 'small', TextVariant> = {
+  large: 'metric',
+  small: 'heading',
+};
+
+/** A heavy number over a small label, read as one phrase by a screen reader. */
+export function Metric({
+  label,
+  value,
+  unit = '',
+  color,
+  size = 'large',
+}: MetricProps) {
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${value} ${unit}`.trim()}
+      style={styles[size]}
+    >
+      <AppText variant={VALUE_VARIANTS[size]}>
+        {value}
+        {unit !== '' && (
+          <AppText
+            variant={size === 'large' ? 'strong' : 'caption'}
+            color="textMuted"
+            style={styles.unit}
+          >
+            {` ${unit}`}
+          </AppText>
+        )}
+      </AppText>
+      <MetricLabel label={label} color={color} />
+    </View>
+  );
+}
+
+export function MetricLabel({
+  label,
+  color,
+}: Pick<MetricProps, 'label' | 'color'>) {
+  return (
+    <View style={styles.labelRow}>
+      {color && <View style={[styles.dot, { backgroundColor: color }]} />}
+      <AppText variant="label" color="textMuted" style={styles.label}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+/** Two large metrics or three small ones in each row. */
+export function MetricGrid({ children }: { children: ReactNode }) {
+  return <View style={styles.grid}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.lg },
+  large: { width: '50%' },
+  small: { flexGrow: 1, minWidth: '33%' },
+  unit: { letterSpacing: 0 },
+  labelRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  label: { flexShrink: 1 },
+  dot: { width: 8, height: 8, borderRadius: 4 },
+});

@@ -1,0 +1,31 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+
+import type { Services } from '@/lib/services';
+import { api } from '@/lib/store/api';
+import { recordingSlice, setActiveRide } from '@/lib/store/recordingSlice';
+
+export function createAppStore(services: Services) {
+  return configureStore({
+    reducer: combineSlices(api, recordingSlice),
+    middleware: (getDefaultMiddleware) =>
+      // The development checks walk every cached report on each fix.
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(api.middleware),
+  });
+}
+
+export type AppStore = ReturnType<typeof createAppStore>;
+
+/** Keeps `store` up to date with the services, until the returned function is called. */
+export function connectStore(
+  store: AppStore,
+  { recorder }: Services,
+): () => void {
+  store.dispatch(setActiveRide(recorder.getActiveRide()));
+  return recorder.subscribe((activeRide) =>
+    store.dispatch(setActiveRide(activeRide)),
+  );
+}
