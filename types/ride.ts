@@ -31,6 +31,8 @@ export interface ActiveRide {
   id: string;
   status: 'recording' | 'paused';
   startedAt: number;
+  /** Clock time of the start or of the latest resume. */
+  resumedAt: number;
   fixCount: number;
   /** Clock time at which the newest stored fix arrived. */
   lastFixAt: number | null;

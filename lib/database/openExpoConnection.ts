@@ -17,7 +17,8 @@ export async function openExpoConnection(): Promise<SqlConnection> {
           );
         return await result.getAllAsync();
       } finally {
-        await statement.finalizeAsync();
+        // sqlite3_finalize fails only after a failed step, whose error is the more specific.
+        await statement.finalizeAsync().catch(() => {});
       }
     },
   };

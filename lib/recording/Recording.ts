@@ -8,7 +8,7 @@ import {
   type ActiveRideRow,
 } from '@/lib/database/schema';
 import { FixFilter } from '@/lib/recording/FixFilter';
-import { isPaused } from '@/lib/recording/timeline';
+import { getResumedAt, isPaused } from '@/lib/recording/timeline';
 import { toFix } from '@/lib/recording/toFix';
 import type { RawLocation } from '@/types/location';
 import type { ActiveRide, Pause } from '@/types/ride';
@@ -70,6 +70,7 @@ export class Recording {
       id: ride.id,
       status: isPaused(ride) ? 'paused' : 'recording',
       startedAt: ride.startedAt,
+      resumedAt: getResumedAt(ride),
       fixCount: lastStoredRow ? lastStoredRow.idx + 1 : 0,
       lastFixAt: lastStoredRow?.receivedAt ?? null,
       stats: this.analyzer.getStats(),
@@ -157,12 +158,6 @@ export class Recording {
 
   private getLastActivityAt(): number {
     const lastRow = this.unwrittenRows.at(-1) ?? this.lastStoredRow;
-    const lastResume = this.ride.pauses.findLast(
-      (pause) => pause.resumedAt !== null,
-    );
-    return Math.max(
-      lastRow?.receivedAt ?? this.ride.startedAt,
-      lastResume?.resumedAt ?? -Infinity,
-    );
+    return Math.max(lastRow?.receivedAt ?? 0, getResumedAt(this.ride));
   }
 }

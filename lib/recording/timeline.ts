@@ -9,6 +9,10 @@ export interface Timeline {
 export const isPaused = ({ pauses }: Timeline) =>
   pauses.at(-1)?.resumedAt === null;
 
+/** The start, or the latest resume. */
+export const getResumedAt = ({ startedAt, pauses }: Timeline) =>
+  pauses.at(-1)?.resumedAt ?? pauses.at(-2)?.resumedAt ?? startedAt;
+
 /** Null while the ride is paused. */
 export const getCurrentSegmentIndex = (timeline: Timeline) =>
   isPaused(timeline) ? null : timeline.pauses.length;
