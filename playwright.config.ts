@@ -3,8 +3,8 @@ import which from 'which';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
-const { CI, CHROMIUM_PATH, E2E_BASE_URL, E2E_PORT = '8090' } = process.env;
-const baseURL = E2E_BASE_URL ?? `http://localhost:${E2E_PORT}`;
+const port = process.env.E2E_PORT ?? '8090';
+const baseURL = process.env.E2E_BASE_URL ?? `http://localhost:${port}`;
 
 function findChromium(): string {
   for (const command of CHROMIUM_COMMANDS) {
@@ -18,9 +18,9 @@ function findChromium(): string {
 
 export default defineConfig({
   testDir: '__tests__/e2e',
-  outputDir: `test-results/${E2E_PORT}`,
+  outputDir: `test-results/${port}`,
   fullyParallel: true,
-  forbidOnly: Boolean(CI),
+  forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 15_000 },
@@ -31,12 +31,14 @@ export default defineConfig({
     viewport: { width: 1100, height: 960 },
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: CHROMIUM_PATH ?? findChromium() },
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+    },
   },
-  webServer: E2E_BASE_URL
+  webServer: process.env.E2E_BASE_URL
     ? undefined
     : {
-        command: `npx tsx dev/scripts/serveBuild.ts ${E2E_PORT}`,
+        command: `npx tsx dev/scripts/serveBuild.ts ${port}`,
         url: baseURL,
         timeout: 600_000,
       },

@@ -1,4 +1,4 @@
-import { mean } from 'd3-array';
+import { blur, mean, sum } from 'd3-array';
 
 import { offsetPosition } from '@/dev/routes/offsetPosition';
 import {
@@ -9,7 +9,8 @@ import {
 import type { LatLon } from '@/types/track';
 
 export const ROAD_STEP_M = 5;
-const MIN_TURN_RADIUS_M = 14;
+const SWITCHBACK_RADIUS_M = 16;
+const JUNCTION_RADIUS_M = 60;
 const MEAN_JUNCTION_SPACING_M = 700;
 const SWITCHBACK_ANGLE_RAD = 1.3;
 
@@ -30,6 +31,8 @@ export interface RoadPlan {
   sections: RoadSection[];
   /** Standard deviation of the grade around each section's gradePct. */
   gradeNoisePct: number;
+  /** Distance over which one section's grade blends into the next, on each side. */
+  gradeBlendM: number;
   /** The road ends at the position and altitude of its start. */
   isLoop: boolean;
 }
@@ -48,37 +51,59 @@ interface RoadStep {
   gradePct: number;
 }
 
+/** The road's general direction at each fraction of its length. The harmonics keep a loop from being a circle. */
+function createCourse(totalTurnRad: number, random: Random) {
+  const startHeadingRad = random() * 2 * Math.PI;
+  const harmonics = [2, 3, 5, 8].map((order) => ({ order, phase: random() }));
+  return (fraction: number) =>
+    startHeadingRad +
+    totalTurnRad * fraction +
+    sum(
+      harmonics,
+      ({ order, phase }) =>
+        Math.sin(totalTurnRad * order * fraction + 2 * Math.PI * phase) /
+        Math.sqrt(order),
+    );
+}
+
 function generateSteps(plan: RoadPlan, random: Random): RoadStep[] {
   const stepSections = plan.sections.flatMap((section) =>
     Array<RoadSection>(section.lengthM / ROAD_STEP_M).fill(section),
   );
   const sampleBendRad = createCorrelatedNoise(random, 0.4, 30);
   const sampleGradePct = createCorrelatedNoise(random, plan.gradeNoisePct, 20);
-  const startHeadingRad = random() * 2 * Math.PI;
-  const totalTurnRad = plan.isLoop ? 2 * Math.PI : Math.PI / 2;
-  const maxTurnRad = ROAD_STEP_M / MIN_TURN_RADIUS_M;
+  const getCourseRad = createCourse(
+    plan.isLoop ? 2 * Math.PI : Math.PI / 2,
+    random,
+  );
+  const gradesPct = blur(
+    stepSections.map((section) => section.gradePct),
+    plan.gradeBlendM / ROAD_STEP_M,
+  );
   let deviationRad = 0;
   let targetDeviationRad = 0;
   let nextTurnM = MEAN_JUNCTION_SPACING_M;
 
-  return stepSections.map(({ gradePct, hasSwitchbacks }, index) => {
+  return stepSections.map(({ hasSwitchbacks }, index) => {
     if (index * ROAD_STEP_M >= nextTurnM) {
       const side = targetDeviationRad > 0 ? -1 : 1;
       targetDeviationRad =
-        side * (hasSwitchbacks ? SWITCHBACK_ANGLE_RAD : 0.8 * random());
+        side * (hasSwitchbacks ? SWITCHBACK_ANGLE_RAD : 0.6 * random());
       nextTurnM +=
         (0.5 + random()) * MEAN_JUNCTION_SPACING_M * (hasSwitchbacks ? 0.6 : 1);
     }
+    const maxTurnRad =
+      ROAD_STEP_M / (hasSwitchbacks ? SWITCHBACK_RADIUS_M : JUNCTION_RADIUS_M);
     deviationRad += Math.max(
       -maxTurnRad,
       Math.min(maxTurnRad, targetDeviationRad - deviationRad),
     );
     // Bends fade out as the deviation grows, so that the legs of a switchback do not cross.
     const bendRad = sampleBendRad() * Math.cos(deviationRad);
-    const courseRad = (totalTurnRad * index) / stepSections.length;
+    const courseRad = getCourseRad(index / stepSections.length);
     return {
-      headingRad: startHeadingRad + courseRad + deviationRad + bendRad,
-      gradePct: gradePct + sampleGradePct(),
+      headingRad: courseRad + deviationRad + bendRad,
+      gradePct: gradesPct[index] + sampleGradePct(),
     };
   });
 }

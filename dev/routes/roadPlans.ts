@@ -5,7 +5,8 @@ const VALLEY_START = { lat: 45.32, lon: 5.61, altM: 310 };
 export const HILLY_LOOP: RoadPlan = {
   seed: 11,
   start: VALLEY_START,
-  gradeNoisePct: 0.7,
+  gradeNoisePct: 1.2,
+  gradeBlendM: 120,
   isLoop: true,
   sections: [
     { lengthM: 2200, gradePct: 0.3 },
@@ -27,7 +28,8 @@ export const HILLY_LOOP: RoadPlan = {
 export const MOUNTAIN_LOOP: RoadPlan = {
   seed: 23,
   start: { lat: 45.12, lon: 6.05, altM: 720 },
-  gradeNoisePct: 0.9,
+  gradeNoisePct: 1.4,
+  gradeBlendM: 500,
   isLoop: true,
   sections: [
     { lengthM: 12_000, gradePct: 0.5 },
@@ -50,6 +52,7 @@ export const FLAT_ROAD: RoadPlan = {
   seed: 5,
   start: VALLEY_START,
   gradeNoisePct: 0.15,
+  gradeBlendM: 0,
   isLoop: false,
   sections: [{ lengthM: 5000, gradePct: 0 }],
 };
@@ -58,6 +61,7 @@ export const SINGLE_CLIMB: RoadPlan = {
   seed: 6,
   start: VALLEY_START,
   gradeNoisePct: 0,
+  gradeBlendM: 0,
   isLoop: false,
   sections: [
     { lengthM: 1000, gradePct: 0 },
@@ -70,6 +74,7 @@ export const ROLLING_ROAD: RoadPlan = {
   seed: 8,
   start: VALLEY_START,
   gradeNoisePct: 0.5,
+  gradeBlendM: 120,
   isLoop: false,
   sections: [
     { lengthM: 1500, gradePct: 1.8 },

@@ -2,15 +2,16 @@ import { spawn } from 'node:child_process';
 
 import { EXPO_CLI_PATH, OFFLINE_EXPO_ENV } from '@/dev/scripts/expoCli';
 
-const { PORT = '8081', DISPLAY, WAYLAND_DISPLAY } = process.env;
+const port = process.env.PORT ?? '8081';
 const hasDisplay =
-  process.platform !== 'linux' || Boolean(DISPLAY || WAYLAND_DISPLAY);
+  process.platform !== 'linux' ||
+  Boolean(process.env.DISPLAY || process.env.WAYLAND_DISPLAY);
 
-console.log(`Wheelwake: http://localhost:${PORT} (Ctrl-C stops it)`);
+console.log(`Wheelwake: http://localhost:${port} (Ctrl-C stops it)`);
 
 const devServer = spawn(
   process.execPath,
-  [EXPO_CLI_PATH, 'start', 'dev', '--web', '--localhost', '--port', PORT],
+  [EXPO_CLI_PATH, 'start', 'dev', '--web', '--localhost', '--port', port],
   {
     stdio: 'inherit',
     env: { ...(!hasDisplay && { BROWSER: 'none' }), ...OFFLINE_EXPO_ENV },
