@@ -89,3 +89,10 @@ export async function createTestPhone() {
   phone.launchApp();
   return phone;
 }
+
+export async function startTestRide(elapsedS = 0) {
+  const phone = await createTestPhone();
+  phone.setElapsed(elapsedS);
+  await phone.recorder.startRide();
+  return phone;
+}

@@ -35,8 +35,10 @@ export class FixFilter {
   /** `t` of the last accepted fix that was not dated in the future. */
   private watermark = -Infinity;
   private clockOffsetMs: number;
-  /** Consecutive deliveries whose latencies agree with each other, but not with `clockOffsetMs`. */
-  private offsetCandidates: Delivery[] = [];
+  /** Consecutive deliveries whose latency disagrees with `clockOffsetMs`. */
+  private mismatchedDeliveries: Delivery[] = [];
+  /** The one among them since which the latency has been constant. */
+  private offsetCandidate: Delivery | null = null;
 
   constructor(storedRows: ActiveFixRow[]) {
     storedRows.forEach((row) => this.registerRow(row));
@@ -63,17 +65,23 @@ export class FixFilter {
   /** Returns the deliveries to filter: `delivery`, and those that were filtered with an offset now known to be wrong. */
   private updateClockOffset(delivery: Delivery): Delivery[] {
     const latencyMs = getLatencyMs(delivery);
-    const [first] = this.offsetCandidates;
     if (isWithinTolerance(latencyMs - this.clockOffsetMs)) {
-      this.offsetCandidates = [];
-    } else if (!first || !isWithinTolerance(latencyMs - getLatencyMs(first))) {
-      this.offsetCandidates = [delivery];
-    } else {
-      this.offsetCandidates.push(delivery);
-      if (delivery.receivedAt - first.receivedAt >= OFFSET_CONFIRMATION_MS) {
-        this.clockOffsetMs = latencyMs;
-        return this.offsetCandidates.splice(0);
-      }
+      this.mismatchedDeliveries = [];
+      this.offsetCandidate = null;
+      return [delivery];
+    }
+
+    this.mismatchedDeliveries.push(delivery);
+    const candidate = this.offsetCandidate;
+    if (!candidate || !isWithinTolerance(latencyMs - getLatencyMs(candidate))) {
+      this.offsetCandidate = delivery;
+    } else if (
+      delivery.receivedAt - candidate.receivedAt >=
+      OFFSET_CONFIRMATION_MS
+    ) {
+      this.clockOffsetMs = latencyMs;
+      this.offsetCandidate = null;
+      return this.mismatchedDeliveries.splice(0);
     }
     return [delivery];
   }

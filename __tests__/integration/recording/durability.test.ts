@@ -1,10 +1,11 @@
 import { range } from 'd3-array';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import {
   createFix,
   createLocation,
   createTestPhone,
+  startTestRide,
 } from '@/__tests__/helpers/testPhone';
 
 beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => {}));
@@ -107,8 +108,7 @@ describe('a failed write', () => {
   let phone;
 
   beforeEach(async () => {
-    phone = await createTestPhone();
-    await phone.recorder.startRide();
+    phone = await startTestRide();
     await phone.deliverEach(range(20));
   });
 

@@ -1,9 +1,10 @@
 import { range } from 'd3-array';
+import * as fc from 'fast-check';
 
 import {
   createFix,
   createLocation,
-  createTestPhone,
+  startTestRide,
   HOUR_S,
   toEpochMs,
 } from '@/__tests__/helpers/testPhone';
@@ -11,8 +12,7 @@ import {
 let phone;
 
 beforeEach(async () => {
-  phone = await createTestPhone();
-  await phone.recorder.startRide();
+  phone = await startTestRide();
 });
 
 const createLocations = (elapsedTimesS) =>
@@ -146,3 +146,35 @@ describe.each([-24 * HOUR_S, -HOUR_S, -8, 0, 8, HOUR_S, 24 * HOUR_S])(
     });
   },
 );
+
+it('stores each fix once for any clock offset, batch sizes, latencies and repeats', () => {
+  const deliveryArbitrary = fc.record({
+    fixCount: fc.integer({ min: 1, max: 8 }),
+    latencyS: fc.nat(30),
+    isRepeated: fc.boolean(),
+  });
+  return fc.assert(
+    fc.asyncProperty(
+      fc.integer({ min: -48, max: 48 }),
+      fc.array(deliveryArbitrary),
+      async (offsetHours, deliveries) => {
+        const clockOffsetS = offsetHours * HOUR_S;
+        phone = await startTestRide(clockOffsetS);
+        const expectedTimesS = [];
+        let elapsedS = 30;
+        for (const { fixCount, latencyS, isRepeated } of deliveries) {
+          const elapsedTimesS = range(fixCount).map(() => ++elapsedS);
+          const batch = createLocations(elapsedTimesS);
+          elapsedS += latencyS;
+          await phone.deliverBatch(elapsedS + clockOffsetS, batch);
+          if (isRepeated) await phone.location.deliverLocations(batch);
+          expectedTimesS.push(...elapsedTimesS);
+        }
+        const steadyTimesS = range(10).map(() => ++elapsedS);
+        await phone.deliverEach(steadyTimesS, clockOffsetS);
+        await expectSegments([...expectedTimesS, ...steadyTimesS]);
+      },
+    ),
+    { seed: 1, numRuns: 50 },
+  );
+}, 60_000);

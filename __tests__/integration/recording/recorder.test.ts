@@ -3,7 +3,7 @@ import { range } from 'd3-array';
 import {
   createFix,
   createLocation,
-  createTestPhone,
+  startTestRide,
   HOUR_S,
   toEpochMs,
 } from '@/__tests__/helpers/testPhone';
@@ -12,8 +12,7 @@ let phone;
 
 beforeEach(async () => {
   jest.spyOn(console, 'warn').mockImplementation(() => {});
-  phone = await createTestPhone();
-  await phone.recorder.startRide();
+  phone = await startTestRide();
   await phone.deliverEach(range(20));
 });
 
