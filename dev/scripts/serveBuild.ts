@@ -14,11 +14,11 @@ execFileSync(
   [
     EXPO_CLI_PATH,
     'export',
-    'dev',
     '--platform',
     'web',
     '--output-dir',
     outputDirectory,
+    'dev',
   ],
   { stdio: 'inherit', env: OFFLINE_EXPO_ENV },
 );
