@@ -140,7 +140,8 @@ export const test = base.extend<{
     const errors: string[] = [];
     context.on('weberror', (webError) => errors.push(String(webError.error())));
     context.on('console', (message) => {
-      if (message.type() === 'error') errors.push(message.text());
+      if (message.type() !== 'error') return;
+      errors.push(`${message.text()} (${message.location().url})`);
     });
     await provide(errors);
     expect(errors, 'console errors and uncaught exceptions').toEqual([]);

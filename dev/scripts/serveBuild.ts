@@ -18,8 +18,7 @@ execFileSync(
     'web',
     '--output-dir',
     outputDirectory,
-    'dev',
   ],
-  { stdio: 'inherit', env: OFFLINE_EXPO_ENV },
+  { cwd: 'dev', stdio: 'inherit', env: OFFLINE_EXPO_ENV },
 );
 createServer(sirv(outputDirectory)).listen(Number(port), 'localhost');

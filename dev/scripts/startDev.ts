@@ -11,8 +11,9 @@ console.log(`Wheelwake: http://localhost:${port} (Ctrl-C stops it)`);
 
 const devServer = spawn(
   process.execPath,
-  [EXPO_CLI_PATH, 'start', 'dev', '--web', '--localhost', '--port', port],
+  [EXPO_CLI_PATH, 'start', '--web', '--localhost', '--port', port],
   {
+    cwd: 'dev',
     stdio: 'inherit',
     env: { ...(!hasDisplay && { BROWSER: 'none' }), ...OFFLINE_EXPO_ENV },
   },

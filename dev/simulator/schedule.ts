@@ -30,8 +30,8 @@ function createLocationEvent(fix: Fix): TraceEvent {
       altitude: fix.altM,
       altitudeAccuracy: fix.altM === null ? null : DEFAULT_ACCURACY_M,
       speed: fix.speedMps,
-      // The device that wrote the file accepted this fix, so the recorder must too.
-      accuracy: Math.min(fix.accuracyM || DEFAULT_ACCURACY_M, MAX_ACCURACY_M),
+      // 0 is Android's unknown accuracy. The file's device accepted the fix, so the recorder must too.
+      accuracy: Math.min(fix.accuracyM ?? 0, MAX_ACCURACY_M),
     },
   };
 }

@@ -1,5 +1,5 @@
 import { deviation, max, pairs, sum } from 'd3-array';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { BUILT_IN_ROUTES } from '@/dev/routes/builtInRoutes';
 import { generateLocations } from '@/dev/routes/generateLocations';
