@@ -27,7 +27,12 @@ const MAX_TICK_MS = 1000;
 async function restoreSchedule(world: World): Promise<Schedule> {
   const { fileName, routeId } = world.state;
   const bytes = fileName && (await readSavedRouteFile());
-  if (bytes) return readFileSchedule(fileName, bytes);
+  try {
+    if (bytes) return readFileSchedule(fileName, bytes);
+  } catch (error) {
+    // A change to a reader must not leave the page without the panel that selects another route.
+    console.warn(`Saved file ${fileName} is no longer readable:`, error);
+  }
   world.update({ fileName: null });
   return createRouteSchedule(routeId);
 }
@@ -89,6 +94,9 @@ export async function startSimulator() {
     async loadFile(file: File): Promise<void> {
       assertFileSize(file.size);
       const bytes = new Uint8Array(await file.arrayBuffer());
+      if (playback.getStatus().phase !== 'waiting') {
+        throw new Error('A ride started while the file was loading.');
+      }
       playback.schedule = readFileSchedule(file.name, bytes);
       await saveRouteFile(file);
       world.update({ fileName: file.name });
