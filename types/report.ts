@@ -32,6 +32,8 @@ export interface Split {
   distanceM: number;
   /** Moving time. */
   durationS: number;
+  /** Leaves out distance covered while auto-paused, so it can be below `distanceM / durationS`. */
+  avgSpeedMps: number;
   elevDeltaM: number;
   isPartial: boolean;
 }

@@ -8,8 +8,8 @@ import {
 
 const NOISE_WINDOW_RADIUS = 150;
 const MIN_RADIUS_M = 15;
-const MAX_RADIUS_M = 200;
-const RADIUS_PER_NOISE = 100;
+const MAX_RADIUS_M = 100;
+const RADIUS_PER_NOISE = 70;
 /** Standard deviation of a normal variable, in units of its mean absolute value. */
 const SIGMA_PER_MEAN_ABSOLUTE = Math.sqrt(Math.PI / 2);
 

@@ -22,6 +22,8 @@ export interface MotionColumns {
   elapsedS: Float64Array;
   movingS: Float64Array;
   distanceM: Float64Array;
+  /** The part of `distanceM` covered in moving time. */
+  movingDistanceM: Float64Array;
   speedMps: Float64Array;
 }
 
@@ -35,12 +37,14 @@ function createMotionColumns(points: readonly TrackPoint[]): MotionColumns {
   const elapsedS = new Float64Array(rowCount);
   const movingS = new Float64Array(rowCount);
   const distanceM = new Float64Array(rowCount);
+  const movingDistanceM = new Float64Array(rowCount);
   const speedMps = new Float64Array(rowCount);
   const fixes = points.map((point, row) => {
     sourceIdx[row] = point.idx;
     elapsedS[row] = point.elapsedS;
     movingS[row] = point.movingS;
     distanceM[row] = point.distanceM;
+    movingDistanceM[row] = point.movingDistanceM;
     speedMps[row] = point.isUnderway ? point.speedMps : 0;
     if (row > 0) {
       segment[row] = segment[row - 1] + (point.link === 'continuous' ? 0 : 1);
@@ -58,6 +62,7 @@ function createMotionColumns(points: readonly TrackPoint[]): MotionColumns {
     elapsedS,
     movingS,
     distanceM,
+    movingDistanceM,
     speedMps,
   };
 }

@@ -3,8 +3,10 @@ import { getDistanceM, getLatLon } from '@/lib/analysis/geometry';
 import { clamp } from '@/lib/analysis/numeric';
 import type { RideClimb } from '@/types/report';
 
-const MIN_LENGTH_M = 500;
-const MIN_GRADE = 0.03;
+export const MIN_CLIMB_LENGTH_M = 500;
+export const MIN_CLIMB_GRADE_PCT = 3;
+
+const MIN_GRADE = MIN_CLIMB_GRADE_PCT / 100;
 /** Road below this grade is flat: no climb starts or ends with it. */
 const FLAT_GRADE = 0.02;
 /** A dip or a level stretch is short up to this share of the climb before it, within the two bounds. */
@@ -17,7 +19,7 @@ const MAX_DIP_RECOVERY_M = 2000;
 type RowRange = [startRow: number, endRow: number];
 
 /**
- * The stretches of at least `MIN_LENGTH_M` that gain the most height over a steady `baseGrade`:
+ * The stretches of at least `MIN_CLIMB_LENGTH_M` that gain the most height over a steady `baseGrade`:
  * a maximum-subarray search that also ends a stretch at a long dip.
  */
 function findAscents(
@@ -54,7 +56,7 @@ function findAscents(
       )
         break;
     }
-    if (distanceM[peakRow] - distanceM[startRow] >= MIN_LENGTH_M)
+    if (distanceM[peakRow] - distanceM[startRow] >= MIN_CLIMB_LENGTH_M)
       ascents.push([startRow, peakRow]);
     startRow = peakRow + 1;
   }
@@ -110,5 +112,5 @@ export function detectClimbs(track: CleanTrack): RideClimb[] {
       );
     })
     .map((range) => measureClimb(track, range))
-    .filter((climb) => climb.avgGradePct >= 100 * MIN_GRADE);
+    .filter((climb) => climb.avgGradePct >= MIN_CLIMB_GRADE_PCT);
 }

@@ -19,8 +19,10 @@ const MAX_SPIKE_S = 30;
 const MAX_BRIDGED_STOP_S = 60;
 const MAX_CHARTED_GAP_M = 1000;
 const MIN_HYSTERESIS_M = 0.6;
-const MAX_HYSTERESIS_M = 8;
-const HYSTERESIS_PER_NOISE = 7;
+const MAX_HYSTERESIS_M = 10;
+const HYSTERESIS_PER_NOISE = 8;
+/** A phone may smooth its altitude, which hides the noise but not the drift. Its accuracy sets a floor. */
+const MIN_NOISE_PER_ACCURACY = 0.05;
 
 export interface ElevationColumns {
   hasElevation: boolean;
@@ -142,7 +144,10 @@ export function computeElevation(motion: MotionColumns): ElevationColumns {
       if (reading + 1 < rows.length && rows[reading + 1] === row) reading++;
       const smoothedM = getAltitudeM(distanceM[row]);
       riseM[row] = startRiseM + (smoothedM - readings.smoothedM[0]);
-      noiseM[row] = readings.noiseM[reading];
+      noiseM[row] = Math.max(
+        readings.noiseM[reading],
+        MIN_NOISE_PER_ACCURACY * (fixes[row].accuracyM ?? 0),
+      );
       if (
         Math.abs(distanceM[row] - readingDistancesM[reading]) <=
         MAX_CHARTED_GAP_M

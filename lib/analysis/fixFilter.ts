@@ -2,8 +2,10 @@ import { bisector } from 'd3-array';
 
 import { getDistanceM } from '@/lib/analysis/geometry';
 import {
+  AUTO_PAUSE_SPEED_MPS,
   classifyStep,
   MAX_RIDDEN_GAP_S,
+  RIDING_SPEED_MPS,
   type StepKind,
 } from '@/lib/analysis/stepClassifier';
 import type { Link } from '@/lib/analysis/trackPoint';
@@ -12,7 +14,6 @@ import type { Fix } from '@/types/track';
 /** Fixes that contradict the track replace it once they have agreed with each other for this long. */
 const CONFIRMATION_MS = 20_000;
 const MIN_CONFIRMATION_COUNT = 4;
-const RIDING_SPEED_MPS = 2;
 /** A fix that fits both the track and the candidates joins the track unless that needs this much more speed. */
 const TRACK_PREFERENCE_FACTOR = 1.25;
 const SPEED_DECAY_FACTOR = 0.7;
@@ -94,16 +95,20 @@ export function createFixFilter(
     candidates = [];
   }
 
-  function areCandidatesConfirmed(lastT: number): boolean {
-    const { kind, fix } = candidates[0];
-    // Riding speed at the end of a long stop suggests a clock that jumped ahead.
-    const isClockSuspect =
-      fix.t - lastT > MAX_RIDDEN_GAP_S * 1000 &&
-      (fix.speedMps ?? 0) >= RIDING_SPEED_MPS;
-    if (kind === 'stop' && !isClockSuspect) return candidates.length > 1;
-    return isLongRun(
-      candidates.length,
-      candidates[candidates.length - 1].fix.t - fix.t,
+  function areCandidatesConfirmed(entrySpeedMps: number): boolean {
+    const [first, second] = candidates;
+    // A stop that begins and ends at riding speed is more likely a clock that jumped ahead.
+    if (
+      first.kind === 'stop' &&
+      Math.min(entrySpeedMps, second.speedMps) < RIDING_SPEED_MPS
+    )
+      return true;
+    return (
+      candidates.length >= MIN_CONFIRMATION_COUNT * segmentFixCount ||
+      isLongRun(
+        candidates.length,
+        candidates[candidates.length - 1].fix.t - first.fix.t,
+      )
     );
   }
 
@@ -116,7 +121,11 @@ export function createFixFilter(
   /** Ends the segment. No later fix can contradict a final stop; other candidates are outliers. */
   function flush() {
     const [first] = candidates;
-    if (first?.kind === 'stop' && (first.fix.speedMps ?? 0) < RIDING_SPEED_MPS)
+    if (
+      last &&
+      first?.kind === 'stop' &&
+      (first.fix.speedMps ?? last.speedMps) < AUTO_PAUSE_SPEED_MPS
+    )
       acceptCandidates();
     candidates = [];
     last = null;
@@ -145,13 +154,16 @@ export function createFixFilter(
     const step = createStep(last, fix, idx);
     if (newest !== last) {
       const candidate = createStep(newest, fix, idx);
+      // Later fixes do not make the signal gap before the candidates any more plausible.
+      const isAfterGap =
+        candidates[0].kind !== 'jump' && candidates[0].fix.t > last.fix.t;
       const isBackOnTrack =
         step.kind === 'ridden' &&
-        candidates[0].kind !== 'stop' &&
+        !isAfterGap &&
         step.speedMps <= TRACK_PREFERENCE_FACTOR * candidate.speedMps;
       if (isConnected(candidate) && !isBackOnTrack) {
         candidates.push(candidate);
-        if (areCandidatesConfirmed(last.fix.t)) acceptCandidates();
+        if (areCandidatesConfirmed(last.speedMps)) acceptCandidates();
         return;
       }
       candidates = [];

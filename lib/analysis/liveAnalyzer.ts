@@ -27,7 +27,7 @@ export function createLiveAnalyzer(): LiveAnalyzer {
       elapsedTimeS: last?.elapsedS ?? 0,
       movingTimeS: last?.movingS ?? 0,
       speedMps: last && (last.isUnderway ? last.speedMps : 0),
-      avgSpeedMps: last?.movingS ? last.distanceM / last.movingS : null,
+      avgSpeedMps: last?.movingS ? last.movingDistanceM / last.movingS : null,
       gradePct: grade.getGradePct(),
       isAutoPaused: odometer.isAutoPaused(),
     }),

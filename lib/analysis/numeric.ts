@@ -2,6 +2,12 @@ export function clamp(value: number, min: number, max: number): number {
   return value < min ? min : value > max ? max : value;
 }
 
+export function roundTo(value: number, decimalCount: number): number {
+  const scale = 10 ** decimalCount;
+  // Adding 0 turns -0 into 0, which survives JSON.
+  return Math.round(value * scale) / scale + 0;
+}
+
 /** `numerator / denominator`, or 0 when `denominator` is 0. */
 export function divideOrZero(numerator: number, denominator: number): number {
   return denominator > 0 ? numerator / denominator : 0;

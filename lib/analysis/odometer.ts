@@ -1,32 +1,33 @@
-import { maxIndex } from 'd3-array';
+import { pairs } from 'd3-array';
 
+import { findDeparture } from '@/lib/analysis/departure';
 import { getDistanceM } from '@/lib/analysis/geometry';
 import { clamp } from '@/lib/analysis/numeric';
-import { MAX_SPEED_MPS, MIN_PROGRESS_MPS } from '@/lib/analysis/stepClassifier';
+import { getIntervalSpeedMps, measureSpeed } from '@/lib/analysis/speedometer';
+import {
+  AUTO_PAUSE_SPEED_MPS,
+  MAX_SPEED_MPS,
+  MIN_PROGRESS_MPS,
+} from '@/lib/analysis/stepClassifier';
 import type { Link, TrackPoint } from '@/lib/analysis/trackPoint';
 import type { Fix } from '@/types/track';
 
-const AUTO_PAUSE_SPEED_MPS = 1;
-const AUTO_PAUSE_DELAY_S = 5;
-const SPEED_WINDOW_S = 4;
-/** A reported speed is used if it is this close to the speed that the positions give. */
-const SPEED_TOLERANCE_MPS = 3;
-const DEPARTURE_SPEED_MPS = 2;
-const DEFAULT_ACCURACY_M = 3;
+export const AUTO_PAUSE_DELAY_S = 5;
+
+const STANDSTILL_SPEED_MPS = 0.3;
+const CHORD_PER_ACCURACY = 2;
+const MIN_CHORD_M = 3;
+const MAX_CHORD_M = 40;
 
 /** Distance is summed over chords well above the position error, since noise lengthens short ones. */
 const getMinChordM = (fix: Fix) =>
-  clamp(2 * (fix.accuracyM ?? DEFAULT_ACCURACY_M), 5, 40);
-
-const getDriftRadiusM = (fix: Fix) =>
-  clamp(3 * (fix.accuracyM ?? DEFAULT_ACCURACY_M), 20, 60);
+  clamp(CHORD_PER_ACCURACY * (fix.accuracyM ?? 0), MIN_CHORD_M, MAX_CHORD_M);
 
 /**
  * Streaming accumulation of distance, clocks and speed. While the rider is stationary, points add no
  * distance. A confirmed departure revises the last of them, only ever upwards.
  */
 export function createOdometer() {
-  /** The points of the last `SPEED_WINDOW_S`, oldest first. */
   let speedWindow: TrackPoint[] = [];
   /** The points at which a departure may have begun. Empty while the rider is underway. */
   let stopWindow: TrackPoint[] = [];
@@ -47,9 +48,15 @@ export function createOdometer() {
   ) {
     if (speedMps >= AUTO_PAUSE_SPEED_MPS)
       autoPauseAtS = point.elapsedS + AUTO_PAUSE_DELAY_S;
-    point.movingS =
-      previous.movingS +
-      Math.max(0, Math.min(point.elapsedS, autoPauseAtS) - previous.elapsedS);
+    const movingIntervalS = Math.max(
+      0,
+      Math.min(point.elapsedS, autoPauseAtS) - previous.elapsedS,
+    );
+    const movingShare = movingIntervalS / (point.elapsedS - previous.elapsedS);
+    point.movingS = previous.movingS + movingIntervalS;
+    point.movingDistanceM =
+      previous.movingDistanceM +
+      movingShare * (point.distanceM - previous.distanceM);
   }
 
   function addProgress(previous: TrackPoint, point: TrackPoint) {
@@ -61,75 +68,32 @@ export function createOdometer() {
     addMovingTime(previous, point, getIntervalSpeedMps(previous, point));
   }
 
-  /** Sets `point.speedMps`, and returns whether it is the speed that the receiver reported. */
-  function measureSpeed(previous: TrackPoint, point: TrackPoint): boolean {
-    while (
-      speedWindow.length > 1 &&
-      point.elapsedS - speedWindow[1].elapsedS >= SPEED_WINDOW_S
-    )
-      speedWindow.shift();
-    const windowMps = getMeanSpeedMps(speedWindow[0], point);
-    speedWindow.push(point);
-    // Android reports 0 for an unknown speed.
-    const reportedMps = point.fix.speedMps ?? 0;
-    const isReported =
-      reportedMps > 0 &&
-      (Math.abs(reportedMps - windowMps) <=
-        SPEED_TOLERANCE_MPS + (point.fix.accuracyM ?? 0) / SPEED_WINDOW_S ||
-        Math.abs(reportedMps - getMeanSpeedMps(previous, point)) <=
-          SPEED_TOLERANCE_MPS ||
-        (reportedMps >= DEPARTURE_SPEED_MPS && reportedMps < windowMps));
-    point.speedMps = Math.min(
-      MAX_SPEED_MPS,
-      isReported ? reportedMps : windowMps,
-    );
-    return isReported;
-  }
-
-  function hasLeftDriftRadius(point: TrackPoint): boolean {
-    const radiusM = getDriftRadiusM(point.fix);
-    while (
-      stopWindow.length > 1 &&
-      point.elapsedS - stopWindow[1].elapsedS >= radiusM / MIN_PROGRESS_MPS
-    )
-      stopWindow.shift();
-    const [origin] = stopWindow;
-    return (
-      getDistanceM(origin.fix, point.fix) >= radiusM &&
-      getSurplusM(origin, point) >= 0
-    );
-  }
-
-  function addDeparture(point: TrackPoint) {
-    const startIndex = maxIndex(stopWindow, (start) =>
-      getSurplusM(start, point),
-    );
-    const points = [...stopWindow.slice(startIndex), point];
+  function addDeparture(points: TrackPoint[]) {
     startChord(points[0].fix, points[0].distanceM);
-    for (let index = 1; index < points.length; index++)
-      addProgress(points[index - 1], points[index]);
+    for (const [previous, point] of pairs(points)) addProgress(previous, point);
     stopWindow = [];
   }
 
   function continueSegment(previous: TrackPoint, point: TrackPoint) {
-    const isReported = measureSpeed(previous, point);
-    if (stopWindow.length === 0) {
-      if (getIntervalSpeedMps(previous, point) >= AUTO_PAUSE_SPEED_MPS)
+    measureSpeed(speedWindow, point);
+    const speedMps = getIntervalSpeedMps(previous, point);
+    if (
+      point.isSpeedReported &&
+      Math.max(previous.speedMps, point.speedMps, speedMps) <
+        STANDSTILL_SPEED_MPS
+    ) {
+      // The receiver's Doppler speed shows a standstill, wherever the position drifts to.
+      stopWindow = [];
+    } else if (stopWindow.length > 0) {
+      const departure = findDeparture(stopWindow, speedWindow, point);
+      if (departure) return addDeparture(departure);
+    } else {
+      const minSpeedMps = point.isSpeedReported
+        ? MIN_PROGRESS_MPS
+        : AUTO_PAUSE_SPEED_MPS;
+      if (speedMps >= minSpeedMps || point.elapsedS < autoPauseAtS)
         return addProgress(previous, point);
       stopWindow = [previous];
-    }
-    if (
-      isReported &&
-      Math.max(point.speedMps, getIntervalSpeedMps(previous, point)) <
-        MIN_PROGRESS_MPS / 2
-    ) {
-      // The receiver's Doppler speed shows a standstill, wherever the position has drifted to.
-      stopWindow = [];
-    } else if (
-      hasLeftDriftRadius(point) ||
-      (isReported && isRidingOff(previous, point))
-    ) {
-      return addDeparture(point);
     }
     stopWindow.push(point);
     addMovingTime(previous, point, 0);
@@ -159,7 +123,9 @@ export function createOdometer() {
       elapsedS: (last?.elapsedS ?? 0) + intervalS,
       movingS: last?.movingS ?? 0,
       distanceM: last?.distanceM ?? 0,
+      movingDistanceM: last?.movingDistanceM ?? 0,
       speedMps: 0,
+      isSpeedReported: false,
       isUnderway: false,
     };
     if (last && link === 'continuous') continueSegment(last, point);
@@ -169,34 +135,4 @@ export function createOdometer() {
   }
 
   return { addFix, isAutoPaused: () => (last?.elapsedS ?? 0) >= autoPauseAtS };
-}
-
-function getMeanSpeedMps(from: TrackPoint, to: TrackPoint): number {
-  return getDistanceM(from.fix, to.fix) / (to.elapsedS - from.elapsedS);
-}
-
-/** The speed at the end of a long interval says little about the interval. */
-function getIntervalSpeedMps(previous: TrackPoint, point: TrackPoint): number {
-  return point.elapsedS - previous.elapsedS > SPEED_WINDOW_S
-    ? getMeanSpeedMps(previous, point)
-    : point.speedMps;
-}
-
-/** Displacement beyond what drift explains. It peaks when `from` is where the movement began. */
-function getSurplusM(from: TrackPoint, to: TrackPoint): number {
-  return (
-    getDistanceM(from.fix, to.fix) -
-    MIN_PROGRESS_MPS * (to.elapsedS - from.elapsedS)
-  );
-}
-
-function isRidingOff(previous: TrackPoint, point: TrackPoint): boolean {
-  const intervalS = Math.min(
-    point.elapsedS - previous.elapsedS,
-    SPEED_WINDOW_S,
-  );
-  return (
-    point.speedMps >= DEPARTURE_SPEED_MPS &&
-    getDistanceM(previous.fix, point.fix) >= AUTO_PAUSE_SPEED_MPS * intervalS
-  );
 }

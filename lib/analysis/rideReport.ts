@@ -32,7 +32,10 @@ export function computeRideReport(
   return {
     summary: {
       ...totals,
-      avgSpeedMps: divideOrZero(totals.distanceM, totals.movingTimeS),
+      avgSpeedMps: divideOrZero(
+        getTotal(track.movingDistanceM),
+        totals.movingTimeS,
+      ),
       maxSpeedMps: max(speedSeries.values, (speedMps) => speedMps) ?? 0,
       avgPowerW,
       normalizedPowerW: workJ && computeNormalizedPowerW(track.movingS, workJ),

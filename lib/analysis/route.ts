@@ -2,6 +2,7 @@ import { range, sort, sum } from 'd3-array';
 
 import type { CleanTrack } from '@/lib/analysis/cleanTrack';
 import { getDistanceM, wrapLongitude } from '@/lib/analysis/geometry';
+import { roundTo } from '@/lib/analysis/numeric';
 import type { Route, RoutePoint } from '@/types/report';
 
 export const MAX_ROUTE_POINTS = 1000;
@@ -71,6 +72,16 @@ export function simplifyRoute(route: Route, maxPointCount: number): Route {
   );
 }
 
+/** Reports are stored as JSON, where further digits only take space. */
+function roundPoint({ lat, lon, distanceM, gradePct }: RoutePoint): RoutePoint {
+  return {
+    lat: roundTo(lat, 6),
+    lon: roundTo(lon, 6),
+    distanceM: roundTo(distanceM, 1),
+    gradePct: roundTo(gradePct, 1),
+  };
+}
+
 /** The ridden lines, without the drift at stops. A ride that never moved is a single point. */
 export function createRoute({
   fixes,
@@ -90,7 +101,9 @@ export function createRoute({
     });
   });
   const riddenLines = lines.filter((line) => line.length > 1);
-  return riddenLines.length > 0
-    ? simplifyRoute(riddenLines, MAX_ROUTE_POINTS)
-    : lines.slice(-1);
+  const route =
+    riddenLines.length > 0
+      ? simplifyRoute(riddenLines, MAX_ROUTE_POINTS)
+      : lines.slice(-1);
+  return route.map((line) => line.map(roundPoint));
 }

@@ -1,4 +1,4 @@
-import { clamp, getTotal } from '@/lib/analysis/numeric';
+import { clamp, getTotal, roundTo } from '@/lib/analysis/numeric';
 import type { Series } from '@/types/report';
 
 export const MAX_SERIES_POINTS = 600;
@@ -26,9 +26,9 @@ export function createSeries(
     if (row === values.length) rows.add(row - 1);
   }
   return {
-    distancesM: Array.from(rows, (row) => distanceM[row]),
+    distancesM: Array.from(rows, (row) => roundTo(distanceM[row], 1)),
     values: Array.from(rows, (row) =>
-      Number.isNaN(values[row]) ? null : values[row],
+      Number.isNaN(values[row]) ? null : roundTo(values[row], 2),
     ),
   };
 }

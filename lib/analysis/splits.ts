@@ -1,17 +1,22 @@
 import type { CleanTrack } from '@/lib/analysis/cleanTrack';
-import { createWindowDelta, getTotal } from '@/lib/analysis/numeric';
+import {
+  createWindowDelta,
+  divideOrZero,
+  getTotal,
+} from '@/lib/analysis/numeric';
 import type { Split } from '@/types/report';
 
 /** A ride that ends this close to a split's boundary ends with that split, as a full one. */
 const BOUNDARY_TOLERANCE_M = 1;
 
 export function computeSplits(
-  { distanceM, movingS, riseM }: CleanTrack,
+  { distanceM, movingDistanceM, movingS, riseM }: CleanTrack,
   splitLengthM: number,
 ): Split[] {
   const totalM = getTotal(distanceM);
   const splitCount = Math.ceil((totalM - BOUNDARY_TOLERANCE_M) / splitLengthM);
   const getMovingS = createWindowDelta(distanceM, movingS);
+  const getMovingDistanceM = createWindowDelta(distanceM, movingDistanceM);
   const getRiseM = createWindowDelta(distanceM, riseM);
   return Array.from({ length: splitCount }, (_, index) => {
     const isLast = index === splitCount - 1;
@@ -19,10 +24,12 @@ export function computeSplits(
     const startM = index === 0 ? -Infinity : index * splitLengthM;
     const endM = isLast ? Infinity : (index + 1) * splitLengthM;
     const lengthM = isLast ? totalM - index * splitLengthM : splitLengthM;
+    const durationS = getMovingS(startM, endM);
     return {
       n: index + 1,
       distanceM: lengthM,
-      durationS: getMovingS(startM, endM),
+      durationS,
+      avgSpeedMps: divideOrZero(getMovingDistanceM(startM, endM), durationS),
       elevDeltaM: getRiseM(startM, endM),
       isPartial: lengthM < splitLengthM - BOUNDARY_TOLERANCE_M,
     };

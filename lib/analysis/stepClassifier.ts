@@ -1,6 +1,9 @@
 import type { Fix } from '@/types/track';
 
 export const MAX_SPEED_MPS = 35;
+/** A stationary receiver does not report this speed. */
+export const RIDING_SPEED_MPS = 2;
+export const AUTO_PAUSE_SPEED_MPS = 1;
 /** Slower progress than this is indistinguishable from position drift. */
 export const MIN_PROGRESS_MPS = 0.5;
 export const MIN_SIGNAL_GAP_S = 10;
@@ -12,6 +15,7 @@ const MAX_SAMPLING_INTERVAL_S = 30;
 /** Any rider may average this across a signal gap; more needs a fast entry or exit. */
 const GAP_SPEED_MPS = 17;
 const GAP_SPEED_FACTOR = 1.5;
+const MAX_GAP_SPEED_MPS = 22;
 const STOP_RADIUS_M = 50;
 const MAX_STOP_GAP_S = 6 * 3600;
 
@@ -47,7 +51,7 @@ export function classifyStep(
   }
   if (intervalS > MAX_SAMPLING_INTERVAL_S) {
     const limitMps = Math.min(
-      MAX_SPEED_MPS,
+      MAX_GAP_SPEED_MPS,
       Math.max(GAP_SPEED_MPS, GAP_SPEED_FACTOR * speedMps),
     );
     return intervalS <= MAX_RIDDEN_GAP_S && distanceM <= limitMps * intervalS

@@ -18,7 +18,11 @@ export interface TrackPoint {
   readonly elapsedS: number;
   movingS: number;
   distanceM: number;
+  /** The part of `distanceM` covered in moving time: not a bike pushed at under 1 m/s. */
+  movingDistanceM: number;
   /** The speed measured at this fix, which is drift unless `isUnderway`. */
   speedMps: number;
+  /** Whether `speedMps` came from the receiver and not from the positions. */
+  isSpeedReported: boolean;
   isUnderway: boolean;
 }

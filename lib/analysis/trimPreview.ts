@@ -6,6 +6,7 @@ import {
   type CleanTrack,
 } from '@/lib/analysis/cleanTrack';
 import { clamp, createInterpolator, getTotal } from '@/lib/analysis/numeric';
+import { AUTO_PAUSE_DELAY_S } from '@/lib/analysis/odometer';
 import { createRoute } from '@/lib/analysis/route';
 import type { RideTotals, Route, TrimRange } from '@/types/report';
 import type { Fix } from '@/types/track';
@@ -68,6 +69,23 @@ export function createTrimPreview(fixes: readonly Fix[]): TrimPreview {
   const getRow = (idx: number) => bisectRight(sourceIdx, idx) - 1;
   const getElapsedAtIdx = (idx: number) => elapsedS[getRow(idx)] ?? 0;
 
+  function getTotals({ trimStartIdx, trimEndIdx }: TrimRange): RideTotals {
+    const startRow = bisectLeft(sourceIdx, trimStartIdx);
+    const totals = getTrackTotals(track, startRow, getRow(trimEndIdx));
+    // The trimmed ride starts its own auto-pause delay, so its first seconds count as moving.
+    const delayS = Math.min(AUTO_PAUSE_DELAY_S, totals.elapsedTimeS);
+    if (delayS === 0) return totals;
+    const delay = getTrackTotals(
+      track,
+      startRow,
+      bisectRight(elapsedS, elapsedS[startRow] + delayS) - 1,
+    );
+    return {
+      ...totals,
+      movingTimeS: totals.movingTimeS + delay.elapsedTimeS - delay.movingTimeS,
+    };
+  }
+
   return {
     route: createRoute(track),
     suggestedRange: suggestRange(track, lastIdx),
@@ -80,11 +98,6 @@ export function createTrimPreview(fixes: readonly Fix[]): TrimPreview {
       totalS > 0 ? getElapsedAtIdx(idx) / totalS : idx / Math.max(1, lastIdx),
     getDistanceAtIdx: (idx) => distanceM[getRow(idx)] ?? 0,
     getElapsedAtIdx,
-    getTotals: ({ trimStartIdx, trimEndIdx }) =>
-      getTrackTotals(
-        track,
-        bisectLeft(sourceIdx, trimStartIdx),
-        getRow(trimEndIdx),
-      ),
+    getTotals,
   };
 }
