@@ -18,9 +18,6 @@ import type { RideReport, Split } from '@/types/report';
 
 const COLLAPSED_SPLIT_COUNT = 12;
 
-const getSpeedMps = ({ distanceM, durationS }: Split) =>
-  durationS > 0 ? distanceM / durationS : 0;
-
 export function SplitsCard({ report }: { report: RideReport }) {
   const { units } = useProfile();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -28,7 +25,7 @@ export function SplitsCard({ report }: { report: RideReport }) {
   const visibleSplits = isExpanded
     ? splits
     : splits.slice(0, COLLAPSED_SPLIT_COUNT);
-  const maxSpeedMps = Math.max(1, ...splits.map(getSpeedMps));
+  const maxSpeedMps = Math.max(1, ...splits.map((split) => split.avgSpeedMps));
 
   const renderName = (split: Split) => (
     <View style={styles.name}>
@@ -39,7 +36,7 @@ export function SplitsCard({ report }: { report: RideReport }) {
         <View
           style={[
             styles.bar,
-            { width: `${(100 * getSpeedMps(split)) / maxSpeedMps}%` },
+            { width: `${(100 * split.avgSpeedMps) / maxSpeedMps}%` },
           ]}
         />
         {split.isPartial && (
@@ -71,7 +68,7 @@ export function SplitsCard({ report }: { report: RideReport }) {
           rows={visibleSplits.map((split) => [
             renderName(split),
             formatStopwatch(split.durationS),
-            getQuantityParts('speed', getSpeedMps(split), units).value,
+            getQuantityParts('speed', split.avgSpeedMps, units).value,
             formatQuantity(
               'elevation',
               report.summary.hasElevation ? split.elevDeltaM : null,

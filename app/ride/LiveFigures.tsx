@@ -13,6 +13,7 @@ import type { LiveStats } from '@/types/report';
 
 /** Below this width, "10:00:00" does not fit half the screen at the display size. */
 const MIN_DISPLAY_WIDTH = 430;
+const MIN_TALL_HEIGHT = 800;
 
 interface FigureProps {
   label: string;
@@ -23,7 +24,7 @@ interface FigureProps {
 }
 
 function Figure({ label, metric, value, unit = '', isPrimary }: FigureProps) {
-  const { width } = useSafeAreaFrame();
+  const { width, height } = useSafeAreaFrame();
   const maxDisplayLength = Math.floor((8 * width) / MIN_DISPLAY_WIDTH);
   const secondaryVariant: TextVariant =
     value.length > maxDisplayLength ? 'metric' : 'display';
@@ -39,6 +40,7 @@ function Figure({ label, metric, value, unit = '', isPrimary }: FigureProps) {
         variant={isPrimary ? 'hero' : secondaryVariant}
         numberOfLines={1}
         adjustsFontSizeToFit
+        style={isPrimary && height >= MIN_TALL_HEIGHT && styles.tallValue}
       >
         {value}
       </AppText>
@@ -99,4 +101,5 @@ const styles = StyleSheet.create({
   },
   primary: { flexGrow: 2 },
   secondary: { flex: 1 },
+  tallValue: { fontSize: 104 },
 });

@@ -1,0 +1,66 @@
+import { expect, type Locator } from '@playwright/test';
+
+export const getButton = (scope: Locator, name: string | RegExp) =>
+  scope.getByRole('button', { name, exact: true });
+
+export const getHeading = (scope: Locator, name: string | RegExp) =>
+  scope.getByRole('heading', { name, exact: true });
+
+export const getCard = (phone: Locator, name: string) =>
+  phone.getByRole('region', { name, exact: true });
+
+export const getRideItems = (phone: Locator) =>
+  phone.getByRole('button', { name: /, \d+\.\d\d (km|mi), / });
+
+export const openTab = (phone: Locator, name: string) =>
+  phone.getByRole('tab', { name, exact: true }).click();
+
+/** The number that a metric shows; a stopwatch reading is returned in seconds. */
+export async function readMetric(
+  scope: Locator,
+  label: string,
+): Promise<number> {
+  const text = await scope
+    .getByRole('group', { name: new RegExp(`^${label}: `) })
+    .getAttribute('aria-label');
+  const [value] = text
+    .slice(label.length + 2)
+    .replace('−', '-')
+    .split(' ');
+  return value.split(':').reduce((total, part) => total * 60 + Number(part), 0);
+}
+
+export async function expectMetricBetween(
+  scope: Locator,
+  label: string,
+  min: number,
+  max: number,
+) {
+  await expect(async () => {
+    const value = await readMetric(scope, label);
+    expect(value, label).toBeGreaterThanOrEqual(min);
+    expect(value, label).toBeLessThanOrEqual(max);
+  }).toPass({ timeout: 15_000 });
+}
+
+export async function startRide(phone: Locator) {
+  await getButton(phone, 'Start ride').click();
+  await expect(getButton(phone, 'Hold to stop')).toBeVisible();
+}
+
+export const holdStopButton = (phone: Locator) =>
+  getButton(phone, 'Hold to stop').click({ delay: 1600 });
+
+export async function stopRide(phone: Locator) {
+  await holdStopButton(phone);
+  await expect(getCard(phone, 'Summary')).toBeVisible();
+}
+
+/** Rides a built-in route from the Ride tab, and ends on its report. */
+export async function recordRoute(phone: Locator, simulator, routeId: string) {
+  await simulator.selectRoute(routeId);
+  await simulator.setPlaybackRate(200);
+  await startRide(phone);
+  await simulator.waitForRouteEnd();
+  await stopRide(phone);
+}
