@@ -1,7 +1,7 @@
 import { offsetPosition } from '@/dev/routes/offsetPosition';
 import { createRandom } from '@/dev/routes/random';
 import type { RiderSetup } from '@/types/profile';
-import type { Fix, LatLon } from '@/types/track';
+import type { Fix } from '@/types/track';
 
 export const START_T = Date.UTC(2026, 4, 9, 7);
 

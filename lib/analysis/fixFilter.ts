@@ -4,7 +4,6 @@ import { getDistanceM } from '@/lib/analysis/geometry';
 import {
   AUTO_PAUSE_SPEED_MPS,
   classifyStep,
-  MAX_RIDDEN_GAP_S,
   RIDING_SPEED_MPS,
   type StepKind,
 } from '@/lib/analysis/stepClassifier';
