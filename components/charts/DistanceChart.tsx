@@ -9,9 +9,9 @@ import { PositionDot } from '@/components/charts/PositionDot';
 import { SvgLayer } from '@/components/charts/SvgLayer';
 import { useMeasuredWidth } from '@/components/charts/useMeasuredWidth';
 import { useTheme } from '@/hooks/useTheme';
+import { clamp, divideOrZero } from '@/lib/analysis/numeric';
 import { computeChartLayout } from '@/lib/drawing/chartLayout';
 import type { ChartLayout, ChartOptions } from '@/lib/drawing/chartLayout';
-import { clamp } from '@/lib/drawing/geometry';
 import { getSeriesValueAt } from '@/lib/drawing/series';
 import type { DistanceRange } from '@/types/map';
 
@@ -85,8 +85,7 @@ export function DistanceChart({
     Gesture.Tap().runOnJS(true).maxDistance(10).onStart(moveCursor),
   );
 
-  const fraction =
-    totalDistanceM > 0 ? (cursorDistanceM ?? 0) / totalDistanceM : 0;
+  const fraction = divideOrZero(cursorDistanceM ?? 0, totalDistanceM);
   const sliderProps = createSliderProps({
     label: accessibilityLabel,
     valueText: accessibilityValueText,
@@ -143,8 +142,6 @@ function Cursor({ layout, color, distanceM, value }: CursorProps) {
         y1={layout.plot.top}
         y2={layout.plot.bottom}
         stroke={colors.text}
-        strokeWidth={1.5}
-        strokeLinecap="round"
       />
       {value !== null && (
         <PositionDot x={x} y={layout.getY(value)} color={color} />

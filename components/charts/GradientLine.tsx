@@ -23,7 +23,7 @@ export function GradientLine({ paths, color }: Props) {
         d={paths.linePath}
         fill="none"
         stroke={color}
-        strokeWidth={2}
+        strokeWidth={1.5}
         strokeLinecap="round"
         strokeLinejoin="round"
       />

@@ -7,7 +7,7 @@ import { createSliderProps } from '@/components/charts/createSliderProps';
 import type { StepDirection } from '@/components/charts/createSliderProps';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/design';
 import { useTheme } from '@/hooks/useTheme';
-import { clamp } from '@/lib/drawing/geometry';
+import { clamp } from '@/lib/analysis/numeric';
 
 export type TrimHandleName = 'start' | 'end';
 

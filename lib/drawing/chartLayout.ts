@@ -11,7 +11,7 @@ import type { Series } from '@/types/report';
 const MARGIN = { top: 10, right: 10, bottom: 22 };
 export const AXIS_LABEL_GAP = 8;
 const X_TICK_SPACING = 64;
-const Y_TICK_SPACING = 40;
+const Y_TICK_SPACING = 45;
 
 export interface ValueAxisOptions {
   /** The least range of the value axis, in axis values, so that a flat ride looks flat. */
@@ -32,14 +32,15 @@ export type SeriesPaths = ReturnType<typeof createSeriesPaths>;
 
 export function computeValueDomain(
   values: (number | null)[],
-  { minValueSpan = 1, startsAtZero = false }: ValueAxisOptions,
+  { minValueSpan = 0, startsAtZero = false }: ValueAxisOptions,
 ): [number, number] {
   const [lowest = 0, highest = 0] = extent(values, (value) => value);
-  const slack = Math.max(0, minValueSpan - (highest - lowest));
+  const span = Math.max(minValueSpan, 1);
+  const slack = Math.max(0, span - (highest - lowest));
   // Most of the slack goes above the line, and none takes positive values below zero.
   const padded = Math.max(lowest - slack / 4, lowest < 0 ? -Infinity : 0);
   const start = startsAtZero ? Math.min(0, lowest) : padded;
-  return [start, Math.max(highest, start + minValueSpan)];
+  return [start, Math.max(highest, start + span)];
 }
 
 /** SVG path data of the line and of the area under it. Both break at a null value. */

@@ -11,9 +11,6 @@ export interface Size {
 
 export type Box = Point & Size;
 
-export const clamp = (value: number, min: number, max: number) =>
-  Math.min(Math.max(value, min), max);
-
 export const measureGap = (a: Point, b: Point) =>
   Math.hypot(a.x - b.x, a.y - b.y);
 

@@ -1,14 +1,17 @@
 import { least } from 'd3-array';
 
-import { clamp, containsPoint, intersectsBox } from '@/lib/drawing/geometry';
+import { clamp } from '@/lib/analysis/numeric';
+import { containsPoint, intersectsBox } from '@/lib/drawing/geometry';
 import type { Box, Point, Size } from '@/lib/drawing/geometry';
 
 export const LABEL_FONT_SIZE = 11;
 const LABEL_HEIGHT = 20;
-const LABEL_PADDING = 7;
+const LABEL_PADDING = 8;
 const EDGE_MARGIN = 4;
 const ANCHOR_GAP = 11;
 const OBSTACLE_MARGIN = 7;
+const COVERED_OBSTACLE_COST = 4;
+const NARROW_CHARACTERS = /[ .,·Iijl]/g;
 const DIRECTIONS = [
   [0, -1],
   [0, 1],
@@ -20,9 +23,11 @@ const DIRECTIONS = [
   [-1, 1],
 ];
 
-/** SVG text cannot be measured before it is drawn; 0.55 em is the width of a Barlow digit. */
+/** SVG text cannot be measured before it is drawn; Barlow's characters are about 0.56 em wide, or half that. */
 export const estimateTextWidth = (text: string) =>
-  text.length * LABEL_FONT_SIZE * 0.55;
+  (text.length - (text.match(NARROW_CHARACTERS)?.length ?? 0) / 2) *
+  LABEL_FONT_SIZE *
+  0.56;
 
 /** The box beside `anchor` and inside `viewport` that avoids `occupied` and covers the fewest `obstacles`. */
 export function positionLabel(
@@ -45,11 +50,13 @@ export function positionLabel(
       height,
     };
   });
-  const countOverlaps = (box: Box) =>
+  const countObstacles = (box: Box, margin: number) =>
+    obstacles.filter((point) => containsPoint(box, point, margin)).length;
+  const computeCost = (box: Box) =>
     containsPoint(box, anchor, EDGE_MARGIN) ||
     occupied.some((other) => intersectsBox(box, other))
       ? Infinity
-      : obstacles.filter((point) => containsPoint(box, point, OBSTACLE_MARGIN))
-          .length;
-  return least(candidates, countOverlaps) ?? candidates[0];
+      : COVERED_OBSTACLE_COST * countObstacles(box, 0) +
+        countObstacles(box, OBSTACLE_MARGIN);
+  return least(candidates, computeCost) ?? candidates[0];
 }

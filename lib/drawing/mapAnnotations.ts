@@ -1,6 +1,7 @@
 import { pairs } from 'd3-array';
 
-import { clamp, containsPoint, measureGap } from '@/lib/drawing/geometry';
+import { clamp } from '@/lib/analysis/numeric';
+import { containsPoint, measureGap } from '@/lib/drawing/geometry';
 import type { Box, Point } from '@/lib/drawing/geometry';
 import { positionLabel } from '@/lib/drawing/labels';
 import type { Anchor, MapLayout } from '@/lib/drawing/mapLayout';
@@ -8,8 +9,10 @@ import { computeDistanceTicks } from '@/lib/drawing/route';
 import type { DistanceRange, MapMarker } from '@/types/map';
 
 /** Ends closer than this, in points, share one symbol and one label. */
-const LOOP_GAP = 16;
+const LOOP_GAP = 8;
 const SYMBOL_GAP = 24;
+/** Passes closer than this are drawn as one line. */
+const SAME_ROAD_GAP = 4;
 const MARKER_SPACING = 90;
 const MAX_MARKER_COUNT = 6;
 const ARROW_HALF_LENGTH = 5;
@@ -78,8 +81,16 @@ export function computeMapAnnotations(
   const { metresPerPoint } = layout.projection;
   const endpoints = computeEndpoints(layout, range);
   const occupied: Point[] = [...endpoints];
-  const reservePoint = (point: Point) => {
+  const reservePoint = (point: Point & { distanceM: number }) => {
+    // Only the first pass of a road is marked, or the numbers of both passes would alternate.
+    const isRepeatPass = layout.routeSamples.some(
+      (sample) =>
+        sample.distanceM >= range.startDistanceM &&
+        sample.distanceM < point.distanceM - SYMBOL_GAP * metresPerPoint &&
+        measureGap(sample, point) < SAME_ROAD_GAP,
+    );
     const isFree =
+      !isRepeatPass &&
       occupied.every((other) => measureGap(point, other) >= SYMBOL_GAP) &&
       !endpoints.some(({ labelBox }) =>
         containsPoint(labelBox, point, SYMBOL_GAP / 2),

@@ -15,6 +15,7 @@ export const MAP_PADDING = 24;
 export const MAP_FOOTER_HEIGHT = 30;
 const SCALE_BAR_TARGET_WIDTH = 48;
 const ROUTE_SAMPLE_COUNT = 160;
+const GRADE_WINDOW = 3;
 
 /** A position with its screen coordinates. */
 export type Anchor = Point & LatLon;
@@ -45,9 +46,11 @@ export function computeMapLayout(route: Route, units: Units, size: Size) {
     width: Math.max(1, viewport.width - 2 * MAP_PADDING),
     height: Math.max(1, viewport.height - 2 * MAP_PADDING),
   });
-  const locateDistance = (distanceM: number): Anchor => {
+  const locateDistance = (
+    distanceM: number,
+  ): Anchor & { distanceM: number } => {
     const { lat, lon } = getRoutePointAt(route, distanceM)!;
-    return { lat, lon, ...projection.project({ lat, lon }) };
+    return { lat, lon, distanceM, ...projection.project({ lat, lon }) };
   };
   const { startDistanceM, endDistanceM } = fullRange;
   const sampleStepM = (endDistanceM - startDistanceM) / ROUTE_SAMPLE_COUNT;
@@ -64,7 +67,10 @@ export function computeMapLayout(route: Route, units: Units, size: Size) {
     hasGrades: route.some((line) =>
       line.some(({ gradePct }) => gradePct !== 0),
     ),
-    gradeRuns: splitByGrade(route).map((run) => ({
+    gradeRuns: splitByGrade(
+      route,
+      GRADE_WINDOW * projection.metresPerPoint,
+    ).map((run) => ({
       ...run,
       path: projection.createPath([run.points]),
     })),

@@ -60,8 +60,8 @@ export function sliceLine(
   return [
     getLinePointAt(line, startDistanceM),
     ...line.slice(
-      distanceBisector.right(line, startDistanceM),
-      distanceBisector.left(line, endDistanceM),
+      distanceBisector.right(line, startDistanceM, 1),
+      distanceBisector.left(line, endDistanceM, 0, line.length - 1),
     ),
     getLinePointAt(line, endDistanceM),
   ];
