@@ -37,6 +37,8 @@ export interface ActiveRide {
   /** Clock time at which the newest stored fix arrived. */
   lastFixAt: number | null;
   stats: LiveStats;
+  /** Clock time at which `stats` last advanced. It lags `lastFixAt` while a suspect fix awaits confirmation. */
+  statsUpdatedAt: number | null;
   /** The last write failed. Stored fixes are intact; newer ones wait in memory and are retried. */
   hasWriteFailure: boolean;
   /** No fix for more than 6 hours: the rider chooses to finish, resume or discard. */

@@ -35,6 +35,7 @@ export class Recording {
   private readonly unwrittenRows: ActiveFixRow[] = [];
   private storedPauses: Pause[];
   private lastStoredRow: ActiveFixRow | undefined;
+  private statsUpdatedAt: number | null = null;
 
   private constructor(
     private readonly database: Database,
@@ -74,6 +75,7 @@ export class Recording {
       fixCount: lastStoredRow ? lastStoredRow.idx + 1 : 0,
       lastFixAt: lastStoredRow?.receivedAt ?? null,
       stats: this.analyzer.getStats(),
+      statsUpdatedAt: this.statsUpdatedAt,
       hasWriteFailure: this.hasUnwrittenChanges(),
       isStale: this.isStale,
     };
@@ -144,9 +146,13 @@ export class Recording {
   }
 
   private addStoredRows(rows: ActiveFixRow[]): void {
+    const { elapsedTimeS } = this.analyzer.getStats();
     for (const row of rows) {
       this.lastStoredRow = row;
       this.analyzer.addFix(row);
+    }
+    if (this.analyzer.getStats().elapsedTimeS > elapsedTimeS) {
+      this.statsUpdatedAt = rows[rows.length - 1].receivedAt;
     }
   }
 

@@ -10,28 +10,27 @@ export function getLiveDisplay(
   ride: ActiveRide,
   nowMs: number,
 ): { state: LiveState; stats: LiveStats } {
-  const withheldStats = { speedMps: null, gradePct: null };
+  const { stats, statsUpdatedAt, resumedAt } = ride;
+  const withheldStats = { ...stats, speedMps: null, gradePct: null };
   if (ride.status === 'paused')
-    return { state: 'paused', stats: { ...ride.stats, ...withheldStats } };
+    return { state: 'paused', stats: withheldStats };
 
-  const isAwaitingFirstFix =
-    ride.lastFixAt === null || ride.lastFixAt < ride.resumedAt;
-  const fixAgeMs = Math.max(
-    0,
-    nowMs - Math.max(ride.lastFixAt ?? 0, ride.resumedAt),
-  );
-  const elapsedTimeS =
-    ride.stats.elapsedTimeS +
-    (isAwaitingFirstFix ? 0 : Math.floor(fixAgeMs / 1000));
-  if (fixAgeMs > SIGNAL_TIMEOUT_MS)
+  if (statsUpdatedAt === null || statsUpdatedAt <= resumedAt) {
+    const hasTimedOut =
+      nowMs - Math.max(ride.lastFixAt ?? 0, resumedAt) > SIGNAL_TIMEOUT_MS;
     return {
-      state: 'noSignal',
-      stats: { ...ride.stats, ...withheldStats, elapsedTimeS },
+      state: hasTimedOut ? 'noSignal' : 'recording',
+      stats: withheldStats,
     };
-  if (isAwaitingFirstFix)
-    return { state: 'recording', stats: { ...ride.stats, ...withheldStats } };
+  }
+
+  const statsAgeMs = Math.max(0, nowMs - statsUpdatedAt);
+  const elapsedTimeS = stats.elapsedTimeS + Math.floor(statsAgeMs / 1000);
+  if (statsAgeMs > SIGNAL_TIMEOUT_MS) {
+    return { state: 'noSignal', stats: { ...withheldStats, elapsedTimeS } };
+  }
   return {
-    state: ride.stats.isAutoPaused ? 'autoPaused' : 'recording',
-    stats: { ...ride.stats, elapsedTimeS },
+    state: stats.isAutoPaused ? 'autoPaused' : 'recording',
+    stats: { ...stats, elapsedTimeS },
   };
 }

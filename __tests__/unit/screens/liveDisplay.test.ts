@@ -9,7 +9,13 @@ const stats = {
   gradePct: 2,
   isAutoPaused: false,
 };
-const ride = { status: 'recording', resumedAt: 0, lastFixAt: 100_000, stats };
+const ride = {
+  status: 'recording',
+  resumedAt: 0,
+  lastFixAt: 100_000,
+  statsUpdatedAt: 100_000,
+  stats,
+};
 
 test('shows the figures of a fresh fix unchanged', () => {
   expect(getLiveDisplay(ride, 100_900)).toEqual({ state: 'recording', stats });
@@ -32,4 +38,10 @@ test('does not add a pause to the elapsed clock before the first fix after it', 
     state: 'recording',
     stats: { elapsedTimeS: 100, speedMps: null },
   });
+});
+
+test('does not step the elapsed clock back when a fix arrives that has yet to advance the figures', () => {
+  expect(
+    getLiveDisplay({ ...ride, lastFixAt: 160_000 }, 160_000).stats.elapsedTimeS,
+  ).toBe(160);
 });
