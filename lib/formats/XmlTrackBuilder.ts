@@ -1,16 +1,16 @@
 import {
   appendSegmentStart,
-  createTrackPoint,
+  createFilePoint,
   type FileTrack,
   type TrackFile,
-  type TrackPoint,
+  type FilePoint,
 } from '@/lib/formats/trackFile';
 import { visitTexts, type XmlElement } from '@/lib/formats/xml';
 
 /** The point field that each lower-case element or attribute name supplies. */
 export type PointFields = ReadonlyMap<
   string,
-  Exclude<keyof TrackPoint, 'isAfterPause'>
+  Exclude<keyof FilePoint, 'isAfterPause'>
 >;
 
 const ISO_TIME =
@@ -41,7 +41,7 @@ export class XmlTrackBuilder {
 
   addPoint(element: XmlElement): void {
     if (!this.track) return;
-    const point = createTrackPoint();
+    const point = createFilePoint();
     const setField = (name: string, text: string) => {
       const field = this.pointFields.get(name.toLowerCase());
       if (field) {

@@ -2,7 +2,7 @@ import { getFitSportName } from 'fit-file-parser/profile';
 
 import { decodeFit } from '@/lib/formats/decodeFit';
 import type { FitMessage } from '@/lib/formats/fitProfile';
-import type { TrackFile, TrackPoint } from '@/lib/formats/trackFile';
+import type { TrackFile, FilePoint } from '@/lib/formats/trackFile';
 
 const FIT_EPOCH_MS = Date.UTC(1989, 11, 31);
 // A smaller timestamp counts seconds since the device was switched on.
@@ -34,7 +34,7 @@ const toEpochMs = (timestamp: number | undefined) =>
     ? null
     : FIT_EPOCH_MS + timestamp * 1000;
 
-function toTrackPoint(record: Message<'record'>): TrackPoint {
+function toFilePoint(record: Message<'record'>): FilePoint {
   const { positionLat, positionLong } = record;
   const altitude = record.enhancedAltitude ?? record.altitude;
   const speed = record.enhancedSpeed ?? record.speed;
@@ -68,7 +68,7 @@ function getUtcOffsetMinutes({
  * Marks the first point after each timer stop, and clears the position of points that the device
  * wrote while stopped. A stop that no start follows is ignored: some devices omit the start.
  */
-function markPauses(points: TrackPoint[], events: TimerEvent[]): void {
+function markPauses(points: FilePoint[], events: TimerEvent[]): void {
   let index = 0;
   let stop: TimerEvent | null = null;
   for (const event of events) {
@@ -93,7 +93,7 @@ function markPauses(points: TrackPoint[], events: TimerEvent[]): void {
 
 /** Sessions are placed by time, since devices write them before, between or after the records. */
 function locateSessions(
-  points: TrackPoint[],
+  points: FilePoint[],
   sessions: Message<'session'>[],
 ): Leg[] {
   let index = 0;
@@ -105,7 +105,7 @@ function locateSessions(
 }
 
 export function readFit(bytes: Uint8Array): TrackFile {
-  const points: TrackPoint[] = [];
+  const points: FilePoint[] = [];
   const timerEvents: TimerEvent[] = [];
   const sessions: Message<'session'>[] = [];
   const sportChanges: Leg[] = [];
@@ -115,7 +115,7 @@ export function readFit(bytes: Uint8Array): TrackFile {
   decodeFit(bytes, (message) => {
     switch (message.name) {
       case 'record':
-        points.push(toTrackPoint(message));
+        points.push(toFilePoint(message));
         break;
       case 'event': {
         const t = toEpochMs(message.timestamp);

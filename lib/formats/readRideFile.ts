@@ -7,7 +7,7 @@ import {
   appendSegmentStart,
   type FileTrack,
   hasPosition,
-  type TrackPoint,
+  type FilePoint,
 } from '@/lib/formats/trackFile';
 import type { RideFile } from '@/types/track';
 
@@ -43,8 +43,8 @@ function selectRideTracks(tracks: FileTrack[]): FileTrack[] {
 const getStartT = ({ points }: FileTrack) =>
   points.find(({ t }) => t !== null)?.t ?? 0;
 
-function joinTracks(tracks: FileTrack[]): TrackPoint[] {
-  const joined: TrackPoint[] = [];
+function joinTracks(tracks: FileTrack[]): FilePoint[] {
+  const joined: FilePoint[] = [];
   for (const { points } of tracks) {
     appendSegmentStart(joined, points[0]);
     for (let index = 1; index < points.length; index++)

@@ -1,14 +1,14 @@
 import { roundFix } from '@/lib/formats/roundFix';
-import { hasPosition, type TrackPoint } from '@/lib/formats/trackFile';
+import { hasPosition, type FilePoint } from '@/lib/formats/trackFile';
 import type { Fix } from '@/types/track';
 
 const CHANNELS = ['altM', 'speedMps', 'hr', 'cadence', 'powerW'] as const;
 
-const isFix = (point: TrackPoint): point is Fix =>
+const isFix = (point: FilePoint): point is Fix =>
   point.t !== null && hasPosition(point);
 
 /** Some apps write each sensor's reading as a point of its own, with the time of the position. */
-function fillChannels(target: TrackPoint, source: TrackPoint): void {
+function fillChannels(target: FilePoint, source: FilePoint): void {
   for (const channel of CHANNELS) target[channel] ??= source[channel];
 }
 
@@ -27,10 +27,10 @@ function clearPlaceholders(fixes: Fix[]): void {
 }
 
 /** Keeps the points that have a time and a position, and rounds them. Modifies `points`. */
-export function toFixes(points: TrackPoint[]): Fix[] {
+export function toFixes(points: FilePoint[]): Fix[] {
   const located: Fix[] = [];
   let isAfterPause = false;
-  let previous: TrackPoint | undefined;
+  let previous: FilePoint | undefined;
   for (const point of points) {
     isAfterPause ||= point.isAfterPause;
     if (previous?.t === point.t && !hasPosition(previous))

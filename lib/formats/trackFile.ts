@@ -1,7 +1,7 @@
 import type { Fix } from '@/types/track';
 
 /** A point as the file has it: unrounded, and possibly without a time or a position. */
-export interface TrackPoint extends Omit<Fix, 't' | 'lat' | 'lon'> {
+export interface FilePoint extends Omit<Fix, 't' | 'lat' | 'lon'> {
   t: number | null;
   lat: number | null;
   lon: number | null;
@@ -14,7 +14,7 @@ export interface FileTrack {
   sport: string | null;
   /** A route or course. Its times, if any, were not recorded. */
   isPlanned: boolean;
-  points: TrackPoint[];
+  points: FilePoint[];
 }
 
 /** What every format is read into, before it is interpreted as a ride or a course. */
@@ -25,7 +25,7 @@ export interface TrackFile {
 
 const MIN_PAUSE_MS = 10_000;
 
-export const createTrackPoint = (): TrackPoint => ({
+export const createFilePoint = (): FilePoint => ({
   t: null,
   lat: null,
   lon: null,
@@ -39,7 +39,7 @@ export const createTrackPoint = (): TrackPoint => ({
 });
 
 /** Devices without a satellite fix write 0, 0 or a value out of range. */
-export const hasPosition = ({ lat, lon }: TrackPoint) =>
+export const hasPosition = ({ lat, lon }: FilePoint) =>
   lat !== null &&
   lon !== null &&
   Math.abs(lat) <= 90 &&
@@ -50,7 +50,7 @@ export const hasPosition = ({ lat, lon }: TrackPoint) =>
  * Appends the first point of a segment. Files also start a segment at each lap, so the break is a
  * pause only if it lasts longer than `MIN_PAUSE_MS` and than twice the sampling interval before it.
  */
-export function appendSegmentStart(points: TrackPoint[], point: TrackPoint) {
+export function appendSegmentStart(points: FilePoint[], point: FilePoint) {
   const lastT = points.at(-1)?.t ?? null;
   if (lastT !== null && point.t !== null) {
     const intervalMs = lastT - (points.at(-2)?.t ?? lastT);
