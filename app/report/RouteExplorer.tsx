@@ -38,7 +38,7 @@ export function RouteExplorer({ report }: { report: RideReport }) {
         accessibilityLabel="Map of the route"
         markers={
           cursorPoint
-            ? [{ ...cursorPoint, id: 'cursor', color: METRIC_COLORS.distance }]
+            ? [{ ...cursorPoint, id: 'cursor', color: METRIC_COLORS.time }]
             : []
         }
       />
