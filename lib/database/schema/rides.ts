@@ -1,5 +1,4 @@
 import {
-  customType,
   index,
   integer,
   primaryKey,
@@ -7,22 +6,12 @@ import {
   sqliteTable,
   text,
 } from 'drizzle-orm/sqlite-core';
-import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
 
+import { bytes, deflatedJson } from '@/lib/database/columns';
 import type { BikeType, Units } from '@/types/profile';
 import type { RideReport, RideSummary } from '@/types/report';
 import type { Pause } from '@/types/ride';
 import type { LatLon } from '@/types/track';
-
-// Drizzle's own blob column needs Buffer, which Hermes lacks.
-const bytes = customType<{ data: Uint8Array }>({ dataType: () => 'blob' });
-
-const deflatedJson = customType<{ data: unknown; driverData: Uint8Array }>({
-  dataType: () => 'blob',
-  toDriver: (value) =>
-    deflateSync(strToU8(JSON.stringify(value)), { level: 1 }),
-  fromDriver: (data) => JSON.parse(strFromU8(inflateSync(data))),
-});
 
 const createSetupColumns = () => ({
   riderWeightKg: real(),

@@ -1,9 +1,5 @@
-import { runInTransaction } from '@/lib/database/transaction';
-import type { SqlConnection } from '@/types/services';
-
-/** Migration N is at index N - 1. Append only: a released migration never changes. */
-export const MIGRATIONS: readonly string[] = [
-  `-- 1: profile, finished rides and the active ride
+/** The profile, finished rides and the active ride. */
+export const CREATE_RIDES = `
   CREATE TABLE profiles (
     id TEXT PRIMARY KEY NOT NULL,
     createdAt INTEGER NOT NULL,
@@ -70,25 +66,4 @@ export const MIGRATIONS: readonly string[] = [
     receivedAt INTEGER NOT NULL,
     clockOffsetMs INTEGER NOT NULL,
     segmentIndex INTEGER NOT NULL
-  );`,
-];
-
-/** Applies each pending migration, with its `user_version`, in a transaction of its own. */
-export async function migrateDatabase(
-  connection: SqlConnection,
-  migrations = MIGRATIONS,
-): Promise<void> {
-  const rows = await connection.executeQuery('PRAGMA user_version', []);
-  const version = Number(rows[0][0]);
-  if (version > migrations.length) {
-    throw new Error(
-      `Database user_version (${version}) must be <= ${migrations.length}: it was written by a newer version of the app`,
-    );
-  }
-  for (let index = version; index < migrations.length; index++) {
-    await runInTransaction(connection, async () => {
-      await connection.executeScript(migrations[index]);
-      await connection.executeScript(`PRAGMA user_version = ${index + 1}`);
-    });
-  }
-}
+  );`;
