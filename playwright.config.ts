@@ -33,6 +33,8 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+      // Without a GPU, Chromium emulates GPU rasterisation at a high CPU cost.
+      args: ['--disable-gpu', '--disable-gpu-rasterization'],
     },
   },
   webServer: process.env.E2E_BASE_URL
