@@ -1,11 +1,14 @@
 import { z } from 'zod';
 
+/** 1973 in milliseconds, and the year 5138 in seconds. */
+const MIN_EPOCH_MS = 1e11;
+
 const optionalNumberSchema = z.number().nullable().default(null);
 
 const traceEventSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.enum(['start', 'pause', 'resume', 'stop']),
-    timestamp: z.number(),
+    timestamp: z.number().min(MIN_EPOCH_MS, 'must be in epoch milliseconds'),
   }),
   z.object({
     type: z.literal('location'),

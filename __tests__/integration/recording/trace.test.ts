@@ -30,6 +30,10 @@ describe('parseTrace', () => {
     ['{"type":', 'line 2: invalid JSON'],
     ['{"type":"lap","timestamp":1}', 'line 2: type'],
     [
+      '{"type":"start","timestamp":1781424000}',
+      'line 2: timestamp: must be in epoch milliseconds',
+    ],
+    [
       '{"type":"location","timestamp":1,"coords":{}}',
       'line 2: coords.latitude',
     ],
