@@ -74,7 +74,7 @@ function findSections({
 }
 
 /** Counts each ascent in full, from valley to peak, once it exceeds the hysteresis. */
-function accumulateGainM(
+export function accumulateGainM(
   riseM: Float64Array,
   noiseM: Float64Array,
 ): Float64Array {
@@ -106,7 +106,7 @@ function accumulateGainM(
   return gainM;
 }
 
-function computeGrades(
+export function computeGrades(
   distanceM: Float64Array,
   riseM: Float64Array,
 ): Float64Array {

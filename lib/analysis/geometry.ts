@@ -23,6 +23,14 @@ export function getDistanceM(a: LatLon, b: LatLon): number {
   );
 }
 
+/** The length of a degree of latitude and of longitude at `lat`. */
+export function getMetresPerDegree(lat: number): LatLon {
+  return {
+    lat: getDistanceM({ lat: lat - 0.5, lon: 0 }, { lat: lat + 0.5, lon: 0 }),
+    lon: getDistanceM({ lat, lon: 0 }, { lat, lon: 1 }),
+  };
+}
+
 /** The position alone, without the other fields of a fix or a route point. */
 export function getLatLon({ lat, lon }: LatLon): LatLon {
   return { lat, lon };

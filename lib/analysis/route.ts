@@ -4,6 +4,7 @@ import type { CleanTrack } from '@/lib/analysis/cleanTrack';
 import { getDistanceM, wrapLongitude } from '@/lib/analysis/geometry';
 import { roundTo } from '@/lib/analysis/numeric';
 import type { Route, RoutePoint } from '@/types/report';
+import type { LatLon } from '@/types/track';
 
 export const MAX_ROUTE_POINTS = 1000;
 const MIN_MEAN_POINTS_PER_LINE = 5;
@@ -88,7 +89,9 @@ export function createRoute({
   segment,
   distanceM,
   grade,
-}: CleanTrack): Route {
+}: Pick<CleanTrack, 'segment' | 'distanceM' | 'grade'> & {
+  fixes: readonly LatLon[];
+}): Route {
   const lines: Route = [];
   fixes.forEach(({ lat, lon }, row) => {
     if (segment[row] === lines.length) lines.push([]);

@@ -11,12 +11,12 @@ export const MAX_RIDDEN_GAP_S = 600;
 
 const MAX_ACCELERATION_MPS2 = 3;
 const POSITION_TOLERANCE_M = 15;
-const MAX_SAMPLING_INTERVAL_S = 30;
+export const MAX_SAMPLING_INTERVAL_S = 30;
 /** Any rider may average this across a signal gap; more needs a fast entry or exit. */
 const GAP_SPEED_MPS = 17;
 const GAP_SPEED_FACTOR = 1.5;
 const MAX_GAP_SPEED_MPS = 22;
-const STOP_RADIUS_M = 50;
+export const STOP_RADIUS_M = 50;
 const MAX_STOP_GAP_S = 6 * 3600;
 
 export type StepKind = 'ridden' | 'stop' | 'jump' | 'pause';

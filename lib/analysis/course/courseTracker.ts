@@ -1,0 +1,125 @@
+import { COURSE_RADIUS_M } from '@/lib/analysis/course/course';
+import { getReferenceTimeS } from '@/lib/analysis/course/eta';
+import {
+  addPaceInterval,
+  getPace,
+  INITIAL_PACE_STATE,
+  type PaceState,
+} from '@/lib/analysis/course/pace';
+import {
+  createFollowerState,
+  createLineFollower,
+  type FollowerState,
+} from '@/lib/analysis/matching/lineFollower';
+import { findPasses } from '@/lib/analysis/matching/passes';
+import { clamp } from '@/lib/analysis/numeric';
+import type { TrackPoint } from '@/lib/analysis/trackPoint';
+import type { Course, CourseProgress } from '@/types/course';
+import type { Fix } from '@/types/track';
+
+const FAR_RADIUS_M = 2000;
+/** An advance beyond this multiple of the distance ridden, plus the tolerance, is a skip and shows no effort. */
+const MAX_ADVANCE_FACTOR = 2;
+const ADVANCE_TOLERANCE_M = 20;
+
+/** JSON-safe. `courseDistanceM` alone is enough to continue, with a pace that starts afresh. */
+export interface CourseTrackerState {
+  courseDistanceM: number;
+  /** Shows whether `follower` belongs to this version of the course. */
+  courseLengthM?: number;
+  follower?: FollowerState;
+  pace?: PaceState;
+  hasReachedCourse?: boolean;
+}
+
+export interface CourseTracker {
+  /** Takes each stored fix once, in order, and returns `getProgress()`. */
+  addFix(fix: Fix): CourseProgress | null;
+  /** Null until this tracker has accepted a fix. It lags while a suspect fix awaits confirmation. */
+  getProgress(): CourseProgress | null;
+  getState(): CourseTrackerState;
+}
+
+export function createCourseTracker(
+  course: Course,
+  savedState: CourseTrackerState = { courseDistanceM: 0 },
+): CourseTracker {
+  const { lengthM } = course;
+  let follower =
+    savedState.follower && savedState.courseLengthM === Math.round(lengthM)
+      ? savedState.follower
+      : createFollowerState(savedState.courseDistanceM);
+  let pace = savedState.pace ?? INITIAL_PACE_STATE;
+  let hasReachedCourse =
+    savedState.hasReachedCourse ?? savedState.courseDistanceM > 0;
+  let lastPoint: TrackPoint | null = null;
+  let progress: CourseProgress | null = null;
+
+  const getCourseDistanceM = ({ hasReachedEnd, match }: FollowerState) =>
+    hasReachedEnd
+      ? lengthM
+      : clamp(match.hypotheses.at(0)?.distanceM ?? 0, 0, lengthM);
+
+  function updatePace(from: TrackPoint, to: TrackPoint, next: FollowerState) {
+    const intervalS = to.movingS - from.movingS;
+    const riddenM = to.movingDistanceM - from.movingDistanceM;
+    // The auto-pause delay at the start of a recording is no pace.
+    if (intervalS <= 0 || to.movingDistanceM === 0) return;
+    const fromM = getCourseDistanceM(follower);
+    const toM = getCourseDistanceM(next);
+    const isAlongCourse =
+      follower.match.isMatched &&
+      next.match.isMatched &&
+      toM > fromM &&
+      toM - fromM <= MAX_ADVANCE_FACTOR * riddenM + ADVANCE_TOLERANCE_M;
+    pace = addPaceInterval(
+      pace,
+      intervalS,
+      riddenM,
+      isAlongCourse ? getReferenceTimeS(course, fromM, toM) : null,
+    );
+  }
+
+  const filter = createLineFollower(
+    course,
+    COURSE_RADIUS_M,
+    follower,
+    (point, next) => {
+      if (lastPoint) updatePace(lastPoint, point, next);
+      // A copy, since the odometer revises its points when it confirms a departure.
+      lastPoint = { ...point };
+      follower = next;
+      const { fix } = point;
+      const isOffCourse = !next.match.isNearLine;
+      hasReachedCourse ||= !isOffCourse;
+      progress = {
+        t: fix.t,
+        lat: fix.lat,
+        lon: fix.lon,
+        speedMps: point.isUnderway ? point.speedMps : 0,
+        courseDistanceM: getCourseDistanceM(next),
+        isOffCourse,
+        isFarFromCourse:
+          isOffCourse && findPasses(course, fix, FAR_RADIUS_M).length === 0,
+        hasReachedCourse,
+        isComplete: next.hasReachedEnd,
+        pace: getPace(pace),
+      };
+    },
+  );
+
+  return {
+    addFix(fix) {
+      filter.addFix(fix);
+      return progress;
+    },
+    getProgress: () => progress,
+    getState: () => ({
+      courseDistanceM: getCourseDistanceM(follower),
+      courseLengthM: Math.round(lengthM),
+      follower,
+      pace,
+      hasReachedCourse,
+    }),
+  };
+}

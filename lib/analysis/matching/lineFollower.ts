@@ -1,0 +1,111 @@
+import { createFixFilter } from '@/lib/analysis/fixFilter';
+import { getDistanceM } from '@/lib/analysis/geometry';
+import type { Step } from '@/lib/analysis/matching/hypothesis';
+import type { Polyline } from '@/lib/analysis/matching/polyline';
+import {
+  createMatchState,
+  createRouteMatcher,
+  type MatchState,
+} from '@/lib/analysis/matching/routeMatcher';
+import { getTotal } from '@/lib/analysis/numeric';
+import { createOdometer } from '@/lib/analysis/odometer';
+import {
+  MAX_RIDDEN_GAP_S,
+  MAX_SAMPLING_INTERVAL_S,
+  STOP_RADIUS_M,
+} from '@/lib/analysis/stepClassifier';
+import type { TrackPoint } from '@/lib/analysis/trackPoint';
+import type { Fix, LatLon } from '@/types/track';
+
+const END_TOLERANCE_M = 20;
+/** A rider last seen this near the end may pass it between two fixes. */
+const END_APPROACH_M = 300;
+/** The end counts only after this much of the line, so that a visit to the finish area does not. */
+const MIN_COVERED_SHARE = 1 / 4;
+const MIN_COVERED_LIMIT_M = 2000;
+const SPEED_SMOOTHING_FACTOR = 0.05;
+
+/** Immutable and JSON-safe. */
+export interface FollowerState {
+  match: MatchState;
+  lastFix: (LatLon & { t: number }) | null;
+  /** Smoothed moving speed, for dead reckoning across a signal gap. */
+  speedMps: number;
+  /** Stays true. */
+  hasReachedEnd: boolean;
+}
+
+export function createFollowerState(distanceM = 0): FollowerState {
+  return {
+    match: createMatchState(distanceM),
+    lastFix: null,
+    speedMps: 0,
+    hasReachedEnd: false,
+  };
+}
+
+function estimateStep(
+  { match, lastFix, speedMps }: FollowerState,
+  fix: Fix,
+): Step | null {
+  if (!lastFix) return null;
+  const chordM = getDistanceM(lastFix, fix);
+  const intervalS = (fix.t - lastFix.t) / 1000;
+  if (intervalS <= MAX_SAMPLING_INTERVAL_S || chordM <= STOP_RADIUS_M)
+    return { lengthM: chordM, isObserved: match.isNearLine };
+  const riddenS = fix.isAfterPause ? 0 : Math.min(intervalS, MAX_RIDDEN_GAP_S);
+  return { lengthM: Math.max(chordM, speedMps * riddenS), isObserved: false };
+}
+
+function smoothSpeed(speedMps: number, point: TrackPoint): number {
+  if (!point.isUnderway) return speedMps;
+  const weight = speedMps > 0 ? SPEED_SMOOTHING_FACTOR : 1;
+  return speedMps + weight * (point.speedMps - speedMps);
+}
+
+/** Cleans fixes as the report does, and calls `onPoint` with the match of each accepted one. */
+export function createLineFollower(
+  line: Polyline,
+  radiusM: number,
+  initialState: FollowerState,
+  onPoint: (point: TrackPoint, state: FollowerState) => void,
+) {
+  const lengthM = getTotal(line.distanceM);
+  const minCoveredM = Math.min(
+    MIN_COVERED_SHARE * lengthM,
+    MIN_COVERED_LIMIT_M,
+  );
+  const matchPosition = createRouteMatcher(line, radiusM);
+  const odometer = createOdometer();
+  let state = initialState;
+  let segmentStartState = state;
+
+  const isNearEnd = (
+    { isMatched, hypotheses: [best] }: MatchState,
+    toleranceM: number,
+  ) =>
+    isMatched &&
+    best.coveredM >= minCoveredM &&
+    best.distanceM >= lengthM - toleranceM;
+
+  return createFixFilter((fix, idx, link) => {
+    if (link === 'pause') segmentStartState = state;
+    if (link === 'restart') state = segmentStartState;
+    const point = odometer.addFix(fix, idx, link);
+    const match = matchPosition(state.match, fix, estimateStep(state, fix));
+    const chordM = getDistanceM(state.lastFix ?? fix, fix);
+    // Only a continuous link shows that the position is no spike.
+    const isAtEnd =
+      link === 'continuous' &&
+      (isNearEnd(match, END_TOLERANCE_M) ||
+        isNearEnd(state.match, Math.min(chordM, END_APPROACH_M)));
+    state = {
+      match,
+      lastFix: { t: fix.t, lat: fix.lat, lon: fix.lon },
+      speedMps: smoothSpeed(state.speedMps, point),
+      hasReachedEnd: state.hasReachedEnd || isAtEnd,
+    };
+    if (isAtEnd) segmentStartState = state;
+    onPoint(point, state);
+  });
+}
