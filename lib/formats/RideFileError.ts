@@ -4,6 +4,8 @@ export type RideFileErrorCode =
   | 'unsupportedFormat'
   | 'corruptGzip'
   | 'malformedXml'
+  | 'malformedGeoJson'
+  | 'severalCourses'
   | 'tooLarge'
   | 'tooLong'
   | 'otherSport'
@@ -11,7 +13,7 @@ export type RideFileErrorCode =
   | 'noPositions'
   | 'noTimestamps';
 
-/** A file that cannot be read as a ride. `message` names the cause in words fit for the rider. */
+/** A file that cannot be read as a ride or a course. `message` names the cause in words fit for the user. */
 export class RideFileError extends ExplainedError {
   override readonly name = 'RideFileError';
 

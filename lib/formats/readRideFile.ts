@@ -58,7 +58,12 @@ function joinTracks(tracks: FileTrack[]): FilePoint[] {
  * and are not cleaned. Throws `RideFileError` for a file that holds no ride.
  */
 export function readRideFile(fileName: string, bytes: Uint8Array): RideFile {
-  const file = readTrackFile(fileName, bytes);
+  const file = readTrackFile(bytes, () => {
+    throw new RideFileError(
+      'unsupportedFormat',
+      `"${fileName}" is not a ride file: expected FIT, or GPX or TCX in UTF-8.`,
+    );
+  });
   const tracks = selectRideTracks(file.tracks).sort(
     (a, b) => getStartT(a) - getStartT(b),
   );

@@ -8,24 +8,27 @@ import { RideFileError } from '@/lib/formats/RideFileError';
 import type { TrackFile } from '@/lib/formats/trackFile';
 import { findRootName } from '@/lib/formats/xml';
 
-/** The content decides the format, since downloads are often renamed ("ride.gpx.xml"). */
-export function readTrackFile(fileName: string, bytes: Uint8Array): TrackFile {
+/**
+ * The content decides the format, since downloads are often renamed ("ride.gpx.xml").
+ * `readOtherText` reads, or refuses, a file that is not FIT, GPX or TCX.
+ */
+export function readTrackFile(
+  bytes: Uint8Array,
+  readOtherText: (text: string) => TrackFile,
+): TrackFile {
   assertFileSize(bytes.length);
   const content = isGzip(bytes) ? decompressGzip(bytes) : bytes;
+  if (content.length === 0)
+    throw new RideFileError('unsupportedFormat', 'The file is empty.');
   if (isFit(content)) return readFit(content);
 
-  const xml = new TextDecoder().decode(content);
-  switch (findRootName(xml)) {
+  const text = new TextDecoder().decode(content);
+  switch (findRootName(text)) {
     case 'gpx':
-      return readGpx(xml);
+      return readGpx(text);
     case 'TrainingCenterDatabase':
-      return readTcx(xml);
+      return readTcx(text);
     default:
-      throw new RideFileError(
-        'unsupportedFormat',
-        content.length === 0
-          ? 'The file is empty.'
-          : `"${fileName}" is not a ride file: expected FIT, or GPX or TCX in UTF-8.`,
-      );
+      return readOtherText(text);
   }
 }

@@ -172,7 +172,7 @@ test.each([
       .replaceAll('Activities', 'Courses'),
   ],
 ])('reads a %s as a planned track, and rejects it as a ride', (_kind, xml) => {
-  expect(readTrackFile('course', encodeText(xml)).tracks).toMatchObject([
+  expect(readTrackFile(encodeText(xml), jest.fn()).tracks).toMatchObject([
     { name: 'Loop', isPlanned: true, points: [{ lat: 45, lon: -5.5 }] },
   ]);
   expect(() => readXml(xml)).toThrow('planned route');

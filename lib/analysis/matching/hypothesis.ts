@@ -6,7 +6,7 @@ import { clamp } from '@/lib/analysis/numeric';
 export const UNMATCHED_COST_PER_M = 1.4;
 const MAX_OFFSET_COST_PER_M = 1.3;
 /** Smaller offsets are position noise, which must not favour one lap or leg over another. */
-const FREE_OFFSET_M = 15;
+export const POSITION_NOISE_M = 15;
 const OFFSET_RANGE_M = 40;
 /** One position is evidence for at most this much of the way to it. */
 const MAX_EVIDENCE_M = 50;
@@ -100,7 +100,7 @@ export function followLine(
     from.cost +
     MAX_OFFSET_COST_PER_M *
       Math.min(lengthM, MAX_EVIDENCE_M) *
-      clamp((to.offsetM - FREE_OFFSET_M) / OFFSET_RANGE_M, 0, 1);
+      clamp((to.offsetM - POSITION_NOISE_M) / OFFSET_RANGE_M, 0, 1);
   if (isArrivalAtStart(from, to))
     return joinLine(to, baseCost - getMismatchCost(from.joinDistanceM));
 

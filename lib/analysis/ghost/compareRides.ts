@@ -1,0 +1,119 @@
+import { range } from 'd3-array';
+
+import { type CleanTrack, createCleanTrack } from '@/lib/analysis/cleanTrack';
+import { findGapStretches } from '@/lib/analysis/ghost/gapStretches';
+import {
+  createTrackRacer,
+  type RaceSample,
+} from '@/lib/analysis/ghost/ghostRacer';
+import {
+  measureLineOverlap,
+  MIN_OVERLAP_PCT,
+} from '@/lib/analysis/ghost/overlap';
+import {
+  createPolyline,
+  getPositionAt,
+  type Polyline,
+} from '@/lib/analysis/matching/polyline';
+import { createInterpolator, roundTo } from '@/lib/analysis/numeric';
+import { createSeries } from '@/lib/analysis/series';
+import type {
+  GhostComparison,
+  GhostTimeline,
+  TimelinePosition,
+} from '@/types/ghost';
+import type { Fix } from '@/types/track';
+
+export const MAX_TIMELINE_STEP_COUNT = 1000;
+
+interface Competitor {
+  track: CleanTrack;
+  line: Polyline;
+}
+
+function createCompetitor(fixes: readonly Fix[]): Competitor {
+  const track = createCleanTrack(fixes);
+  return { track, line: createPolyline(track.fixes, track.distanceM) };
+}
+
+function createLocator({ track, line }: Competitor) {
+  const getDistanceM = createInterpolator(track.elapsedS, track.distanceM);
+  return (elapsedS: number): TimelinePosition => {
+    const distanceM = getDistanceM(elapsedS);
+    const { lat, lon } = getPositionAt(line, distanceM);
+    return {
+      lat: roundTo(lat, 6),
+      lon: roundTo(lon, 6),
+      distanceM: roundTo(distanceM, 1),
+    };
+  };
+}
+
+function createTimeline(
+  rider: Competitor,
+  ghost: Competitor,
+  first: RaceSample,
+  last: RaceSample,
+): GhostTimeline {
+  const ghostRaceS = last.raceS - last.gapS;
+  const durationS = Math.max(last.raceS, ghostRaceS);
+  const stepS = Math.max(1, Math.ceil(durationS / MAX_TIMELINE_STEP_COUNT));
+  const timesS = range(0, durationS + stepS, stepS);
+  const locateRider = createLocator(rider);
+  const locateGhost = createLocator(ghost);
+  return {
+    stepS,
+    rider: timesS.map((timeS) =>
+      locateRider(first.point.elapsedS + Math.min(timeS, last.raceS)),
+    ),
+    ghost: timesS.map((timeS) => {
+      const ghostS = first.ghostS + Math.min(timeS, ghostRaceS);
+      return locateGhost(ghostS < 0 ? first.ghostLapS + ghostS : ghostS);
+    }),
+  };
+}
+
+function createGapSeries(
+  { sourceIdx, distanceM }: CleanTrack,
+  samples: RaceSample[],
+) {
+  const gapsByIdx = new Map(
+    samples.map(({ point, gapS }) => [point.idx, gapS]),
+  );
+  return createSeries(
+    distanceM,
+    Float64Array.from(sourceIdx, (idx) => gapsByIdx.get(idx) ?? NaN),
+  );
+}
+
+/** Replays the live race, so the chart shows the gaps that Live Ride showed. */
+export function compareRides(
+  fixes: readonly Fix[],
+  ghostFixes: readonly Fix[],
+): GhostComparison {
+  const rider = createCompetitor(fixes);
+  const ghost = createCompetitor(ghostFixes);
+  const overlapPct = measureLineOverlap(rider.line, ghost.line);
+  const samples: RaceSample[] = [];
+  if (overlapPct >= MIN_OVERLAP_PCT) {
+    const racer = createTrackRacer(ghost.track, (sample) => {
+      if (sample.raceS === 0) samples.length = 0;
+      samples.push(sample);
+    });
+    for (const fix of fixes) racer.addFix(fix);
+  }
+  const last = samples.at(-1);
+  if (!last) return { isRouteMatch: false, overlapPct };
+
+  return {
+    isRouteMatch: true,
+    overlapPct,
+    gapSeries: createGapSeries(rider.track, samples),
+    finalGapS: roundTo(last.gapS, 1),
+    ...findGapStretches(
+      new Float64Array(samples.map(({ point }) => point.distanceM)),
+      new Float64Array(samples.map(({ gapS }) => gapS)),
+    ),
+    timeline: createTimeline(rider, ghost, samples[0], last),
+  };
+}
