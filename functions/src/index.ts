@@ -1,0 +1,5 @@
+export * from '@/functions/src/calls/entries';
+export * from '@/functions/src/calls/events';
+export * from '@/functions/src/calls/rides';
+export * from '@/functions/src/calls/roster';
+export * from '@/functions/src/calls/spectators';

@@ -1,0 +1,56 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
+import {
+  db,
+  readDocument,
+  type Reader,
+  refs,
+  type StoredEntry,
+} from '@/functions/src/store/documents';
+import { closeFeed } from '@/functions/src/store/feeds';
+import { deleteChunks, readChunks } from '@/functions/src/store/history';
+import { CallError } from '@/lib/contracts/failures';
+
+const MAX_RECENT_ID_COUNT = 20;
+
+export function appendRecentId(ids: string[], id: string): string[] {
+  return [...ids, id].slice(-MAX_RECENT_ID_COUNT);
+}
+
+/** Another user's entry counts as missing. */
+export async function readOwnEntry(
+  reader: Reader,
+  entryId: string,
+  uid: string,
+): Promise<StoredEntry> {
+  const entry = await readDocument(reader, refs.entry(entryId));
+  if (entry?.uid !== uid) throw new CallError('entry_not_found');
+  return entry;
+}
+
+export function updateOwnEntry(
+  entryId: string,
+  uid: string,
+  update: (
+    transaction: Transaction,
+    entry: StoredEntry,
+  ) => Promise<StoredEntry>,
+): Promise<StoredEntry> {
+  return db.runTransaction(async (transaction) =>
+    update(transaction, await readOwnEntry(transaction, entryId, uid)),
+  );
+}
+
+/** Atomically deletes an entry and its positions, frees its bib and closes its feed. */
+export function eraseEntry(entryId: string): Promise<void> {
+  return db.runTransaction(async (transaction) => {
+    const entry = (await transaction.get(refs.entry(entryId))).data();
+    if (!entry) return;
+    deleteChunks(transaction, await readChunks(transaction, entryId));
+    closeFeed(transaction, entry.feedId);
+    transaction
+      .delete(refs.entry(entryId))
+      .delete(refs.bibClaim(entry.eventCode, entry.bib))
+      .delete(refs.rider(entry.eventCode, entry.uid));
+  });
+}
