@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { riderWeightKgSchema } from '@/lib/contracts/inputs';
 import { getDefaultUnits } from '@/lib/text/defaultUnits';
