@@ -22,15 +22,27 @@ const createIgnorePatterns = (packages) => [
   `/node_modules/(?!(${packages.join('|')}))`,
 ];
 
+const nodeProject = {
+  testEnvironment: 'node',
+  moduleNameMapper,
+  transform: { ...transform, '\\.[jt]sx?$': 'babel-jest' },
+  transformIgnorePatterns: createIgnorePatterns(ES_MODULE_PACKAGES),
+};
+
 module.exports = {
   projects: [
     {
+      ...nodeProject,
       displayName: 'node',
-      testEnvironment: 'node',
       testMatch: ['<rootDir>/__tests__/{unit,integration}/**/*.test.ts'],
-      moduleNameMapper,
-      transform: { ...transform, '\\.[jt]sx?$': 'babel-jest' },
-      transformIgnorePatterns: createIgnorePatterns(ES_MODULE_PACKAGES),
+    },
+    {
+      ...nodeProject,
+      displayName: 'emulator',
+      testMatch: ['<rootDir>/__tests__/{rules,emulator}/**/*.test.ts'],
+      globalSetup: '<rootDir>/dev/testing/jestGlobalSetup.js',
+      globalTeardown: '<rootDir>/dev/testing/jestGlobalTeardown.js',
+      setupFilesAfterEnv: ['<rootDir>/dev/testing/jestEmulatorTimeout.js'],
     },
     {
       displayName: 'native',

@@ -19,6 +19,7 @@ function findChromium(): string {
 export default defineConfig({
   testDir: '__tests__/e2e',
   outputDir: `test-results/${port}`,
+  globalSetup: './dev/testing/playwrightGlobalSetup.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
@@ -40,7 +41,7 @@ export default defineConfig({
   webServer: process.env.E2E_BASE_URL
     ? undefined
     : {
-        command: `npx tsx dev/scripts/serveBuild.ts ${port}`,
+        command: `node --import tsx dev/scripts/serveBuild.ts ${port}`,
         url: baseURL,
         timeout: 600_000,
       },

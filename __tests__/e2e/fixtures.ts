@@ -1,3 +1,4 @@
+/* eslint-disable no-empty-pattern -- Playwright reads the dependencies of a fixture from this pattern. */
 import {
   test as base,
   expect,
@@ -5,154 +6,54 @@ import {
   type Page,
 } from '@playwright/test';
 
-import type { BuiltInRouteId } from '@/dev/routes/builtInRoutes';
-import type { WorldState } from '@/dev/simulator/World';
+import { createOrganiser, type Organiser } from '@/dev/firebase/accounts';
+import { getSiteUrl } from '@/dev/firebase/emulatorSettings';
+import { seedEvent } from '@/dev/firebase/sampleEvent';
+import type { CyclingEvent } from '@/lib/contracts/event';
 
-/** Drives the simulator panel through its visible controls. */
-class SimulatorPanel {
-  readonly panel: Locator;
-  readonly status: Locator;
-
-  constructor(private readonly page: Page) {
-    this.panel = page.getByRole('region', { name: 'Simulator' });
-    this.status = this.getControl('Playback status');
-  }
-
-  getControl(label: string) {
-    return this.panel.getByLabel(label, { exact: true });
-  }
-
-  async selectRoute(routeId: BuiltInRouteId) {
-    await this.getControl('Route').selectOption(routeId);
-  }
-
-  /** Resolves once the file is loaded or refused. */
-  async loadFile(file: string | { name: string; buffer: Buffer }) {
-    const input = this.panel.getByLabel('Load a GPX');
-    await expect(input).toBeEnabled();
-    await input.setInputFiles(
-      typeof file === 'string'
-        ? file
-        : { ...file, mimeType: 'application/octet-stream' },
-    );
-    await expect(input).toHaveValue('');
-    await expect(input).toBeEnabled();
-  }
-
-  async setPlaybackRate(rate: 1 | 2 | 5 | 10 | 20 | 50 | 100 | 200) {
-    await this.getControl('Playback speed').selectOption(String(rate));
-  }
-
-  async setTimeFrozen(isFrozen: boolean) {
-    await this.getControl('Freeze time').setChecked(isFrozen);
-  }
-
-  async setPermission(
-    permission: WorldState['permission'],
-    promptResult?: WorldState['promptResult'],
-  ) {
-    await this.getControl('Permission').selectOption(permission);
-    if (promptResult)
-      await this.getControl('Prompt answer').selectOption(promptResult);
-  }
-
-  async setPreciseLocation(isPrecise: boolean) {
-    await this.getControl('Precise location').setChecked(isPrecise);
-  }
-
-  async setLocationServices(isEnabled: boolean) {
-    await this.getControl('Location services').setChecked(isEnabled);
-  }
-
-  async setGpsQuality(quality: WorldState['gpsQuality']) {
-    await this.getControl('GPS quality').selectOption(quality);
-  }
-
-  async setFrameWidth(width: WorldState['frameWidth']) {
-    await this.getControl('Screen width').selectOption(String(width));
-  }
-
-  async setNetwork(isOnline: boolean) {
-    await this.getControl('Network').setChecked(isOnline);
-  }
-
-  async setStorageFull(isFull: boolean) {
-    await this.getControl('Storage full').setChecked(isFull);
-  }
-
-  async lockScreen() {
-    await this.getControl('Screen locked').check();
-  }
-
-  async unlockScreen() {
-    await this.getControl('Screen locked').uncheck();
-  }
-
-  async killApp() {
-    await this.clickAndWaitForReload('Kill the app');
-  }
-
-  /** Restarts the app 7 simulated hours later. */
-  async powerOff() {
-    await this.clickAndWaitForReload('Power off');
-  }
-
-  async eraseAppData() {
-    this.page.once('dialog', (dialog) => dialog.accept());
-    await this.clickAndWaitForReload('Erase app data');
-  }
-
-  /** The fraction of the route's duration that has been played, from 0 to 1. */
-  getProgress() {
-    return this.getControl('Route progress').evaluate(
-      (progress: HTMLProgressElement) => progress.position,
-    );
-  }
-
-  async waitForProgress(fraction: number, timeoutMs = 90_000) {
-    await expect
-      .poll(() => this.getProgress(), { timeout: timeoutMs, intervals: [50] })
-      .toBeGreaterThanOrEqual(fraction);
-  }
-
-  async waitForRouteEnd(timeoutMs = 90_000) {
-    await expect(this.status).toContainText('Route finished', {
-      timeout: timeoutMs,
-    });
-  }
-
-  private async clickAndWaitForReload(buttonName: string) {
-    await Promise.all([
-      this.page.waitForEvent('load'),
-      this.panel.getByRole('button', { name: buttonName }).click(),
-    ]);
-    await expect(this.panel).toBeVisible();
-  }
-}
+import { BrowserErrors } from './browserErrors';
+import { SimulatorPanel } from './simulatorPanel';
 
 export const test = base.extend<{
-  browserErrors: string[];
+  browserErrors: BrowserErrors;
   phone: Locator;
   simulator: SimulatorPanel;
+  siteUrl: string;
+  organiser: Organiser;
+  event: CyclingEvent;
+  supporter: Page;
 }>({
-  /** Must be empty when the test ends. A test that expects an error removes it. */
-  browserErrors: async ({ context }, provide) => {
-    const errors: string[] = [];
-    context.on('weberror', (webError) => errors.push(String(webError.error())));
-    context.on('console', (message) => {
-      if (message.type() !== 'error') return;
-      errors.push(`${message.text()} (${message.location().url})`);
-    });
+  browserErrors: async ({}, provide) => {
+    const errors = new BrowserErrors();
     await provide(errors);
-    expect(errors, 'console errors and uncaught exceptions').toEqual([]);
+    expect(
+      errors.getUnexpectedErrors(),
+      'console errors and uncaught exceptions',
+    ).toEqual([]);
   },
-  page: async ({ page, browserErrors: _browserErrors }, provide) => {
+  page: async ({ page, browserErrors }, provide) => {
+    browserErrors.watchContext(page.context());
     await page.goto('/');
     await provide(page);
   },
   phone: ({ page }, provide) =>
     provide(page.getByRole('region', { name: 'Phone', exact: true })),
   simulator: ({ page }, provide) => provide(new SimulatorPanel(page)),
+  siteUrl: ({ baseURL }, provide) =>
+    provide(getSiteUrl(Number(new URL(baseURL).port))),
+  organiser: async ({}, provide) => provide(await createOrganiser()),
+  event: async ({ organiser, timezoneId }, provide) =>
+    provide(await seedEvent(organiser, { timeZone: timezoneId })),
+  /** A blank, phone-sized page in a context of its own. Relative URLs lead to the web pages. */
+  supporter: async ({ browser, browserErrors, siteUrl }, provide) => {
+    const context = await browser.newContext({
+      baseURL: siteUrl,
+      viewport: { width: 390, height: 844 },
+    });
+    browserErrors.watchContext(context);
+    await provide(await context.newPage());
+    await context.close();
+  },
 });
 
 export { expect };

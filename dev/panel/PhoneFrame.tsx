@@ -7,6 +7,7 @@ import {
   type Metrics,
 } from 'react-native-safe-area-context';
 
+import { ShareSheet } from '@/dev/panel/ShareSheet';
 import { useWorld } from '@/dev/panel/useWorld';
 import type { World } from '@/dev/simulator/World';
 
@@ -65,6 +66,7 @@ export function PhoneFrame({
           <SafeAreaInsetsContext value={insets}>
             {children}
           </SafeAreaInsetsContext>
+          <ShareSheet world={world} />
         </SafeAreaFrameContext>
       )}
       {/* CSS draws data-time, so that a test's search for the app's text cannot match it. */}

@@ -7,6 +7,7 @@ import {
   BUILT_IN_ROUTES,
   type BuiltInRouteId,
 } from '@/dev/routes/builtInRoutes';
+import { MAX_EVENT_PLAYBACK_RATE } from '@/dev/simulator/Playback';
 import type { Simulator } from '@/dev/simulator/startSimulator';
 
 const PLAYBACK_RATES = [1, 2, 5, 10, 20, 50, 100, 200];
@@ -18,6 +19,12 @@ export function RouteSection({ simulator }: { simulator: Simulator }) {
   const { world, playback } = simulator;
   const routeId = useWorldField(world, 'routeId').value;
   const fileName = useWorldField(world, 'fileName').value;
+  const playbackRate = useWorldField(world, 'playbackRate');
+  const isEventRide = useSyncExternalStore(world.subscribe, () =>
+    Boolean(world.state.progress?.eventEntryId),
+  );
+  const customRouteName = isEventRide ? 'Event course' : fileName;
+  const maxRate = isEventRide ? MAX_EVENT_PLAYBACK_RATE : Infinity;
   const [fileError, setFileError] = useState<string | null>(null);
   const [isLoading, setIsLoading] = useState(false);
   const phase = useSyncExternalStore(
@@ -46,9 +53,11 @@ export function RouteSection({ simulator }: { simulator: Simulator }) {
       <legend>Ride</legend>
       <Select<BuiltInRouteId | null>
         label="Route"
-        value={fileName ? null : routeId}
+        value={customRouteName ? null : routeId}
         options={
-          fileName ? [...ROUTE_OPTIONS, [null, fileName]] : ROUTE_OPTIONS
+          customRouteName
+            ? [...ROUTE_OPTIONS, [null, customRouteName]]
+            : ROUTE_OPTIONS
         }
         isDisabled={isRouteFixed}
         onChange={(selectedId) => {
@@ -68,8 +77,11 @@ export function RouteSection({ simulator }: { simulator: Simulator }) {
       {fileError && <p role="alert">{fileError}</p>}
       <Select
         label="Playback speed"
-        options={PLAYBACK_RATES.map((rate) => [rate, `${rate}×`])}
-        {...useWorldField(world, 'playbackRate')}
+        options={PLAYBACK_RATES.filter((rate) => rate <= maxRate).map(
+          (rate) => [rate, `${rate}×`],
+        )}
+        value={Math.min(playbackRate.value, maxRate)}
+        onChange={playbackRate.onChange}
       />
       <Switch label="Freeze time" {...useWorldField(world, 'isFrozen')} />
       <RouteProgress simulator={simulator} />

@@ -8,6 +8,7 @@ import { App } from '@/app/App';
 import { THEMES } from '@/constants/themes';
 import { DeviceSection } from '@/dev/panel/DeviceSection';
 import { LocationSection } from '@/dev/panel/LocationSection';
+import { NotificationSection } from '@/dev/panel/NotificationSection';
 import { PhoneFrame } from '@/dev/panel/PhoneFrame';
 import { RouteSection } from '@/dev/panel/RouteSection';
 import type { Simulator } from '@/dev/simulator/startSimulator';
@@ -58,6 +59,7 @@ export function SimulatorPage({ simulator }: { simulator: Simulator }) {
       <section className="panel" aria-label="Simulator">
         <h1>Simulator</h1>
         <RouteSection simulator={simulator} />
+        <NotificationSection world={simulator.world} />
         <LocationSection world={simulator.world} />
         <DeviceSection simulator={simulator} />
       </section>

@@ -26,6 +26,7 @@
   font:
     15px PanelBold,
     sans-serif;
+  text-decoration: none;
   cursor: pointer;
 }
 
@@ -96,6 +97,15 @@
   color: var(--textMuted);
   font-size: 14px;
   font-variant-numeric: tabular-nums;
+}
+
+.panel ol {
+  margin: 0;
+  padding: 0;
+}
+
+.panel time {
+  color: var(--textMuted);
 }
 
 .panel select {

@@ -81,6 +81,29 @@
   color: var(--onCompanion);
 }
 
+.share-backdrop {
+  position: absolute;
+  inset: 0;
+  display: grid;
+  align-items: end;
+  background: rgb(0 0 0 / 50%);
+}
+
+.share-sheet {
+  padding: 8px 20px 28px;
+  border-radius: 24px 24px 0 0;
+  background: var(--card);
+  overflow-wrap: anywhere;
+}
+
+.share-sheet code {
+  display: block;
+  margin-bottom: 16px;
+  color: var(--textMuted);
+  font-size: 12px;
+  user-select: all;
+}
+
 @media (max-width: 500px) {
   .phone {
     width: 100%;

@@ -5,6 +5,8 @@ import path from 'node:path';
 
 import type { JSONReport } from '@playwright/test/reporter';
 
+import { startEmulators } from '@/dev/firebase/startEmulators';
+
 interface TestCounts {
   passedCount: number;
   failedCount: number;
@@ -39,23 +41,34 @@ function runTestRunner<Report>(
   };
 }
 
-const jestCounts = runTestRunner<JestReport>(
-  [require.resolve('jest/bin/jest'), '--json', `--outputFile=${reportPath}`],
-  (report) => ({
-    passedCount: report.numPassedTests,
-    failedCount: report.numFailedTests + report.numRuntimeErrorTestSuites,
-  }),
-);
-const playwrightCounts = runTestRunner<JSONReport>(
-  [require.resolve('@playwright/test/cli'), 'test', '--reporter=list,json'],
-  ({ stats, errors }) => ({
-    passedCount: stats.expected,
-    failedCount: stats.unexpected + stats.flaky + errors.length,
-  }),
-);
-rmSync(reportDirectory, { recursive: true });
+async function runTests(): Promise<void> {
+  // Both runners reuse these emulators.
+  const stopEmulators = await startEmulators();
+  const jestCounts = runTestRunner<JestReport>(
+    [require.resolve('jest/bin/jest'), '--json', `--outputFile=${reportPath}`],
+    (report) => ({
+      passedCount: report.numPassedTests,
+      failedCount: report.numFailedTests + report.numRuntimeErrorTestSuites,
+    }),
+  );
+  const playwrightCounts = runTestRunner<JSONReport>(
+    [require.resolve('@playwright/test/cli'), 'test', '--reporter=list,json'],
+    ({ stats, errors }) => ({
+      passedCount: stats.expected,
+      failedCount: stats.unexpected + stats.flaky + errors.length,
+    }),
+  );
+  await stopEmulators();
 
-const passedCount = jestCounts.passedCount + playwrightCounts.passedCount;
-const failedCount = jestCounts.failedCount + playwrightCounts.failedCount;
-console.log(`${passedCount} passed, ${failedCount} failed`);
-process.exitCode = failedCount > 0 ? 1 : 0;
+  const passedCount = jestCounts.passedCount + playwrightCounts.passedCount;
+  const failedCount = jestCounts.failedCount + playwrightCounts.failedCount;
+  console.log(`${passedCount} passed, ${failedCount} failed`);
+  process.exitCode = failedCount > 0 ? 1 : 0;
+}
+
+runTests()
+  .catch((error: Error) => {
+    console.error(error.message);
+    process.exitCode = 1;
+  })
+  .finally(() => rmSync(reportDirectory, { recursive: true }));

@@ -4,21 +4,30 @@ import path from 'node:path';
 
 import sirv from 'sirv';
 
+import { getSitePort } from '@/dev/firebase/emulatorSettings';
 import { EXPO_CLI_PATH, OFFLINE_EXPO_ENV } from '@/dev/scripts/expoCli';
+import { serveSiteBuild } from '@/dev/scripts/serveSite';
 
-const port = process.argv[2];
-const outputDirectory = path.resolve('dev/dist', port);
+const port = Number(process.argv[2]);
+const outputDirectory = path.resolve('dev/dist', String(port));
 
-execFileSync(
-  process.execPath,
-  [
-    EXPO_CLI_PATH,
-    'export',
-    '--platform',
-    'web',
-    '--output-dir',
-    outputDirectory,
-  ],
-  { cwd: 'dev', stdio: 'inherit', env: OFFLINE_EXPO_ENV },
+function serveAppBuild(appDirectory: string): void {
+  execFileSync(
+    process.execPath,
+    [
+      EXPO_CLI_PATH,
+      'export',
+      '--platform',
+      'web',
+      '--output-dir',
+      appDirectory,
+    ],
+    { cwd: 'dev', stdio: 'inherit', env: OFFLINE_EXPO_ENV },
+  );
+  createServer(sirv(appDirectory)).listen(port, 'localhost');
+}
+
+// Playwright waits for the app's port, so the app is served last.
+void serveSiteBuild(getSitePort(port), path.join(outputDirectory, 'site')).then(
+  () => serveAppBuild(path.join(outputDirectory, 'app')),
 );
-createServer(sirv(outputDirectory)).listen(Number(port), 'localhost');

@@ -15,6 +15,7 @@ import {
 import { ORGANISER_LOGIN } from '@/dev/firebase/testLogin';
 import { EXPO_CLI_PATH, OFFLINE_EXPO_ENV } from '@/dev/scripts/expoCli';
 import { isPortInUse } from '@/dev/scripts/isPortInUse';
+import { openBrowser } from '@/dev/scripts/openBrowser';
 import { DEV_EVENT_CODE, seedDevData } from '@/dev/scripts/seedDevData';
 import { serveSiteSource } from '@/dev/scripts/serveSite';
 import {
@@ -41,9 +42,6 @@ async function stopAll(exitCode: number): Promise<void> {
 }
 
 async function startAppServer(hasEmulators: boolean) {
-  const hasDisplay =
-    process.platform !== 'linux' ||
-    Boolean(process.env.DISPLAY || process.env.WAYLAND_DISPLAY);
   const appServer = spawn(
     process.execPath,
     [EXPO_CLI_PATH, 'start', '--web', '--localhost', '--port', `${appPort}`],
@@ -51,7 +49,6 @@ async function startAppServer(hasEmulators: boolean) {
       cwd: 'dev',
       stdio: 'inherit',
       env: {
-        ...(!hasDisplay && { BROWSER: 'none' }),
         ...(!hasEmulators && { EXPO_PUBLIC_NO_EMULATORS: '1' }),
         ...OFFLINE_EXPO_ENV,
       },
@@ -76,7 +73,11 @@ async function startBackend(): Promise<void> {
   await Promise.all([emulatorStartup, serveSiteSource(getSitePort(appPort))]);
   shutdown.signal.throwIfAborted();
   const teamCodes = await seedDevData();
-  const shareLink = await startSimulatedRider(DEV_EVENT_CODE, siteUrl, shutdown.signal);
+  const shareLink = await startSimulatedRider(
+    DEV_EVENT_CODE,
+    siteUrl,
+    shutdown.signal,
+  );
 
   printBlock([
     'Wheelwake is ready. Ctrl-C stops it.',
@@ -87,8 +88,12 @@ async function startBackend(): Promise<void> {
     `Organiser form   ${siteUrl}/organiser`,
     `Test login       ${ORGANISER_LOGIN.email} / ${ORGANISER_LOGIN.password}`,
     `Event code       ${DEV_EVENT_CODE} (enter it on the Events tab, and claim bib 214)`,
-    ...teamCodes.map(({ team, teamCode }) => `Team code        ${teamCode} (${team})`),
-    ...EMULATOR_NAMES.map((name) => `Emulator         ${getEmulatorOrigin(name)} (${name})`),
+    ...teamCodes.map(
+      ({ team, teamCode }) => `Team code        ${teamCode} (${team})`,
+    ),
+    ...EMULATOR_NAMES.map(
+      (name) => `Emulator         ${getEmulatorOrigin(name)} (${name})`,
+    ),
   ]);
 }
 
@@ -103,6 +108,7 @@ async function startDev(): Promise<void> {
 
   const problems = await findEmulatorProblems();
   startups.push(startAppServer(problems.length === 0));
+  void openBrowser(appUrl);
   if (problems.length > 0) {
     return printBlock([
       `Wheelwake is at ${appUrl} in guest mode. Ctrl-C stops it.`,

@@ -1,12 +1,15 @@
 import type { FakeLocationService } from '@/dev/fakes/FakeLocationService';
 import { applyGpsQuality } from '@/dev/simulator/gpsQuality';
+import { createCourseSchedule } from '@/dev/simulator/loadSchedule';
 import type { Schedule } from '@/dev/simulator/schedule';
 import type { World } from '@/dev/simulator/World';
-import type { Recorder } from '@/lib/recording/recorder';
+import type { Services } from '@/lib/services';
 import type { RawLocation } from '@/types/location';
 
 /** A longer wait for the next event is skipped: the clock jumps to that event. */
 const MAX_WAIT_MS = 10 * 60_000;
+/** A position is uploaded every 10 s, and a feed takes one write each real second. */
+export const MAX_EVENT_PLAYBACK_RATE = 10;
 
 export interface PlaybackStatus {
   phase: 'waiting' | 'riding' | 'finished';
@@ -16,19 +19,36 @@ export interface PlaybackStatus {
 
 /** The simulated rider: waits at the start, sets off with each ride, and holds the clock at the end. */
 export class Playback {
+  /** The course of the active event ride, once it is loaded. */
+  private courseSchedule: Schedule | null = null;
+
   constructor(
     private readonly world: World,
     private readonly location: FakeLocationService,
-    private readonly recorder: Recorder,
-    public schedule: Schedule,
+    private readonly services: Pick<Services, 'recorder' | 'events'>,
+    public routeSchedule: Schedule,
   ) {
-    recorder.subscribe((ride) => {
+    services.recorder.subscribe((ride) => {
       const { progress, nowMs } = world.state;
       if (ride?.id === progress?.rideId) return;
+      if (progress && this.courseSchedule) {
+        const isInterrupted = progress.stepIndex < this.schedule.steps.length;
+        this.courseSchedule = null;
+        world.update({ interruptedProgress: isInterrupted ? progress : null });
+      }
       world.update({
-        progress: ride && { rideId: ride.id, startedAt: nowMs, stepIndex: 0 },
+        progress: ride && {
+          rideId: ride.id,
+          eventEntryId: ride.eventEntryId,
+          startedAt: nowMs,
+          stepIndex: 0,
+        },
       });
     });
+  }
+
+  private get schedule(): Schedule {
+    return this.courseSchedule ?? this.routeSchedule;
   }
 
   getStatus(): PlaybackStatus {
@@ -49,12 +69,19 @@ export class Playback {
     if (isFrozen) return;
     const progress = this.getProgress();
     if (!progress) return this.waitAtStart(realElapsedMs);
+    const { rideId, eventEntryId, startedAt } = progress;
+    if (eventEntryId && !this.courseSchedule) {
+      await this.loadCourse(eventEntryId);
+      return this.advanceTime(realElapsedMs);
+    }
 
     const { steps } = this.schedule;
-    const { rideId, startedAt } = progress;
     let { stepIndex } = progress;
     if (stepIndex >= steps.length) return;
-    let positionMs = nowMs - startedAt + realElapsedMs * playbackRate;
+    const rate = eventEntryId
+      ? Math.min(playbackRate, MAX_EVENT_PLAYBACK_RATE)
+      : playbackRate;
+    let positionMs = nowMs - startedAt + realElapsedMs * rate;
     if (steps[stepIndex].offsetMs - positionMs > MAX_WAIT_MS) {
       positionMs = steps[stepIndex].offsetMs;
     }
@@ -63,7 +90,7 @@ export class Playback {
       stepIndex += await this.playBatch(stepIndex, positionMs, startedAt);
       if (this.world.state.progress?.rideId !== rideId) return;
       // Saved after the delivery, so a batch that a kill interrupts is delivered again.
-      this.world.update({ progress: { rideId, startedAt, stepIndex } });
+      this.world.update({ progress: { ...progress, stepIndex } });
       if (stepIndex === steps.length) return;
     }
     this.setTime(startedAt + positionMs);
@@ -72,7 +99,30 @@ export class Playback {
   /** After a kill the recorder has not loaded its ride yet, but the location updates still run. */
   private getProgress() {
     const { progress, isUpdating } = this.world.state;
-    return isUpdating || this.recorder.getActiveRide() ? progress : null;
+    return isUpdating || this.services.recorder.getActiveRide()
+      ? progress
+      : null;
+  }
+
+  private async loadCourse(entryId: string): Promise<void> {
+    const course = await this.services.events
+      .getEntryCourse(entryId)
+      .catch(() => null);
+    const { progress, interruptedProgress, nowMs } = this.world.state;
+    if (progress?.eventEntryId !== entryId) return;
+    // A rider who left the event during the ride no longer has its course.
+    this.courseSchedule = course
+      ? createCourseSchedule(course)
+      : this.routeSchedule;
+
+    if (interruptedProgress?.eventEntryId !== entryId) return;
+    const { steps } = this.courseSchedule;
+    const stepIndex = Math.min(interruptedProgress.stepIndex, steps.length - 1);
+    const startedAt = nowMs - steps[stepIndex].offsetMs;
+    this.world.update({
+      progress: { ...progress, stepIndex, startedAt },
+      interruptedProgress: null,
+    });
   }
 
   private async waitAtStart(elapsedMs: number): Promise<void> {
@@ -108,8 +158,8 @@ export class Playback {
     const stepCount = Math.max(locations.length, 1);
     const { offsetMs, event } = steps[firstIndex + stepCount - 1];
     this.setTime(startedAt + offsetMs);
-    if (event.type === 'pause') await this.recorder.pauseRide();
-    else if (event.type === 'resume') await this.recorder.resumeRide();
+    if (event.type === 'pause') await this.services.recorder.pauseRide();
+    else if (event.type === 'resume') await this.services.recorder.resumeRide();
     else await this.deliverLocations(locations);
     return stepCount;
   }

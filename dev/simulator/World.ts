@@ -1,6 +1,15 @@
+import type { SharedLink } from '@/dev/fakes/FakeShareService';
 import type { BuiltInRouteId } from '@/dev/routes/builtInRoutes';
 import type { GpsQuality } from '@/dev/simulator/gpsQuality';
 import type { LocationAccess } from '@/types/location';
+
+interface RideProgress {
+  rideId: string;
+  eventEntryId: string | null;
+  /** The time of offsetMs 0. */
+  startedAt: number;
+  stepIndex: number;
+}
 
 /** Everything outside the app. It is JSON-safe, and survives when the app is killed. */
 export interface WorldState extends LocationAccess {
@@ -10,7 +19,9 @@ export interface WorldState extends LocationAccess {
   /** A loaded file, which is played in place of routeId. */
   fileName: string | null;
   /** Null while the rider waits at the start. */
-  progress: { rideId: string; startedAt: number; stepIndex: number } | null;
+  progress: RideProgress | null;
+  /** An event ride that was stopped short of the finish. The entry's next ride starts there. */
+  interruptedProgress: RideProgress | null;
   playbackRate: number;
   isFrozen: boolean;
   promptResult: Exclude<LocationAccess['permission'], 'undetermined'>;
@@ -22,12 +33,16 @@ export interface WorldState extends LocationAccess {
   isOnline: boolean;
   isStorageFull: boolean;
   frameWidth: 320 | 390 | 430;
+  /** Shown in the share sheet. */
+  sharedLink: SharedLink | null;
+  notifications: { message: string; sentAt: number }[];
 }
 
 const DEFAULT_STATE: Omit<WorldState, 'nowMs'> = {
   routeId: 'hilly-loop',
   fileName: null,
   progress: null,
+  interruptedProgress: null,
   playbackRate: 50,
   isFrozen: false,
   permission: 'always',
@@ -41,6 +56,8 @@ const DEFAULT_STATE: Omit<WorldState, 'nowMs'> = {
   isOnline: true,
   isStorageFull: false,
   frameWidth: 390,
+  sharedLink: null,
+  notifications: [],
 };
 
 export class World {

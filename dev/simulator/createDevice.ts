@@ -1,14 +1,20 @@
 import { FakeLocationService } from '@/dev/fakes/FakeLocationService';
+import { FakeNetworkService } from '@/dev/fakes/FakeNetworkService';
+import { FakeShareService } from '@/dev/fakes/FakeShareService';
+import { InMemoryNotifier } from '@/dev/fakes/InMemoryNotifier';
 import { SimulatedClock } from '@/dev/fakes/SimulatedClock';
 import { limitStorage } from '@/dev/simulator/limitStorage';
 import type { World } from '@/dev/simulator/World';
 import { createServices } from '@/lib/services';
 import type { Adapters } from '@/types/services';
 
-/** Creates the app's services over a clock, a location service and storage that follow `world`. */
+/** Creates the app's services over stand-ins that follow `world`. */
 export function createDevice(
   world: World,
-  adapters: Omit<Adapters, 'clock' | 'location'>,
+  adapters: Pick<
+    Adapters,
+    'openConnection' | 'createId' | 'RouteMap' | 'backend'
+  >,
 ) {
   const clock = new SimulatedClock(world.state.nowMs);
   const location: FakeLocationService = new FakeLocationService({
@@ -16,6 +22,7 @@ export function createDevice(
       world.update({ ...location.access, isUpdating: location.isUpdating }),
     onOpenSettings: () => world.update({ isSettingsOpen: true }),
   });
+  const network = new FakeNetworkService();
 
   function applyWorldState(): void {
     const { state } = world;
@@ -25,6 +32,7 @@ export function createDevice(
     location.promptResult = state.promptResult;
     location.isUpdating = state.isUpdating;
     location.isLocked = state.isLocked;
+    network.setConnected(state.isOnline);
   }
   applyWorldState();
   world.subscribe(applyWorldState);
@@ -33,6 +41,14 @@ export function createDevice(
     ...adapters,
     clock,
     location,
+    network,
+    share: new FakeShareService((sharedLink) => world.update({ sharedLink })),
+    notifier: new InMemoryNotifier((message) => {
+      const { notifications, nowMs } = world.state;
+      world.update({
+        notifications: [...notifications, { message, sentAt: nowMs }],
+      });
+    }),
     openConnection: async () =>
       limitStorage(
         await adapters.openConnection(),

@@ -1,6 +1,9 @@
 import { randomUUID } from 'expo-crypto';
+import { browserLocalPersistence } from 'firebase/auth';
 
 import { SvgRouteMap } from '@/components/map/SvgRouteMap';
+import { createEmulatorBackend } from '@/dev/firebase/createEmulatorBackend';
+import { getSiteUrl } from '@/dev/firebase/emulatorSettings';
 import type { BuiltInRouteId } from '@/dev/routes/builtInRoutes';
 import {
   eraseAppDataIfRequested,
@@ -10,19 +13,27 @@ import {
   saveRouteFile,
 } from '@/dev/simulator/browserStorage';
 import { createDevice } from '@/dev/simulator/createDevice';
+import { limitNetwork } from '@/dev/simulator/limitNetwork';
 import {
   createRouteSchedule,
   readFileSchedule,
 } from '@/dev/simulator/loadSchedule';
 import { Playback } from '@/dev/simulator/Playback';
+import { runPlayback } from '@/dev/simulator/runPlayback';
 import type { Schedule } from '@/dev/simulator/schedule';
 import type { World } from '@/dev/simulator/World';
 import { openExpoConnection } from '@/lib/database/openExpoConnection';
 import { assertFileSize } from '@/lib/formats/limits';
+import type { Backend } from '@/types/services';
 
-const TICK_INTERVAL_MS = 100;
-/** Bounds a batch: if the app cannot keep up, simulated time slows down. */
-const MAX_TICK_MS = 1000;
+/** `npm run dev` sets the variable when the emulators cannot start. */
+function createBrowserBackend(): Backend | null {
+  if (process.env.EXPO_PUBLIC_NO_EMULATORS) return null;
+  return createEmulatorBackend({
+    siteUrl: getSiteUrl(Number(window.location.port)),
+    persistence: browserLocalPersistence,
+  });
+}
 
 async function restoreSchedule(world: World): Promise<Schedule> {
   const { fileName, routeId } = world.state;
@@ -50,16 +61,6 @@ function emitForegroundOnAccessChange(world: World): void {
   });
 }
 
-async function runPlayback(playback: Playback, signal: AbortSignal) {
-  let previousTickAt = Math.round(performance.now());
-  while (!signal.aborted) {
-    const tickAt = Math.round(performance.now());
-    await playback.advanceTime(Math.min(tickAt - previousTickAt, MAX_TICK_MS));
-    previousTickAt = tickAt;
-    await new Promise((resolve) => setTimeout(resolve, TICK_INTERVAL_MS));
-  }
-}
-
 export async function startSimulator() {
   await eraseAppDataIfRequested();
   const abortController = new AbortController();
@@ -67,15 +68,17 @@ export async function startSimulator() {
   if (!world.state.progress) {
     world.update({ nowMs: Math.max(world.state.nowMs, Date.now()) });
   }
+  window.fetch = limitNetwork(window.fetch, () => world.state.isOnline);
   const { services, location } = createDevice(world, {
     openConnection: openExpoConnection,
     createId: randomUUID,
     RouteMap: SvgRouteMap,
+    backend: createBrowserBackend(),
   });
   const schedule = await restoreSchedule(world);
-  const playback = new Playback(world, location, services.recorder, schedule);
+  const playback = new Playback(world, location, services, schedule);
   emitForegroundOnAccessChange(world);
-  void runPlayback(playback, abortController.signal);
+  void runPlayback(playback, () => !abortController.signal.aborted);
 
   function killApp(): void {
     abortController.abort();
@@ -88,7 +91,7 @@ export async function startSimulator() {
     playback,
     killApp,
     selectRoute(routeId: BuiltInRouteId): void {
-      playback.schedule = createRouteSchedule(routeId);
+      playback.routeSchedule = createRouteSchedule(routeId);
       world.update({ routeId, fileName: null });
     },
     async loadFile(file: File): Promise<void> {
@@ -97,7 +100,7 @@ export async function startSimulator() {
       if (playback.getStatus().phase !== 'waiting') {
         throw new Error('A ride started while the file was loading.');
       }
-      playback.schedule = readFileSchedule(file.name, bytes);
+      playback.routeSchedule = readFileSchedule(file.name, bytes);
       await saveRouteFile(file);
       world.update({ fileName: file.name });
     },
@@ -116,7 +119,13 @@ export async function startSimulator() {
     },
     eraseAppData(): void {
       requestErase();
-      world.update({ progress: null, isUpdating: false, isStorageFull: false });
+      world.update({
+        progress: null,
+        interruptedProgress: null,
+        notifications: [],
+        isUpdating: false,
+        isStorageFull: false,
+      });
       killApp();
     },
   };

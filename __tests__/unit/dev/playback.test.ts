@@ -9,6 +9,8 @@ import { Playback } from '@/dev/simulator/Playback';
 import { convertFixesToEvents, createSchedule } from '@/dev/simulator/schedule';
 import { World } from '@/dev/simulator/World';
 import { replayTrace } from '@/dev/trace/replayTrace';
+import { createCourse, getCoursePointAt } from '@/lib/analysis/course/course';
+import { getDistanceM } from '@/lib/analysis/geometry';
 import { computeRideReport } from '@/lib/analysis/rideReport';
 import { toFix } from '@/lib/recording/toFix';
 
@@ -21,6 +23,11 @@ const FIXES = generateLocations({
   durationS: 120,
   startTimestamp: FILE_START,
 }).map(toFix);
+
+const COURSE = createCourse([
+  { lat: -16.8, lon: 179.997, altM: null },
+  { lat: -16.8, lon: -179.997, altM: null },
+]);
 
 const shiftFix = (fix, offsetMs) => ({ ...fix, t: fix.t + offsetMs });
 const shiftToSimulatedTime = (fixes) =>
@@ -38,12 +45,13 @@ function launchApp(events, state = {}, connection = openNodeConnection()) {
     openConnection: () => connection,
     createId: randomUUID,
     RouteMap: () => null,
+    backend: null,
   });
   const { recorder, rides } = services;
   const playback = new Playback(
     world,
     location,
-    recorder,
+    { recorder, events: { getEntryCourse: async () => COURSE } },
     createSchedule(events),
   );
 
@@ -59,6 +67,7 @@ function launchApp(events, state = {}, connection = openNodeConnection()) {
     world,
     location,
     recorder,
+    rides,
     playback,
     connection,
     playToEnd,
@@ -193,4 +202,47 @@ test('rejects a trace without locations', () => {
   expect(() => createSchedule([{ type: 'start', timestamp: 0 }])).toThrow(
     'no "location" event',
   );
+});
+
+describe('an event ride', () => {
+  const events = convertFixesToEvents(FIXES);
+  const getOffsetM = (fix, distanceM) =>
+    getDistanceM(fix, getCoursePointAt(COURSE, distanceM));
+
+  async function startEventRide() {
+    const app = launchApp(events, { playbackRate: 200 });
+    await app.recorder.startRide({ eventEntryId: 'entry' });
+    await app.playback.advanceTime(3000);
+    // Lets the uploader end its transaction before another app takes the connection.
+    await new Promise(setImmediate);
+    return app;
+  }
+
+  test('plays at no more than 10×', async () => {
+    const { world } = await startEventRide();
+    expect(world.state.nowMs).toBe(SIMULATED_START + 30_000);
+  });
+
+  test('follows the course to its finish across a kill, then restores the selected route', async () => {
+    const { world, connection } = await startEventRide();
+    const app = launchApp(events, world.state, connection);
+    const fixes = await app.finishRide();
+    expect(getOffsetM(fixes[0], 0)).toBeLessThan(10);
+    expect(getOffsetM(fixes.at(-1), COURSE.lengthM)).toBeLessThan(10);
+    expect(fixes.at(-1).t - fixes[0].t).toBe((fixes.length - 1) * 1000);
+
+    await app.recorder.startRide();
+    expect(await app.finishRide()).toHaveLength(FIXES.length);
+  });
+
+  test('starts where the previous ride of its entry stopped', async () => {
+    const app = await startEventRide();
+    const lastFix = (
+      await app.rides.loadFixes(await app.recorder.finishRide())
+    ).at(-1);
+    await app.recorder.startRide({ eventEntryId: 'entry' });
+    const [firstFix] = await app.finishRide();
+    expect(getOffsetM(lastFix, 0)).toBeGreaterThan(100);
+    expect(getDistanceM(lastFix, firstFix)).toBeLessThan(20);
+  });
 });

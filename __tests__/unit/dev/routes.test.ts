@@ -2,11 +2,15 @@ import { deviation, max, pairs, sum } from 'd3-array';
 import * as fc from 'fast-check';
 
 import { BUILT_IN_ROUTES } from '@/dev/routes/builtInRoutes';
+import { convertCourseToRoad } from '@/dev/routes/convertCourseToRoad';
 import { generateLocations } from '@/dev/routes/generateLocations';
 import { generateRoad, getRoadPoint } from '@/dev/routes/generateRoad';
 import { createCorrelatedNoise, createRandom } from '@/dev/routes/random';
 import { FLAT_ROAD, HILLY_LOOP } from '@/dev/routes/roadPlans';
+import { simulateRide } from '@/dev/routes/simulateMotion';
+import { createCourse } from '@/lib/analysis/course/course';
 import { getDistanceM } from '@/lib/analysis/geometry';
+import { decodeCourse, encodeCourse } from '@/lib/contracts/courseCodec';
 
 function simulateRoute(routeId) {
   const { roadPlan, simulateMotion } = BUILT_IN_ROUTES[routeId];
@@ -67,5 +71,20 @@ test('generateLocations returns durationS locations at 1 Hz that depend only on 
   expect(generateLocations(options).at(-1)).toEqual(locations.at(-1));
   expect(generateLocations({ ...options, seed: 4 }).at(-1)).not.toEqual(
     locations.at(-1),
+  );
+});
+
+test('a stored course takes as long to ride as the road that it came from, within 2 %', () => {
+  const getDurationS = (road) =>
+    simulateRide(road, { seed: 1, powerW: 180 }).length;
+  fc.assert(
+    fc.property(fc.integer(), (seed) => {
+      const road = generateRoad({ ...HILLY_LOOP, seed });
+      const course = createCourse(decodeCourse(encodeCourse(road.points)));
+      const ratio =
+        getDurationS(convertCourseToRoad(course)) / getDurationS(road);
+      expect(Math.abs(ratio - 1)).toBeLessThan(0.02);
+    }),
+    { seed: 1, numRuns: 3 },
   );
 });

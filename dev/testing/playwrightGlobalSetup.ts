@@ -1,0 +1,1 @@
+export { startEmulators as default } from '@/dev/firebase/startEmulators';
