@@ -1,0 +1,10 @@
+import path from 'node:path';
+
+import { createViteConfig } from '../../web/createViteConfig';
+
+const root = import.meta.dirname;
+
+export default {
+  ...createViteConfig(path.join(root, '../..'), root),
+  envDir: false,
+};
