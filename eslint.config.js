@@ -16,8 +16,13 @@ const IMPURE_IMPORTS = {
   message: 'Pure modules import no React, Expo, Firebase or Node code.',
 };
 
+const PEER_IMPORTS = {
+  regex: '^@sports-alliance/',
+  message: 'This library is AGPL, so only bench/ may import it.',
+};
+
 const restrictImports = (...patterns) => ({
-  'no-restricted-imports': ['error', { patterns }],
+  'no-restricted-imports': ['error', { patterns: [PEER_IMPORTS, ...patterns] }],
 });
 
 module.exports = defineConfig([
@@ -40,12 +45,15 @@ module.exports = defineConfig([
   },
   { files: ['index.ts', 'lib/native/**'], rules: restrictImports(DEV_IMPORTS) },
   {
-    files: ['dev/**', 'bench/**', 'playwright.config.ts'],
+    files: ['dev/**', 'playwright.config.ts'],
     rules: restrictImports(NATIVE_IMPORTS),
   },
   {
     files: ['__tests__/**'],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
+  },
+  {
+    files: ['__tests__/**', 'bench/**'],
     rules: { 'no-restricted-imports': 'off' },
   },
   { files: ['**/*.config.js'], languageOptions: { globals: globals.node } },
