@@ -30,7 +30,7 @@ service cloud.firestore {
 
     // Any time that a Date can hold: the rider's clock may be wrong.
     function isRiderTime(value) {
-      return isInRange(value, -8.64e15, 8.64e15);
+      return isInRange(value, -8640000000000000, 8640000000000000);
     }
 
     function isPosition(position) {
@@ -43,7 +43,7 @@ service cloud.firestore {
             && isInRange(position.lat, -90, 90)
             && isInRange(position.lon, -180, 180))
         && isNullOrInRange(position.speedMps, 0, 1000)
-        && isInRange(position.courseDistanceM, 0, 1e7)
+        && isInRange(position.courseDistanceM, 0, 10000000)
         && position.isOffCourse is bool
         && position.isPaused is bool
         && position.pace.keys().hasOnly(['recentSpeedMps', 'terrainEffort'])
