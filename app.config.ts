@@ -58,6 +58,11 @@ const config: ExpoConfig = {
         androidForegroundServiceIcon: './assets/images/notification-icon.png',
       },
     ],
+    'expo-background-task',
+    [
+      'expo-notifications',
+      { icon: './assets/images/notification-icon.png', color: BRAND.accent },
+    ],
     [
       'expo-splash-screen',
       {

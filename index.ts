@@ -6,10 +6,15 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '@/app/App';
 import { openExpoConnection } from '@/lib/database/openExpoConnection';
+import { createNativeBackend } from '@/lib/native/createNativeBackend';
+import { localNotifier } from '@/lib/native/localNotifier';
 import { locationService } from '@/lib/native/locationService';
 import { defineLocationTask } from '@/lib/native/locationTask';
 import { NativeRouteMap } from '@/lib/native/NativeRouteMap';
+import { networkService } from '@/lib/native/networkService';
+import { shareService } from '@/lib/native/shareService';
 import { systemClock } from '@/lib/native/systemClock';
+import { defineUploadTask } from '@/lib/native/uploadTask';
 import { createServices } from '@/lib/services';
 
 const services = createServices({
@@ -18,10 +23,15 @@ const services = createServices({
   openConnection: openExpoConnection,
   createId: randomUUID,
   RouteMap: NativeRouteMap,
+  notifier: localNotifier,
+  share: shareService,
+  network: networkService,
+  backend: createNativeBackend(),
 });
 
-// The system can start this bundle for the task alone, with no React tree.
+// The system can start this bundle for a task alone, with no React tree.
 defineLocationTask(services.recorder.handleLocations);
+defineUploadTask(services.uploader);
 
 void SplashScreen.preventAutoHideAsync();
 

@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
 
 import { AppRoot } from '@/app/AppRoot';
+import { useForegroundUploads } from '@/hooks/useForegroundUploads';
 import { ServicesContext } from '@/hooks/useServices';
 import type { Services } from '@/lib/services';
 import { connectStore, createAppStore } from '@/lib/store/createAppStore';
@@ -20,6 +21,7 @@ export function App({ services, onReady }: AppProps) {
   const [store] = useState(() => createAppStore(services));
 
   useEffect(() => connectStore(store, services), [store, services]);
+  useForegroundUploads(services.uploader);
   useEffect(
     () =>
       setupListeners(store.dispatch, (dispatch, { onFocus, onFocusLost }) => {

@@ -7,6 +7,9 @@ import {
   createRideRepository,
   type RideRepository,
 } from '@/lib/database/rideRepository';
+import { createEventService, type EventService } from '@/lib/live/eventService';
+import { createUploader, type Uploader } from '@/lib/live/uploader';
+import { createTrainingLog, type TrainingLog } from '@/lib/log/trainingLog';
 import { createRecorder, type Recorder } from '@/lib/recording/recorder';
 import type { Adapters } from '@/types/services';
 
@@ -14,15 +17,23 @@ export type Services = Adapters & {
   recorder: Recorder;
   rides: RideRepository;
   profile: ProfileRepository;
+  log: TrainingLog;
+  uploader: Uploader;
+  events: EventService;
 };
 
 /** Does no I/O, so an entry point can call it at module scope. */
 export function createServices(adapters: Adapters): Services {
   const database = createDatabase(adapters.openConnection);
+  const recorder = createRecorder(database, adapters);
+  const uploader = createUploader(database, recorder, adapters);
   return {
     ...adapters,
-    recorder: createRecorder(database, adapters),
+    recorder,
+    uploader,
+    events: createEventService(database, uploader, adapters),
     rides: createRideRepository(database, adapters),
     profile: createProfileRepository(database, adapters),
+    log: createTrainingLog(database, adapters),
   };
 }

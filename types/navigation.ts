@@ -11,8 +11,11 @@ export type TabParamList = {
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   LiveRide: undefined;
-  Report: { rideId: string };
+  Report: { rideId: string; isJustFinished?: boolean };
   Trim: { rideId: string };
+  Climb: { climbId: string };
+  Trends: undefined;
+  EventDetail: { eventCode: string };
 };
 
 export type StackScreenProps<Name extends keyof StackParamList> =

@@ -7,8 +7,19 @@ import type {
 } from '@/types/report';
 import type { LatLon } from '@/types/track';
 
+/** What a ride is linked to. Each member is a column of the active ride, copied to the finished one. */
+export interface RideLinks {
+  /** Null for a training ride, which is never shared live. */
+  eventEntryId: string | null;
+}
+
+export interface RideOptions extends Partial<RideLinks> {
+  /** Defaults to a name for the local time of day. */
+  name?: string | null;
+}
+
 /** A finished ride. Times are epoch milliseconds, UTC. The figures cover the trimmed range. */
-export interface Ride extends RiderSetup, TrimRange {
+export interface Ride extends RiderSetup, TrimRange, RideLinks {
   id: string;
   name: string;
   startedAt: number;
@@ -17,6 +28,8 @@ export interface Ride extends RiderSetup, TrimRange {
   utcOffsetMinutes: number;
   /** Every stored fix, trimmed or not. */
   fixCount: number;
+  /** Left out of bests, rankings and trends. It still counts in weekly volume. */
+  isExcluded: boolean;
   summary: RideSummary;
   /** A few dozen points of the route, for the list. */
   thumbnail: LatLon[][];
@@ -27,7 +40,7 @@ export interface RideWithReport {
   report: RideReport;
 }
 
-export interface ActiveRide {
+export interface ActiveRide extends RideLinks {
   id: string;
   status: 'recording' | 'paused';
   startedAt: number;

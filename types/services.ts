@@ -1,3 +1,6 @@
+import type { Auth } from 'firebase/auth';
+import type { Firestore } from 'firebase/firestore/lite';
+import type { Functions } from 'firebase/functions';
 import type { ComponentType } from 'react';
 
 import type { LocationService } from '@/types/location';
@@ -20,6 +23,35 @@ export interface SqlConnection {
   executeQuery(sql: string, parameters: SqlValue[]): Promise<SqlValue[][]>;
 }
 
+export interface Notifier {
+  /** Never rejects. */
+  send(entryId: string, message: string): Promise<void>;
+}
+
+export interface ShareService {
+  /** Opens the system share sheet. */
+  shareLink(link: { message: string; url: string }): Promise<void>;
+}
+
+export interface NetworkService {
+  /** Only a hint to retry early: a connected phone may still reach no server. */
+  subscribe(listener: (isConnected: boolean) => void): () => void;
+}
+
+export interface FirebaseClients {
+  auth: Auth;
+  /** The lite client has no offline queue, so a write that fails is never replayed. */
+  firestore: Firestore;
+  functions: Functions;
+}
+
+export interface Backend {
+  /** The origin of the web pages. */
+  siteUrl: string;
+  /** Creates the clients on the first call. Nothing is sent to Firebase before it. */
+  getClients(): FirebaseClients;
+}
+
 /** What differs between a phone, the browser and a test. Each entry point supplies its own. */
 export interface Adapters {
   clock: Clock;
@@ -27,4 +59,9 @@ export interface Adapters {
   openConnection(): Promise<SqlConnection>;
   createId(): string;
   RouteMap: ComponentType<RouteMapProps>;
+  notifier: Notifier;
+  share: ShareService;
+  network: NetworkService;
+  /** Null in a build without Firebase settings. */
+  backend: Backend | null;
 }

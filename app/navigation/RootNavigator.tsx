@@ -3,6 +3,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSelector } from 'react-redux';
 
+import { EventDetailScreen } from '@/app/events/EventDetailScreen';
 import { EventsScreen } from '@/app/events/EventsScreen';
 import { LogScreen } from '@/app/log/LogScreen';
 import { TabBar } from '@/app/navigation/TabBar';
@@ -58,6 +59,11 @@ export function RootNavigator() {
           <Stack.Screen
             name="Report"
             component={ReportScreen}
+            options={{ fullScreenGestureEnabled: false }}
+          />
+          <Stack.Screen
+            name="EventDetail"
+            component={EventDetailScreen}
             options={{ fullScreenGestureEnabled: false }}
           />
           <Stack.Screen

@@ -2,6 +2,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import { EventBanner } from '@/app/events/EventBanner';
 import {
   HoldToStopButton,
   rideControlStyles,
@@ -111,6 +112,9 @@ function RideInProgress({ ride }: { ride: ActiveRide }) {
         </>
       }
     >
+      {ride.eventEntryId && (
+        <EventBanner entryId={ride.eventEntryId} rideId={ride.id} />
+      )}
       <LiveNotices
         hasWriteFailure={ride.hasWriteFailure}
         hasSignal={state !== 'noSignal'}

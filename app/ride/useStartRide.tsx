@@ -8,9 +8,10 @@ import { useServices } from '@/hooks/useServices';
 import { playHaptic } from '@/lib/haptics';
 import { useRequestLocationAccessMutation } from '@/lib/store/recordingEndpoints';
 import type { LocationAccess } from '@/types/location';
+import type { RideOptions } from '@/types/ride';
 
 /** The way from a Start button, through the permission prompts and explainers, to Live Ride. */
-export function useStartRide() {
+export function useStartRide(options?: RideOptions) {
   const { location, recorder } = useServices();
   const navigation = useNavigation();
   const { showDialog } = useDialog();
@@ -18,7 +19,7 @@ export function useStartRide() {
   const { runAction, isBusy, failureMessage } = useAction();
 
   async function startRecording() {
-    await recorder.startRide();
+    await recorder.startRide(options);
     playHaptic('impact');
     navigation.reset({ routes: [{ name: 'LiveRide' }] });
   }

@@ -1,13 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
 import { FakeLocationService } from '@/dev/fakes/FakeLocationService';
+import { FakeNetworkService } from '@/dev/fakes/FakeNetworkService';
+import { FakeShareService } from '@/dev/fakes/FakeShareService';
+import { InMemoryNotifier } from '@/dev/fakes/InMemoryNotifier';
 import { SimulatedClock } from '@/dev/fakes/SimulatedClock';
 import { openNodeConnection } from '@/dev/node/openNodeConnection';
 import { createServices } from '@/lib/services';
 import type { Adapters } from '@/types/services';
 
 interface NodeServicesOptions extends Partial<
-  Pick<Adapters, 'openConnection'>
+  Pick<Adapters, 'openConnection' | 'backend'>
 > {
   /** In memory by default. */
   databasePath?: string;
@@ -17,16 +20,22 @@ interface NodeServicesOptions extends Partial<
 export function createNodeServices({
   databasePath,
   openConnection = () => openNodeConnection(databasePath),
+  backend = null,
 }: NodeServicesOptions = {}) {
-  const clock = new SimulatedClock(Date.now());
-  const location = new FakeLocationService();
+  const fakes = {
+    clock: new SimulatedClock(Date.now()),
+    location: new FakeLocationService(),
+    notifier: new InMemoryNotifier(),
+    share: new FakeShareService(),
+    network: new FakeNetworkService(),
+  };
   const services = createServices({
-    clock,
-    location,
+    ...fakes,
+    backend,
     openConnection,
     createId: randomUUID,
     RouteMap: () => null,
   });
-  location.setTaskHandler(services.recorder.handleLocations);
-  return { services, clock, location };
+  fakes.location.setTaskHandler(services.recorder.handleLocations);
+  return { services, ...fakes };
 }

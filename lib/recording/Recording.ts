@@ -69,6 +69,7 @@ export class Recording {
     const { ride, lastStoredRow } = this;
     return {
       id: ride.id,
+      eventEntryId: ride.eventEntryId,
       status: isPaused(ride) ? 'paused' : 'recording',
       startedAt: ride.startedAt,
       resumedAt: getResumedAt(ride),

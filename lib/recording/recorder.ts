@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex';
 import type { Database } from '@/lib/database/database';
 import { Recording } from '@/lib/recording/Recording';
 import type { LocationHandler, RawLocation } from '@/types/location';
-import type { ActiveRide } from '@/types/ride';
+import type { ActiveRide, RideOptions } from '@/types/ride';
 import type { Adapters } from '@/types/services';
 
 /** A registered task can stop delivering. After this long without a delivery it is restarted. */
@@ -18,7 +18,7 @@ export interface Recorder {
   /** Call at launch and on each return to the foreground. */
   restoreRide(): Promise<ActiveRide | null>;
   /** Rejects, leaving no ride, if location updates cannot start. */
-  startRide(): Promise<void>;
+  startRide(options?: RideOptions): Promise<void>;
   pauseRide(): Promise<void>;
   /** Continues a paused or stale ride. */
   resumeRide(): Promise<void>;
@@ -26,6 +26,10 @@ export interface Recorder {
   finishRide(): Promise<string>;
   discardRide(): Promise<void>;
   getActiveRide(): ActiveRide | null;
+  /**
+   * `listener` runs after each command and each delivery, once its fixes are stored, and is not awaited.
+   * To follow the fixes, keep an index and call `selectFixesFrom` when `fixCount` passes it.
+   */
   subscribe(listener: RideListener): () => void;
 }
 
@@ -121,7 +125,7 @@ export function createRecorder(
       return snapshot;
     },
 
-    startRide: () =>
+    startRide: ({ name = null, eventEntryId = null } = {}) =>
       runCommand(async (now) => {
         if (recording) return;
         finishedRideId = null;
@@ -129,6 +133,8 @@ export function createRecorder(
           await location.startUpdates();
           recording = await Recording.create(database, {
             id: createId(),
+            name,
+            eventEntryId,
             startedAt: now,
             utcOffsetMinutes: clock.getUtcOffsetMinutes(now),
             pauses: [],

@@ -22,10 +22,16 @@ export type AppStore = ReturnType<typeof createAppStore>;
 /** Keeps `store` up to date with the services, until the returned function is called. */
 export function connectStore(
   store: AppStore,
-  { recorder }: Services,
+  { recorder, uploader }: Services,
 ): () => void {
   store.dispatch(setActiveRide(recorder.getActiveRide()));
-  return recorder.subscribe((activeRide) =>
-    store.dispatch(setActiveRide(activeRide)),
-  );
+  const subscriptions = [
+    recorder.subscribe((activeRide) =>
+      store.dispatch(setActiveRide(activeRide)),
+    ),
+    uploader.subscribe(() =>
+      store.dispatch(api.util.invalidateTags(['Events'])),
+    ),
+  ];
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }

@@ -1,9 +1,15 @@
 import { CREATE_RIDES } from '@/lib/database/migrations/001-rides';
+import { CREATE_EVENTS } from '@/lib/database/migrations/002-events';
+import { CREATE_LOG } from '@/lib/database/migrations/003-log';
 import { runInTransaction } from '@/lib/database/transaction';
 import type { SqlConnection } from '@/types/services';
 
 /** Migration N is at index N - 1. Append only: a released migration never changes. */
-export const MIGRATIONS: readonly string[] = [CREATE_RIDES];
+export const MIGRATIONS: readonly string[] = [
+  CREATE_RIDES,
+  CREATE_EVENTS,
+  CREATE_LOG,
+];
 
 /** Applies each pending migration, with its `user_version`, in a transaction of its own. */
 export async function migrateDatabase(

@@ -1,1 +1,3 @@
+export * from '@/lib/database/schema/log';
 export * from '@/lib/database/schema/rides';
+export * from '@/lib/database/schema/events';

@@ -49,6 +49,8 @@ export const rides = sqliteTable(
     analysisVersion: integer(),
     summary: text({ mode: 'json' }).$type<RideSummary>().notNull(),
     thumbnail: text({ mode: 'json' }).$type<LatLon[][]>().notNull(),
+    eventEntryId: text(),
+    isExcluded: integer({ mode: 'boolean' }).notNull().default(false),
   },
   (table) => [index('ridesByStart').on(table.startedAt, table.id)],
 );
@@ -79,6 +81,8 @@ export const activeRides = sqliteTable('activeRides', {
   startedAt: integer().notNull(),
   utcOffsetMinutes: integer().notNull(),
   pauses: text({ mode: 'json' }).$type<Pause[]>().notNull(),
+  name: text(),
+  eventEntryId: text(),
 });
 
 export const activeFixes = sqliteTable('activeFixes', {

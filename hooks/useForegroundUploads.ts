@@ -1,0 +1,20 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { POSITION_INTERVAL_MS } from '@/lib/contracts/feed';
+import type { Uploader } from '@/lib/live/uploader';
+
+/** Retries uploads when no fixes arrive to do so: at launch, on each return to the foreground, and while there. */
+export function useForegroundUploads(uploader: Uploader): void {
+  useEffect(() => {
+    void uploader.flushUploadQueue();
+    const timer = setInterval(uploader.flushIfDue, POSITION_INTERVAL_MS);
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') void uploader.flushUploadQueue();
+    });
+    return () => {
+      clearInterval(timer);
+      subscription.remove();
+    };
+  }, [uploader]);
+}
