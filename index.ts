@@ -7,9 +7,15 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '@/app/App';
 import { openExpoConnection } from '@/lib/database/openExpoConnection';
 import { createNativeBackend } from '@/lib/native/createNativeBackend';
+import { filePicker } from '@/lib/native/filePicker';
 import { localNotifier } from '@/lib/native/localNotifier';
 import { locationService } from '@/lib/native/locationService';
 import { defineLocationTask } from '@/lib/native/locationTask';
+import {
+  clearMediaStore,
+  fileSharer,
+  mediaStore,
+} from '@/lib/native/mediaStore';
 import { NativeRouteMap } from '@/lib/native/NativeRouteMap';
 import { networkService } from '@/lib/native/networkService';
 import { shareService } from '@/lib/native/shareService';
@@ -23,6 +29,9 @@ const services = createServices({
   openConnection: openExpoConnection,
   createId: randomUUID,
   RouteMap: NativeRouteMap,
+  filePicker,
+  mediaStore,
+  fileSharer,
   notifier: localNotifier,
   share: shareService,
   network: networkService,
@@ -33,6 +42,7 @@ const services = createServices({
 defineLocationTask(services.recorder.handleLocations);
 defineUploadTask(services.uploader);
 
+clearMediaStore();
 void SplashScreen.preventAutoHideAsync();
 
 function Root() {

@@ -13,6 +13,7 @@ export const METRIC_COLORS = {
   power: '#F59E0B',
   heartRate: '#EF4444',
   cadence: '#8B5CF6',
+  ghost: '#7C8AA5',
 } as const;
 
 export type Metric = keyof typeof METRIC_COLORS;

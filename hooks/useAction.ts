@@ -4,7 +4,7 @@ import { playHaptic } from '@/lib/haptics';
 import { describeFailure } from '@/lib/text/failures';
 
 /** Runs one user action at a time, and keeps the message of its failure for the screen to show. */
-export function useAction() {
+export function useAction(onFailure?: (message: string) => void) {
   const isRunningRef = useRef(false);
   const [isBusy, setIsBusy] = useState(false);
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
@@ -18,7 +18,9 @@ export function useAction() {
       await action();
     } catch (error) {
       playHaptic('error');
-      setFailureMessage(describeFailure(error));
+      const message = describeFailure(error);
+      setFailureMessage(message);
+      onFailure?.(message);
     } finally {
       isRunningRef.current = false;
       setIsBusy(false);

@@ -1,7 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { useClockTime } from '@/hooks/useClockTime';
+import { useLocationWatcher } from '@/hooks/useLocationWatcher';
 import { useServices } from '@/hooks/useServices';
 import { SIGNAL_TIMEOUT_MS } from '@/lib/recording/liveDisplay';
 import { MAX_ACCURACY_M } from '@/lib/recording/toFix';
@@ -15,27 +15,23 @@ export function useFixQuality(): {
   quality: FixQuality;
   accuracyM: number | null;
 } {
-  const { location, clock } = useServices();
-  const isFocused = useIsFocused();
+  const { clock } = useServices();
   const nowMs = useClockTime();
   const [{ accuracyM, receivedAt }, setReading] = useState({
     accuracyM: -1,
     receivedAt: 0,
   });
 
-  useEffect(() => {
-    if (!isFocused) return;
-    // A watcher that cannot start leaves the quality at "searching"; Start reports the cause.
-    const subscription = location
-      .watchLocation(({ coords }) =>
+  useLocationWatcher(
+    useCallback(
+      ({ coords }) =>
         setReading({
           accuracyM: coords.accuracy ?? -1,
           receivedAt: clock.now(),
         }),
-      )
-      .catch(() => null);
-    return () => void subscription.then((unsubscribe) => unsubscribe?.());
-  }, [location, clock, isFocused]);
+      [clock],
+    ),
+  );
 
   if (accuracyM < 0 || nowMs - receivedAt > SIGNAL_TIMEOUT_MS)
     return { quality: 'searching', accuracyM: null };

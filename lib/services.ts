@@ -7,10 +7,19 @@ import {
   createRideRepository,
   type RideRepository,
 } from '@/lib/database/rideRepository';
+import {
+  createGhostService,
+  type GhostService,
+} from '@/lib/ghost/ghostService';
 import { createEventService, type EventService } from '@/lib/live/eventService';
 import { createUploader, type Uploader } from '@/lib/live/uploader';
 import { createTrainingLog, type TrainingLog } from '@/lib/log/trainingLog';
 import { createRecorder, type Recorder } from '@/lib/recording/recorder';
+import { notifyOnWriteFailure } from '@/lib/recording/writeFailureAlert';
+import {
+  createTransferService,
+  type TransferService,
+} from '@/lib/transfer/transferService';
 import type { Adapters } from '@/types/services';
 
 export type Services = Adapters & {
@@ -18,6 +27,8 @@ export type Services = Adapters & {
   rides: RideRepository;
   profile: ProfileRepository;
   log: TrainingLog;
+  transfer: TransferService;
+  ghosts: GhostService;
   uploader: Uploader;
   events: EventService;
 };
@@ -27,13 +38,16 @@ export function createServices(adapters: Adapters): Services {
   const database = createDatabase(adapters.openConnection);
   const recorder = createRecorder(database, adapters);
   const uploader = createUploader(database, recorder, adapters);
+  notifyOnWriteFailure(recorder, adapters.notifier);
   return {
     ...adapters,
     recorder,
+    ghosts: createGhostService(database),
     uploader,
     events: createEventService(database, uploader, adapters),
     rides: createRideRepository(database, adapters),
     profile: createProfileRepository(database, adapters),
+    transfer: createTransferService(database, adapters),
     log: createTrainingLog(database, adapters),
   };
 }

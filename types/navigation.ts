@@ -1,8 +1,10 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { LatLon } from '@/types/track';
+
 export type TabParamList = {
-  Ride: undefined;
+  Ride: { ghostRideId: string | null } | undefined;
   Log: undefined;
   Events: undefined;
   Settings: undefined;
@@ -15,6 +17,12 @@ export type StackParamList = {
   Trim: { rideId: string };
   Climb: { climbId: string };
   Trends: undefined;
+  Import: undefined;
+  Export: undefined;
+  GhostPicker: { hasGhost: boolean };
+  ComparePicker: { rideId: string; origin: LatLon };
+  GhostCompare: { rideId: string; ghostRideId: string };
+  RideSearch: undefined;
   EventDetail: { eventCode: string };
 };
 

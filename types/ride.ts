@@ -11,6 +11,8 @@ import type { LatLon } from '@/types/track';
 export interface RideLinks {
   /** Null for a training ride, which is never shared live. */
   eventEntryId: string | null;
+  /** The ride that was raced. It may have been deleted since. */
+  ghostRideId: string | null;
 }
 
 export interface RideOptions extends Partial<RideLinks> {
@@ -46,6 +48,8 @@ export interface ActiveRide extends RideLinks {
   startedAt: number;
   /** Clock time of the start or of the latest resume. */
   resumedAt: number;
+  /** The recording time up to the latest pause. */
+  elapsedAtPauseMs: number;
   fixCount: number;
   /** Clock time at which the newest stored fix arrived. */
   lastFixAt: number | null;

@@ -3,6 +3,7 @@ import type { Firestore } from 'firebase/firestore/lite';
 import type { Functions } from 'firebase/functions';
 import type { ComponentType } from 'react';
 
+import type { FileAdapters } from '@/types/files';
 import type { LocationService } from '@/types/location';
 import type { RouteMapProps } from '@/types/map';
 
@@ -23,8 +24,11 @@ export interface SqlConnection {
   executeQuery(sql: string, parameters: SqlValue[]): Promise<SqlValue[][]>;
 }
 
+/** Neither call ever rejects. */
 export interface Notifier {
-  /** Never rejects. */
+  /** The system asks only while the app is on screen, so call this before the phone is locked. */
+  requestPermission(): Promise<void>;
+  /** A message replaces the previous one with the same `entryId`. A ride's id serves too. */
   send(entryId: string, message: string): Promise<void>;
 }
 
@@ -53,7 +57,7 @@ export interface Backend {
 }
 
 /** What differs between a phone, the browser and a test. Each entry point supplies its own. */
-export interface Adapters {
+export interface Adapters extends FileAdapters {
   clock: Clock;
   location: LocationService;
   openConnection(): Promise<SqlConnection>;

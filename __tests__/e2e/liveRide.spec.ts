@@ -63,8 +63,12 @@ test('tells the rider about a full disk, and loses nothing once space is free', 
   await simulator.setPlaybackRate(200);
   await simulator.waitForRouteEnd();
   await holdStopButton(phone);
-  await expect(phone.getByRole('alert')).toContainText(
+  await expect(phone.getByRole('dialog')).toContainText(
     'Your phone is out of storage',
+  );
+  await getButton(phone, 'OK').click();
+  await expect(simulator.panel).toContainText(
+    'Free some storage on your phone',
   );
 
   await simulator.setStorageFull(false);
@@ -161,4 +165,18 @@ test('asks what to do with a ride that has had no fix for 6 hours', async ({
     distanceKm - 0.02,
     distanceKm + 0.02,
   );
+});
+
+test('stops when the thumb slides during the hold', async ({
+  page,
+  phone,
+  simulator,
+}) => {
+  await startRide(phone);
+  await simulator.waitForProgress(0.02);
+  const { x, y } = await getButton(phone, 'Hold to stop').boundingBox();
+  await page.mouse.move(x + 40, y + 40);
+  await page.mouse.down();
+  await page.mouse.move(x + 80, y + 50, { steps: 4 });
+  await expect(getCard(phone, 'Summary')).toBeVisible();
 });

@@ -5,13 +5,21 @@ import { useSelector } from 'react-redux';
 
 import { EventDetailScreen } from '@/app/events/EventDetailScreen';
 import { EventsScreen } from '@/app/events/EventsScreen';
+import { ComparePickerScreen } from '@/app/ghost/ComparePickerScreen';
+import { GhostCompareScreen } from '@/app/ghost/GhostCompareScreen';
+import { GhostPickerScreen } from '@/app/ghost/GhostPickerScreen';
+import { ClimbScreen } from '@/app/log/ClimbScreen';
 import { LogScreen } from '@/app/log/LogScreen';
+import { RideSearchScreen } from '@/app/log/RideSearchScreen';
+import { TrendsScreen } from '@/app/log/TrendsScreen';
 import { TabBar } from '@/app/navigation/TabBar';
 import { ReportScreen } from '@/app/report/ReportScreen';
 import { TrimScreen } from '@/app/report/TrimScreen';
 import { LiveRideScreen } from '@/app/ride/LiveRideScreen';
 import { RideScreen } from '@/app/ride/RideScreen';
 import { SettingsScreen } from '@/app/settings/SettingsScreen';
+import { ExportScreen } from '@/app/transfer/ExportScreen';
+import { ImportScreen } from '@/app/transfer/ImportScreen';
 import { DialogHost } from '@/components/ui/DialogHost';
 import { useTheme } from '@/hooks/useTheme';
 import { selectHasActiveRide } from '@/lib/store/recordingSlice';
@@ -50,22 +58,24 @@ export function RootNavigator() {
           screenOptions={{ headerShown: false }}
         >
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="RideSearch" component={RideSearchScreen} />
+          <Stack.Screen name="Import" component={ImportScreen} />
+          <Stack.Screen name="Export" component={ExportScreen} />
+          <Stack.Screen name="GhostPicker" component={GhostPickerScreen} />
+          <Stack.Screen name="ComparePicker" component={ComparePickerScreen} />
           <Stack.Screen
             name="LiveRide"
             component={LiveRideScreen}
             options={{ animation: 'fade' }}
           />
           {/* The swipe that goes back would compete with a drag on a chart or a trim handle. */}
-          <Stack.Screen
-            name="Report"
-            component={ReportScreen}
-            options={{ fullScreenGestureEnabled: false }}
-          />
-          <Stack.Screen
-            name="EventDetail"
-            component={EventDetailScreen}
-            options={{ fullScreenGestureEnabled: false }}
-          />
+          <Stack.Group screenOptions={{ fullScreenGestureEnabled: false }}>
+            <Stack.Screen name="Report" component={ReportScreen} />
+            <Stack.Screen name="Climb" component={ClimbScreen} />
+            <Stack.Screen name="Trends" component={TrendsScreen} />
+            <Stack.Screen name="EventDetail" component={EventDetailScreen} />
+            <Stack.Screen name="GhostCompare" component={GhostCompareScreen} />
+          </Stack.Group>
           <Stack.Screen
             name="Trim"
             component={TrimScreen}

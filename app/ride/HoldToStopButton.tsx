@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import Animated, {
   Easing,
@@ -24,6 +25,8 @@ interface HoldToStopButtonProps {
 
 export function HoldToStopButton({ onHold, onTap }: HoldToStopButtonProps) {
   const { colors } = useTheme();
+  const holdTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(holdTimerRef.current), []);
   const progress = useSharedValue(0);
   const fillStyle = useAnimatedStyle(() => ({
     width: `${progress.get() * 100}%`,
@@ -34,10 +37,11 @@ export function HoldToStopButton({ onHold, onTap }: HoldToStopButtonProps) {
       role="button"
       aria-label="Hold to stop"
       accessibilityHint="Activate it to be asked instead of holding"
-      delayLongPress={HOLD_DURATION_MS}
       pressRetentionOffset={60}
       onPressIn={() => {
         playHaptic('selection');
+        // onLongPress is cancelled when the thumb moves 10 points, which a gloved one does.
+        holdTimerRef.current = setTimeout(onHold, HOLD_DURATION_MS);
         // The fill is the only sign of progress, so it also runs with reduced motion.
         progress.set(
           withTiming(1, {
@@ -47,12 +51,14 @@ export function HoldToStopButton({ onHold, onTap }: HoldToStopButtonProps) {
           }),
         );
       }}
-      onPressOut={() => progress.set(withTiming(0, { duration: 200 }))}
+      onPressOut={() => {
+        clearTimeout(holdTimerRef.current);
+        progress.set(withTiming(0, { duration: 200 }));
+      }}
       onPress={() => {
         // A hold that the rider gave up is no tap.
         if (progress.get() * HOLD_DURATION_MS < MAX_TAP_DURATION_MS) onTap();
       }}
-      onLongPress={onHold}
       style={[
         rideControlStyles.control,
         { backgroundColor: colors.screenRaised },

@@ -3,10 +3,12 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppText, type TextVariant } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { MetricLabel } from '@/components/ui/Metric';
 import { SPACING } from '@/constants/design';
 import { METRIC_COLORS, type Metric } from '@/constants/themes';
 import { useProfile } from '@/hooks/useProfile';
+import { useTheme } from '@/hooks/useTheme';
 import { formatNumber, getQuantityParts } from '@/lib/text/quantities';
 import { formatStopwatch } from '@/lib/text/time';
 import type { LiveStats } from '@/types/report';
@@ -51,16 +53,46 @@ function Figure({ label, metric, value, unit = '', isPrimary }: FigureProps) {
   );
 }
 
-export function LiveFigures({ stats }: { stats: LiveStats }) {
+/** Takes the place of the speed, so that a pause shows at arm's length. */
+function PauseCard({ title }: { title: string }) {
+  const { colors } = useTheme();
+  return (
+    <Card
+      aria-hidden
+      style={[
+        styles.figure,
+        styles.primary,
+        { backgroundColor: colors.companion },
+      ]}
+    >
+      <Icon name="pause-circle" color={colors.onCompanion} size={56} />
+      <AppText variant="metric" color="onCompanion">
+        {title}
+      </AppText>
+    </Card>
+  );
+}
+
+export function LiveFigures({
+  stats,
+  pauseTitle,
+}: {
+  stats: LiveStats;
+  pauseTitle: string | null;
+}) {
   const { units } = useProfile();
   return (
     <>
-      <Figure
-        isPrimary
-        label="Speed"
-        metric="speed"
-        {...getQuantityParts('speed', stats.speedMps, units)}
-      />
+      {pauseTitle ? (
+        <PauseCard title={pauseTitle} />
+      ) : (
+        <Figure
+          isPrimary
+          label="Speed"
+          metric="speed"
+          {...getQuantityParts('speed', stats.speedMps, units)}
+        />
+      )}
       <View style={styles.row}>
         <Figure
           label="Distance"

@@ -9,38 +9,23 @@ import { playHaptic } from '@/lib/haptics';
 interface LiveNoticesProps {
   hasWriteFailure: boolean;
   hasSignal: boolean;
-  /** The failure of Pause, Resume or Stop. */
-  failureMessage: string | null;
 }
 
 /** Shows the most serious problem only, so that the figures stay in view. */
-export function LiveNotices({
-  hasWriteFailure,
-  hasSignal,
-  failureMessage,
-}: LiveNoticesProps) {
+export function LiveNotices({ hasWriteFailure, hasSignal }: LiveNoticesProps) {
   const access = useLocationAccess();
   const problem = access && findAccessProblem(access);
   useEffect(() => {
     if (hasWriteFailure) playHaptic('error');
   }, [hasWriteFailure]);
 
-  if (failureMessage)
-    return (
-      <Notice
-        icon="alert-circle-outline"
-        tone="error"
-        title="Your ride is unchanged"
-        message={failureMessage}
-      />
-    );
   if (hasWriteFailure) {
     return (
       <Notice
         icon="content-save-alert-outline"
         tone="error"
         title="Your ride isn’t being saved"
-        message="Your phone may be out of storage. What was saved so far is safe. Free some space without closing Wheelwake, and the rest is saved too."
+        message="Your phone may be out of storage. What was saved so far is safe. Free some space without closing Wheelwake, and the rest is saved too, pauses included."
       />
     );
   }

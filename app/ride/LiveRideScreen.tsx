@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { EventBanner } from '@/app/events/EventBanner';
+import { LiveGhostGap } from '@/app/ghost/LiveGhostGap';
 import {
   HoldToStopButton,
   rideControlStyles,
@@ -11,6 +12,7 @@ import { LiveFigures } from '@/app/ride/LiveFigures';
 import { LiveNotices } from '@/app/ride/LiveNotices';
 import { StaleRidePrompt } from '@/app/ride/StaleRidePrompt';
 import { useEndRide } from '@/app/ride/useEndRide';
+import { ActionDialog } from '@/components/ui/ActionDialog';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Screen } from '@/components/ui/Screen';
@@ -18,6 +20,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAction } from '@/hooks/useAction';
 import { useClockTime } from '@/hooks/useClockTime';
+import { useDialog } from '@/hooks/useDialog';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 import { playHaptic } from '@/lib/haptics';
@@ -30,6 +33,7 @@ const STATE_HEADERS = {
   recording: { title: 'Riding', icon: 'record-circle' },
   autoPaused: { title: 'Auto-paused', icon: 'motion-pause' },
   paused: { title: 'Paused', icon: 'pause-circle' },
+  notSaving: { title: 'Not saving', icon: 'content-save-alert' },
   noSignal: { title: 'No GPS', icon: 'crosshairs-question' },
 } as const satisfies Record<LiveState, unknown>;
 
@@ -55,7 +59,19 @@ function RideInProgress({ ride }: { ride: ActiveRide }) {
   const { colors } = useTheme();
   const { recorder } = useServices();
   const { stopRide } = useEndRide();
-  const { runAction, failureMessage } = useAction();
+  const { showDialog } = useDialog();
+  const { runAction } = useAction((message) =>
+    showDialog(
+      <ActionDialog
+        icon="alert-circle-outline"
+        tone="error"
+        title="Your ride is still open"
+        message={message}
+        actions={[]}
+        cancelLabel="OK"
+      />,
+    ),
+  );
   const { state, stats } = getLiveDisplay(ride, useClockTime());
   const { title, icon } = STATE_HEADERS[state];
   const isPaused = state === 'paused';
@@ -118,9 +134,15 @@ function RideInProgress({ ride }: { ride: ActiveRide }) {
       <LiveNotices
         hasWriteFailure={ride.hasWriteFailure}
         hasSignal={state !== 'noSignal'}
-        failureMessage={failureMessage}
       />
-      <LiveFigures stats={stats} />
+      <LiveGhostGap
+        ride={ride}
+        hasSignal={state !== 'noSignal' && state !== 'notSaving'}
+      />
+      <LiveFigures
+        stats={stats}
+        pauseTitle={isPaused || state === 'autoPaused' ? title : null}
+      />
     </Screen>
   );
 }

@@ -1,5 +1,8 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { skipToken } from '@reduxjs/toolkit/query';
 import { Image, StyleSheet } from 'react-native';
 
+import { GhostSelector } from '@/app/ghost/GhostSelector';
 import { RideListItem } from '@/app/log/RideListItem';
 import { GpsStatus } from '@/app/ride/GpsStatus';
 import { StartButton } from '@/app/ride/StartButton';
@@ -9,11 +12,19 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { SPACING } from '@/constants/design';
-import { useListRidesInfiniteQuery } from '@/lib/store/rideEndpoints';
+import { useListRidesInfiniteQuery } from '@/lib/store/logEndpoints';
+import { useGetRideQuery } from '@/lib/store/rideEndpoints';
+import type { TabParamList } from '@/types/navigation';
 
-export function RideScreen() {
-  const { startRide, isStarting, failureMessage } = useStartRide();
-  const ridesQuery = useListRidesInfiniteQuery();
+export function RideScreen({
+  route,
+}: BottomTabScreenProps<TabParamList, 'Ride'>) {
+  const ghost = useGetRideQuery(route.params?.ghostRideId ?? skipToken)
+    .currentData?.ride;
+  const { startRide, isStarting, failureMessage } = useStartRide({
+    ghostRideId: ghost?.id,
+  });
+  const ridesQuery = useListRidesInfiniteQuery({});
   const lastRide = ridesQuery.data?.pages[0]?.at(0);
   return (
     <Screen
@@ -39,6 +50,7 @@ export function RideScreen() {
       <StartButton isBusy={isStarting} onPress={startRide} />
       {lastRide && (
         <>
+          <GhostSelector ghost={ghost} />
           <SectionTitle title="Last ride" />
           <RideListItem ride={lastRide} />
         </>

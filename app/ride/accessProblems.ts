@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import type { NoticeProps } from '@/components/ui/Notice';
 import type { LocationAccess } from '@/types/location';
 
@@ -5,6 +7,12 @@ interface AccessProblem extends NoticeProps {
   /** No fix can be recorded until it is solved. */
   isBlocking: boolean;
 }
+
+/** The name of the background permission in the phone's own settings. */
+export const ALWAYS_OPTION = Platform.select({
+  android: '“Allow all the time”',
+  default: '“Always”',
+});
 
 const ACCESS_PROBLEMS = {
   serviceDisabled: {
@@ -19,8 +27,7 @@ const ACCESS_PROBLEMS = {
     icon: 'map-marker-off-outline',
     tone: 'error',
     title: 'Wheelwake needs your location',
-    message:
-      'A ride is recorded from your location. In Settings, allow it “Always” (on Android, “Allow all the time”).',
+    message: `A ride is recorded from your location. In Settings, set it to ${ALWAYS_OPTION}.`,
     isBlocking: true,
   },
   approximate: {
@@ -35,8 +42,7 @@ const ACCESS_PROBLEMS = {
     icon: 'cellphone-lock',
     tone: 'warning',
     title: 'Your ride will stop when the phone locks',
-    message:
-      'Location is allowed only while Wheelwake is on screen. To record from your pocket, allow it “Always” (on Android, “Allow all the time”).',
+    message: `Location is allowed only while Wheelwake is on screen. To record from your pocket, set it to ${ALWAYS_OPTION}.`,
     isBlocking: false,
   },
 } satisfies Record<string, AccessProblem>;

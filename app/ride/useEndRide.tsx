@@ -22,7 +22,7 @@ export function useEndRide() {
       index: 1,
       routes: [
         { name: 'Tabs', params: { screen: 'Log' } },
-        { name: 'Report', params: { rideId } },
+        { name: 'Report', params: { rideId, isJustFinished: true } },
       ],
     });
   }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { findAccessProblem } from '@/app/ride/accessProblems';
+import { ALWAYS_OPTION, findAccessProblem } from '@/app/ride/accessProblems';
 import { ActionDialog, type DialogAction } from '@/components/ui/ActionDialog';
 import { useAction } from '@/hooks/useAction';
 import { useDialog } from '@/hooks/useDialog';
@@ -12,7 +12,7 @@ import type { RideOptions } from '@/types/ride';
 
 /** The way from a Start button, through the permission prompts and explainers, to Live Ride. */
 export function useStartRide(options?: RideOptions) {
-  const { location, recorder } = useServices();
+  const { location, recorder, notifier } = useServices();
   const navigation = useNavigation();
   const { showDialog } = useDialog();
   const [requestAccess] = useRequestLocationAccessMutation();
@@ -21,6 +21,7 @@ export function useStartRide(options?: RideOptions) {
   async function startRecording() {
     await recorder.startRide(options);
     playHaptic('impact');
+    void notifier.requestPermission();
     navigation.reset({ routes: [{ name: 'LiveRide' }] });
   }
 
@@ -54,7 +55,7 @@ export function useStartRide(options?: RideOptions) {
       <ActionDialog
         icon="map-marker-path"
         title="Record from your pocket"
-        message="Wheelwake uses your location to record your ride, even while the phone is locked or the app is closed. When your phone asks, choose “Always” (on Android, “Allow all the time”)."
+        message={`Wheelwake uses your location to record your ride, even while the phone is locked or the app is closed. When your phone asks, choose ${ALWAYS_OPTION}.`}
         actions={[{ label: 'Continue', onPress: requestAccessAndStart }]}
         cancelLabel="Not now"
       />,

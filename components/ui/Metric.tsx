@@ -18,6 +18,9 @@ const VALUE_VARIANTS: Record<'large' | 'small', TextVariant> = {
   small: 'heading',
 };
 
+/** Two longer values, such as "11:06:40", would touch on a narrow phone. */
+const MAX_FULL_SIZE_LENGTH = 7;
+
 /** A heavy number over a small label, read as one phrase by a screen reader. */
 export function Metric({
   label,
@@ -33,7 +36,14 @@ export function Metric({
       aria-label={`${label}: ${value} ${unit}`.trim()}
       style={styles[size]}
     >
-      <AppText variant={VALUE_VARIANTS[size]}>
+      <AppText
+        variant={VALUE_VARIANTS[size]}
+        style={
+          size === 'large' &&
+          value.length > MAX_FULL_SIZE_LENGTH &&
+          styles.longValue
+        }
+      >
         {value}
         {unit !== '' && (
           <AppText
@@ -73,6 +83,7 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.lg },
   large: { width: '50%' },
   small: { flexGrow: 1, minWidth: '33%' },
+  longValue: { fontSize: 25, lineHeight: 36 },
   unit: { letterSpacing: 0 },
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   label: { flexShrink: 1 },

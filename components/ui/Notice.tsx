@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import type { Tone } from '@/components/ui/Chip';
 import { IconBadge, type IconName } from '@/components/ui/Icon';
 import { SPACING } from '@/constants/design';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
 
 export interface NoticeProps {
@@ -19,8 +20,9 @@ export interface NoticeProps {
 /** A card that states a condition, and what to do about it. */
 export function Notice({ icon, tone, title, message, action }: NoticeProps) {
   const { colors } = useTheme();
+  useAnnouncement(tone === 'error' ? `${title}. ${message}` : null);
   return (
-    <Card {...(tone === 'error' && { role: 'alert', 'aria-live': 'polite' })}>
+    <Card role={tone === 'error' ? 'alert' : undefined}>
       <View style={styles.row}>
         <IconBadge name={icon} color={colors[tone]} size={40} />
         <View style={styles.text}>

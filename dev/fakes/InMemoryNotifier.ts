@@ -10,6 +10,8 @@ export class InMemoryNotifier implements Notifier {
 
   constructor(private readonly onSend?: (message: string) => void) {}
 
+  async requestPermission(): Promise<void> {}
+
   async send(entryId: string, message: string): Promise<void> {
     this.messages.push({ entryId, message });
     this.onSend?.(message);

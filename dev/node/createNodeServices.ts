@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { createNodeFileAdapters } from '@/dev/fakes/createNodeFileAdapters';
 import { FakeLocationService } from '@/dev/fakes/FakeLocationService';
 import { FakeNetworkService } from '@/dev/fakes/FakeNetworkService';
 import { FakeShareService } from '@/dev/fakes/FakeShareService';
@@ -23,6 +24,7 @@ export function createNodeServices({
   backend = null,
 }: NodeServicesOptions = {}) {
   const fakes = {
+    ...createNodeFileAdapters(),
     clock: new SimulatedClock(Date.now()),
     location: new FakeLocationService(),
     notifier: new InMemoryNotifier(),

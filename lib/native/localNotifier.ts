@@ -5,11 +5,13 @@ import type { Notifier } from '@/types/services';
 
 const CHANNEL_ID = 'event-rides';
 
+const logFailure = (error: unknown) => console.warn('Notifier:', error);
+
 async function ensurePermission(): Promise<boolean> {
   // Android shows its prompt only to an app that has a channel.
   if (Platform.OS === 'android') {
     await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-      name: 'Event rides',
+      name: 'Ride updates',
       importance: Notifications.AndroidImportance.DEFAULT,
     });
   }
@@ -22,6 +24,10 @@ async function ensurePermission(): Promise<boolean> {
 
 /** Local notifications only: no push token is ever requested. */
 export const localNotifier: Notifier = {
+  async requestPermission() {
+    await ensurePermission().catch(logFailure);
+  },
+
   async send(entryId, message) {
     try {
       if (!(await ensurePermission())) return;
@@ -41,7 +47,7 @@ export const localNotifier: Notifier = {
         trigger: Platform.OS === 'android' ? { channelId: CHANNEL_ID } : null,
       });
     } catch (error) {
-      console.warn('Notifier:', error);
+      logFailure(error);
     }
   },
 };

@@ -8,7 +8,11 @@ import {
   type ActiveRideRow,
 } from '@/lib/database/schema';
 import { FixFilter } from '@/lib/recording/FixFilter';
-import { getResumedAt, isPaused } from '@/lib/recording/timeline';
+import {
+  getElapsedAtPauseMs,
+  getResumedAt,
+  isPaused,
+} from '@/lib/recording/timeline';
 import { toFix } from '@/lib/recording/toFix';
 import type { RawLocation } from '@/types/location';
 import type { ActiveRide, Pause } from '@/types/ride';
@@ -70,9 +74,11 @@ export class Recording {
     return {
       id: ride.id,
       eventEntryId: ride.eventEntryId,
+      ghostRideId: ride.ghostRideId,
       status: isPaused(ride) ? 'paused' : 'recording',
       startedAt: ride.startedAt,
       resumedAt: getResumedAt(ride),
+      elapsedAtPauseMs: getElapsedAtPauseMs(ride),
       fixCount: lastStoredRow ? lastStoredRow.idx + 1 : 0,
       lastFixAt: lastStoredRow?.receivedAt ?? null,
       stats: this.analyzer.getStats(),

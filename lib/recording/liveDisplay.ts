@@ -3,34 +3,38 @@ import type { ActiveRide } from '@/types/ride';
 
 export const SIGNAL_TIMEOUT_MS = 15_000;
 
-export type LiveState = 'recording' | 'autoPaused' | 'paused' | 'noSignal';
+export type LiveState =
+  'recording' | 'autoPaused' | 'paused' | 'noSignal' | 'notSaving';
 
-/** What Live Ride shows at `nowMs`: the elapsed clock runs between fixes, and an old speed or grade is withheld. */
+function getLiveState(ride: ActiveRide, nowMs: number): LiveState {
+  if (ride.status === 'paused') return 'paused';
+  if (ride.hasWriteFailure) return 'notSaving';
+  const silenceMs =
+    nowMs -
+    Math.max(ride.statsUpdatedAt ?? ride.lastFixAt ?? 0, ride.resumedAt);
+  if (silenceMs > SIGNAL_TIMEOUT_MS) return 'noSignal';
+  return ride.stats.isAutoPaused ? 'autoPaused' : 'recording';
+}
+
+/** What Live Ride shows at `nowMs`. Elapsed time is a stopwatch that needs no signal; an old speed or grade is withheld. */
 export function getLiveDisplay(
   ride: ActiveRide,
   nowMs: number,
 ): { state: LiveState; stats: LiveStats } {
-  const { stats, statsUpdatedAt, resumedAt } = ride;
-  const withheldStats = { ...stats, speedMps: null, gradePct: null };
-  if (ride.status === 'paused')
-    return { state: 'paused', stats: withheldStats };
-
-  if (statsUpdatedAt === null || statsUpdatedAt <= resumedAt) {
-    const hasTimedOut =
-      nowMs - Math.max(ride.lastFixAt ?? 0, resumedAt) > SIGNAL_TIMEOUT_MS;
-    return {
-      state: hasTimedOut ? 'noSignal' : 'recording',
-      stats: withheldStats,
-    };
-  }
-
-  const statsAgeMs = Math.max(0, nowMs - statsUpdatedAt);
-  const elapsedTimeS = stats.elapsedTimeS + Math.floor(statsAgeMs / 1000);
-  if (statsAgeMs > SIGNAL_TIMEOUT_MS) {
-    return { state: 'noSignal', stats: { ...withheldStats, elapsedTimeS } };
-  }
+  const state = getLiveState(ride, nowMs);
+  const runningMs =
+    state === 'paused'
+      ? 0
+      : Math.max(nowMs, ride.lastFixAt ?? 0, ride.resumedAt) - ride.resumedAt;
+  const stats = {
+    ...ride.stats,
+    elapsedTimeS: Math.floor((ride.elapsedAtPauseMs + runningMs) / 1000),
+  };
+  const isCurrent =
+    (state === 'recording' || state === 'autoPaused') &&
+    (ride.statsUpdatedAt ?? 0) > ride.resumedAt;
   return {
-    state: stats.isAutoPaused ? 'autoPaused' : 'recording',
-    stats: { ...stats, elapsedTimeS },
+    state,
+    stats: isCurrent ? stats : { ...stats, speedMps: null, gradePct: null },
   };
 }

@@ -125,7 +125,11 @@ export function createRecorder(
       return snapshot;
     },
 
-    startRide: ({ name = null, eventEntryId = null } = {}) =>
+    startRide: ({
+      name = null,
+      eventEntryId = null,
+      ghostRideId = null,
+    } = {}) =>
       runCommand(async (now) => {
         if (recording) return;
         finishedRideId = null;
@@ -135,6 +139,7 @@ export function createRecorder(
             id: createId(),
             name,
             eventEntryId,
+            ghostRideId,
             startedAt: now,
             utcOffsetMinutes: clock.getUtcOffsetMinutes(now),
             pauses: [],

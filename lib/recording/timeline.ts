@@ -1,3 +1,5 @@
+import { sum } from 'd3-array';
+
 import type { Pause } from '@/types/ride';
 
 /** A ride's start and pauses on the phone's clock. Segment N is the recording time after N pauses. */
@@ -28,3 +30,11 @@ export function findSegmentIndex(
     segmentIndex === 0 ? startedAt : pauses[segmentIndex - 1].resumedAt;
   return segmentStart !== null && time >= segmentStart ? segmentIndex : null;
 }
+
+/** The recording time up to the latest pause; 0 before the first. */
+export const getElapsedAtPauseMs = ({ startedAt, pauses }: Timeline) =>
+  sum(
+    pauses,
+    ({ pausedAt }, index) =>
+      pausedAt - (pauses[index - 1]?.resumedAt ?? startedAt),
+  );

@@ -3,10 +3,11 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import type { Services } from '@/lib/services';
 import { api } from '@/lib/store/api';
 import { recordingSlice, setActiveRide } from '@/lib/store/recordingSlice';
+import { transferSlice } from '@/lib/store/transferSlice';
 
 export function createAppStore(services: Services) {
   return configureStore({
-    reducer: combineSlices(api, recordingSlice),
+    reducer: combineSlices(api, recordingSlice, transferSlice),
     middleware: (getDefaultMiddleware) =>
       // The development checks walk every cached report on each fix.
       getDefaultMiddleware({

@@ -1,4 +1,5 @@
 import { getLiveDisplay } from '@/lib/recording/liveDisplay';
+import { getElapsedAtPauseMs } from '@/lib/recording/timeline';
 
 const stats = {
   distanceM: 800,
@@ -12,6 +13,7 @@ const stats = {
 const ride = {
   status: 'recording',
   resumedAt: 0,
+  elapsedAtPauseMs: 0,
   lastFixAt: 100_000,
   statsUpdatedAt: 100_000,
   stats,
@@ -28,20 +30,30 @@ test('runs the elapsed clock and withholds speed and grade after the signal time
   });
 });
 
-test('does not add a pause to the elapsed clock before the first fix after it', () => {
+test('holds the elapsed clock through a pause that began without a signal', () => {
+  const pausedRide = { ...ride, elapsedAtPauseMs: 130_000 };
   expect(
-    getLiveDisplay({ ...ride, status: 'paused' }, 700_000).stats.elapsedTimeS,
-  ).toBe(100);
+    getLiveDisplay({ ...pausedRide, status: 'paused' }, 700_000).stats
+      .elapsedTimeS,
+  ).toBe(130);
   expect(
-    getLiveDisplay({ ...ride, resumedAt: 700_000 }, 701_000),
+    getLiveDisplay({ ...pausedRide, resumedAt: 700_000 }, 701_000),
   ).toMatchObject({
     state: 'recording',
-    stats: { elapsedTimeS: 100, speedMps: null },
+    stats: { elapsedTimeS: 131, speedMps: null },
   });
 });
 
-test('does not step the elapsed clock back when a fix arrives that has yet to advance the figures', () => {
+test('does not report a write failure as a lost signal', () => {
   expect(
-    getLiveDisplay({ ...ride, lastFixAt: 160_000 }, 160_000).stats.elapsedTimeS,
-  ).toBe(160);
+    getLiveDisplay({ ...ride, hasWriteFailure: true }, 160_000).state,
+  ).toBe('notSaving');
+});
+
+test('getElapsedAtPauseMs sums the segments that ended in a pause', () => {
+  const pauses = [
+    { pausedAt: 30, resumedAt: 100 },
+    { pausedAt: 105, resumedAt: null },
+  ];
+  expect(getElapsedAtPauseMs({ startedAt: 10, pauses })).toBe(25);
 });

@@ -1,6 +1,7 @@
 import { CREATE_RIDES } from '@/lib/database/migrations/001-rides';
 import { CREATE_EVENTS } from '@/lib/database/migrations/002-events';
 import { CREATE_LOG } from '@/lib/database/migrations/003-log';
+import { CREATE_GHOSTS } from '@/lib/database/migrations/004-ghosts';
 import { runInTransaction } from '@/lib/database/transaction';
 import type { SqlConnection } from '@/types/services';
 
@@ -9,6 +10,7 @@ export const MIGRATIONS: readonly string[] = [
   CREATE_RIDES,
   CREATE_EVENTS,
   CREATE_LOG,
+  CREATE_GHOSTS,
 ];
 
 /** Applies each pending migration, with its `user_version`, in a transaction of its own. */

@@ -19,7 +19,7 @@ const createSetupColumns = () => ({
   bikeType: text().$type<BikeType>().notNull(),
 });
 
-const createRideIdColumn = () =>
+export const createRideIdColumn = () =>
   text()
     .notNull()
     .references(() => rides.id, { onDelete: 'cascade' });
@@ -51,6 +51,7 @@ export const rides = sqliteTable(
     thumbnail: text({ mode: 'json' }).$type<LatLon[][]>().notNull(),
     eventEntryId: text(),
     isExcluded: integer({ mode: 'boolean' }).notNull().default(false),
+    ghostRideId: text(),
   },
   (table) => [index('ridesByStart').on(table.startedAt, table.id)],
 );
@@ -83,6 +84,7 @@ export const activeRides = sqliteTable('activeRides', {
   pauses: text({ mode: 'json' }).$type<Pause[]>().notNull(),
   name: text(),
   eventEntryId: text(),
+  ghostRideId: text(),
 });
 
 export const activeFixes = sqliteTable('activeFixes', {
