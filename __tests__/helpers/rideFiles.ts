@@ -133,3 +133,17 @@ export const RIDE_ENCODERS = {
   tcx: (fixes) => encodeText(formatTcx({ segments: [fixes] })),
   fit: (fixes) => encodeFit(fixes.map(fitMessages.createRecord)),
 };
+
+export const createDayFixes = (day, fixCount = 60) =>
+  createFileFixes(fixCount, (index) => ({
+    t: FILE_START_T + day * 86_400_000 + index * 1000,
+  }));
+
+/** ZIP entries of one GPX ride a day. */
+export const createRideEntries = (rideCount, fixCount = 60) =>
+  Object.fromEntries(
+    Array.from({ length: rideCount }, (_, day) => [
+      `${day}.gpx`,
+      RIDE_ENCODERS.gpx(createDayFixes(day, fixCount)),
+    ]),
+  );

@@ -1,5 +1,6 @@
 import { APPEARANCE_OPTIONS, UNITS_OPTIONS } from '@/app/settings/options';
 import { RiderSetupGroup } from '@/app/settings/RiderSetupGroup';
+import { FilesGroup } from '@/app/transfer/FilesGroup';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
@@ -34,6 +35,7 @@ export function SettingsScreen() {
           onSelect={(nextAppearance) => setAppearance(nextAppearance).unwrap()}
         />
       </RowGroup>
+      <FilesGroup />
     </Screen>
   );
 }

@@ -3,6 +3,10 @@ import { ExplainedError } from '@/lib/text/failures';
 export type RideFileErrorCode =
   | 'unsupportedFormat'
   | 'corruptGzip'
+  | 'corruptArchive'
+  | 'unsupportedArchive'
+  | 'notActivity'
+  | 'partialOverlap'
   | 'malformedXml'
   | 'malformedGeoJson'
   | 'severalCourses'

@@ -54,6 +54,8 @@ export class XmlTrackBuilder {
     }
     visitTexts(element, setField);
 
+    // Wheelwake starts a segment only after a pause, however short.
+    if (this.track.settingsAttributes) point.isAfterPause = this.isSegmentStart;
     if (this.isSegmentStart) appendSegmentStart(this.track.points, point);
     else this.track.points.push(point);
     this.isSegmentStart = false;

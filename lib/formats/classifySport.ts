@@ -19,3 +19,7 @@ export function classifySport(label: string | null): SportClass {
   const match = SPORT_PATTERNS.find(([pattern]) => pattern.test(words));
   return match?.[1] ?? (getFitSportId(label) === null ? 'unknown' : 'other');
 }
+
+/** Matches FIT's "e_biking" and Strava's "E-Bike Ride" and "EMountainBikeRide". */
+export const isElectricSport = (label: string | null) =>
+  /^e[-_ ]?(mountain[-_ ]?)?bik/i.test(label ?? '');

@@ -1,3 +1,4 @@
+import { createDataView } from '@/lib/formats/bytes';
 import { FIT_PROFILE, type FitMessage } from '@/lib/formats/fitProfile';
 
 interface BaseType {
@@ -87,7 +88,7 @@ function decodeRecords(
   bytes: Uint8Array,
   visit: (message: FitMessage) => void,
 ): void {
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  const view = createDataView(bytes);
   const definitions: (Definition | undefined)[] = [];
   let lastTimestamp: number | undefined;
 
@@ -144,9 +145,7 @@ export function decodeFit(
   for (let file = bytes; isFit(file);) {
     const headerSize = file[0];
     // The data size stays 0 until the device closes the file.
-    const dataSize =
-      new DataView(file.buffer, file.byteOffset).getUint32(4, true) ||
-      file.length;
+    const dataSize = createDataView(file).getUint32(4, true) || file.length;
     decodeRecords(file.subarray(headerSize, headerSize + dataSize), visit);
     file = file.subarray(headerSize + dataSize + CRC_SIZE);
   }

@@ -3,7 +3,41 @@ import type { Fix } from '@/types/track';
 
 const MAX_FILE_SIZE_MB = 250;
 const MAX_RIDE_DURATION_H = 100;
+const MAX_ARCHIVE_SIZE_GB = 50;
+/** About 300,000 entries. */
+const MAX_DIRECTORY_SIZE_MB = 32;
+/** Garmin's archive has two levels, and a rider may zip it again. */
+const MAX_ARCHIVE_DEPTH = 3;
+export const MAX_UTC_OFFSET_MINUTES = 14 * 60;
 const HOUR_MS = 3_600_000;
+
+export function assertArchiveSize(byteCount: number): void {
+  if (byteCount > MAX_ARCHIVE_SIZE_GB * 1e9) {
+    throw new RideFileError(
+      'tooLarge',
+      `The archive is larger than the limit of ${MAX_ARCHIVE_SIZE_GB} GB.`,
+    );
+  }
+}
+
+export function assertDirectorySize(byteCount: number): void {
+  if (byteCount > MAX_DIRECTORY_SIZE_MB * 1e6) {
+    throw new RideFileError(
+      'tooLarge',
+      `The archive holds too many files: their list is over the limit of ${MAX_DIRECTORY_SIZE_MB} MB.`,
+    );
+  }
+}
+
+/** A picked archive has `depth` 1. */
+export function assertArchiveDepth(depth: number): void {
+  if (depth > MAX_ARCHIVE_DEPTH) {
+    throw new RideFileError(
+      'unsupportedArchive',
+      `ZIP files are nested more than ${MAX_ARCHIVE_DEPTH} deep. Unzip the outer one first.`,
+    );
+  }
+}
 
 /** Call this with a file's size before loading it, so that an oversized file is never in memory. */
 export function assertFileSize(byteCount: number): void {

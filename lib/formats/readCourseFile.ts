@@ -4,7 +4,7 @@ import { removeRepeatedPoints } from '@/lib/analysis/course/course';
 import { getDistanceM } from '@/lib/analysis/geometry';
 import { classifySport } from '@/lib/formats/classifySport';
 import { readGeoJson } from '@/lib/formats/readGeoJson';
-import { readTrackFile } from '@/lib/formats/readTrackFile';
+import { isJsonObject, readTrackFile } from '@/lib/formats/readTrackFile';
 import { RideFileError } from '@/lib/formats/RideFileError';
 import { type FileTrack, hasPosition } from '@/lib/formats/trackFile';
 import type { CourseFile, CoursePoint } from '@/types/course';
@@ -64,12 +64,18 @@ export function readCourseFile(
   bytes: Uint8Array,
 ): CourseFile {
   const file = readTrackFile(bytes, (text) => {
-    if (/^\s*\{/.test(text)) return readGeoJson(text);
+    if (isJsonObject(text)) return readGeoJson(text);
     throw new RideFileError(
       'unsupportedFormat',
       `"${fileName}" is not a course file: expected FIT, or GPX, TCX or GeoJSON in UTF-8.`,
     );
   });
+  if (file.isTruncatedXml) {
+    throw new RideFileError(
+      'malformedXml',
+      'The file is incomplete, so part of the course may be missing. Export it again.',
+    );
+  }
   const usableTracks = file.tracks
     .map((track) => ({ ...track, points: toCoursePoints(track) }))
     .filter(({ points }) => points.length > 1);

@@ -2,18 +2,20 @@ import { getFitSportName } from 'fit-file-parser/profile';
 
 import { decodeFit } from '@/lib/formats/decodeFit';
 import type { FitMessage } from '@/lib/formats/fitProfile';
+import { MAX_UTC_OFFSET_MINUTES } from '@/lib/formats/limits';
+import { RideFileError } from '@/lib/formats/RideFileError';
 import type { TrackFile, FilePoint } from '@/lib/formats/trackFile';
 
 const FIT_EPOCH_MS = Date.UTC(1989, 11, 31);
 // A smaller timestamp counts seconds since the device was switched on.
 const MIN_ABSOLUTE_TIMESTAMP = 0x10000000;
 const DEGREES_PER_SEMICIRCLE = 180 / 2 ** 31;
+const ACTIVITY_FILE_TYPE = 4;
 const COURSE_FILE_TYPE = 6;
 const TIMER_EVENT = 0;
 const START_EVENT_TYPE = 0;
 // stop, stop_all, stop_disable and stop_disable_all
 const STOP_EVENT_TYPES = new Set<number | undefined>([1, 4, 8, 9]);
-const MAX_UTC_OFFSET_MINUTES = 14 * 60;
 
 type Message<Name> = Extract<FitMessage, { name: Name }>;
 
@@ -109,7 +111,7 @@ export function readFit(bytes: Uint8Array): TrackFile {
   const timerEvents: TimerEvent[] = [];
   const sessions: Message<'session'>[] = [];
   const sportChanges: Leg[] = [];
-  let isPlanned = false;
+  const fileTypes = new Set<number>();
   let utcOffsetMinutes: number | null = null;
 
   decodeFit(bytes, (message) => {
@@ -140,9 +142,21 @@ export function readFit(bytes: Uint8Array): TrackFile {
         utcOffsetMinutes ??= getUtcOffsetMinutes(message);
         break;
       case 'fileId':
-        isPlanned ||= message.type === COURSE_FILE_TYPE;
+        fileTypes.add(message.type ?? ACTIVITY_FILE_TYPE);
     }
   });
+  const isPlanned = fileTypes.has(COURSE_FILE_TYPE);
+  if (
+    points.length === 0 &&
+    fileTypes.size > 0 &&
+    !isPlanned &&
+    !fileTypes.has(ACTIVITY_FILE_TYPE)
+  ) {
+    throw new RideFileError(
+      'notActivity',
+      'The file holds settings or health data, not an activity.',
+    );
+  }
   markPauses(points, timerEvents);
 
   // A truncated file lacks its last sessions, but has a sport message at the start of each leg.

@@ -1,5 +1,6 @@
+import type { Coroutine } from '@/lib/formats/coroutine';
 import type { TrackFile } from '@/lib/formats/trackFile';
-import { getText, visitElements } from '@/lib/formats/xml';
+import { findChild, getText, visitElements } from '@/lib/formats/xml';
 import {
   type PointFields,
   XmlTrackBuilder,
@@ -7,7 +8,7 @@ import {
 
 const CONTAINER_NAMES = new Set(['gpx', 'metadata', 'trk', 'trkseg', 'rte']);
 
-// GPX 1.0 and 1.1, then the extensions of Garmin, Strava and Cluetrust.
+// GPX 1.0 and 1.1, then the extensions of Garmin, Strava, Cluetrust and Wheelwake.
 const POINT_FIELDS: PointFields = new Map([
   ['lat', 'lat'],
   ['lon', 'lon'],
@@ -20,6 +21,7 @@ const POINT_FIELDS: PointFields = new Map([
   ['cadence', 'cadence'],
   ['power', 'powerW'],
   ['powerinwatts', 'powerW'],
+  ['accuracym', 'accuracyM'],
 ]);
 
 // Older Strava exports give the sport as a number.
@@ -29,12 +31,12 @@ const STRAVA_SPORTS = new Map([
   ['10', 'walking'],
 ]);
 
-export function readGpx(xml: string): TrackFile {
+export function* readGpx(xml: string): Coroutine<TrackFile> {
   const builder = new XmlTrackBuilder(POINT_FIELDS);
   let documentName: string | null = null;
   let isFromStrava = false;
 
-  visitElements(xml, CONTAINER_NAMES, (localName, element) => {
+  yield* visitElements(xml, CONTAINER_NAMES, (localName, element) => {
     switch (localName) {
       case 'trkpt':
       case 'rtept':
@@ -61,6 +63,14 @@ export function readGpx(xml: string): TrackFile {
           const sport = getText(element);
           builder.track.sport =
             (isFromStrava && sport && STRAVA_SPORTS.get(sport)) || sport;
+        }
+        break;
+      case 'extensions':
+        if (builder.track) {
+          builder.track.settingsAttributes ??= findChild(
+            element,
+            'rideSettings',
+          )?.attributes;
         }
         break;
       case 'gpx':

@@ -1,18 +1,31 @@
-import { classifySport } from '@/lib/formats/classifySport';
+import { classifySport, isElectricSport } from '@/lib/formats/classifySport';
+import { type Coroutine, runToCompletion } from '@/lib/formats/coroutine';
 import { assertRideDuration } from '@/lib/formats/limits';
-import { readTrackFile } from '@/lib/formats/readTrackFile';
+import { parseTrackFile } from '@/lib/formats/readTrackFile';
 import { RideFileError } from '@/lib/formats/RideFileError';
-import { toFixes } from '@/lib/formats/toFixes';
+import { parseRideSettings } from '@/lib/formats/rideSettings';
+import { clearZeroChannels, toFixes } from '@/lib/formats/toFixes';
 import {
   appendSegmentStart,
   type FileTrack,
   hasPosition,
   type FilePoint,
 } from '@/lib/formats/trackFile';
-import type { RideFile } from '@/types/track';
+import type { PortableRide } from '@/types/files';
+
+function assertNotOtherSport(sport: string | null): void {
+  if (!sport || classifySport(sport) !== 'other') return;
+  throw new RideFileError(
+    'otherSport',
+    `The file's sport is ${sport.toLowerCase().replaceAll('_', ' ')}, not cycling.`,
+  );
+}
 
 /** A track of unknown sport counts as a ride, unless it is a leg beside one of a known sport. */
-function selectRideTracks(tracks: FileTrack[]): FileTrack[] {
+function selectRideTracks(
+  tracks: FileTrack[],
+  listedSport: string | null,
+): FileTrack[] {
   const recorded = tracks.filter(
     (track) => !track.isPlanned && track.points.length > 0,
   );
@@ -28,14 +41,8 @@ function selectRideTracks(tracks: FileTrack[]): FileTrack[] {
   );
   if (cycling.length > 0) return cycling;
 
-  const otherSport = recorded.find(
-    ({ sport }) => classifySport(sport) === 'other',
-  )?.sport;
-  if (otherSport) {
-    throw new RideFileError(
-      'otherSport',
-      `The file's sport is ${otherSport.toLowerCase().replaceAll('_', ' ')}, not cycling.`,
-    );
+  if (classifySport(listedSport) !== 'cycling') {
+    for (const { sport } of recorded) assertNotOtherSport(sport);
   }
   return recorded;
 }
@@ -56,15 +63,22 @@ function joinTracks(tracks: FileTrack[]): FilePoint[] {
 /**
  * Reads the cycling part of a GPX, TCX or FIT file, plain or gzipped. Fixes keep the file's order
  * and are not cleaned. Throws `RideFileError` for a file that holds no ride.
+ *
+ * `listedSport` comes from an archive's activity list, where the rider may have corrected it.
  */
-export function readRideFile(fileName: string, bytes: Uint8Array): RideFile {
-  const file = readTrackFile(bytes, () => {
+export function* parseRideFile(
+  fileName: string,
+  bytes: Uint8Array,
+  listedSport: string | null = null,
+): Coroutine<PortableRide> {
+  assertNotOtherSport(listedSport);
+  const file = yield* parseTrackFile(bytes, () => {
     throw new RideFileError(
       'unsupportedFormat',
       `"${fileName}" is not a ride file: expected FIT, or GPX or TCX in UTF-8.`,
     );
   });
-  const tracks = selectRideTracks(file.tracks).sort(
+  const tracks = selectRideTracks(file.tracks, listedSport).sort(
     (a, b) => getStartT(a) - getStartT(b),
   );
   const points = joinTracks(tracks);
@@ -81,9 +95,19 @@ export function readRideFile(fileName: string, bytes: Uint8Array): RideFile {
     );
   }
   assertRideDuration(fixes);
+
+  const { name, sport, settingsAttributes } = tracks[0];
+  if (!settingsAttributes) clearZeroChannels(fixes);
   return {
-    name: tracks[0].name,
+    name,
     utcOffsetMinutes: file.utcOffsetMinutes,
     fixes,
+    // A motor's watts would be estimated as the rider's.
+    ...([listedSport, sport].some(isElectricSport) && { isExcluded: true }),
+    ...(settingsAttributes &&
+      parseRideSettings(settingsAttributes, fixes.length)),
   };
 }
+
+export const readRideFile = (fileName: string, bytes: Uint8Array) =>
+  runToCompletion(parseRideFile(fileName, bytes));

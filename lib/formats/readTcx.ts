@@ -1,3 +1,4 @@
+import type { Coroutine } from '@/lib/formats/coroutine';
 import type { TrackFile } from '@/lib/formats/trackFile';
 import { getText, visitElements } from '@/lib/formats/xml';
 import {
@@ -31,10 +32,10 @@ const POINT_FIELDS: PointFields = new Map([
   ['watts', 'powerW'],
 ]);
 
-export function readTcx(xml: string): TrackFile {
+export function* readTcx(xml: string): Coroutine<TrackFile> {
   const builder = new XmlTrackBuilder(POINT_FIELDS);
 
-  visitElements(xml, CONTAINER_NAMES, (localName, element) => {
+  yield* visitElements(xml, CONTAINER_NAMES, (localName, element) => {
     switch (localName) {
       case 'Trackpoint':
         builder.addPoint(element);

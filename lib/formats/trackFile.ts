@@ -15,12 +15,15 @@ export interface FileTrack {
   /** A route or course. Its times, if any, were not recorded. */
   isPlanned: boolean;
   points: FilePoint[];
+  /** The `rideSettings` element of a GPX file that Wheelwake wrote. */
+  settingsAttributes?: Record<string, string | null>;
 }
 
 /** What every format is read into, before it is interpreted as a ride or a course. */
 export interface TrackFile {
   tracks: FileTrack[];
   utcOffsetMinutes: number | null;
+  isTruncatedXml?: boolean;
 }
 
 const MIN_PAUSE_MS = 10_000;

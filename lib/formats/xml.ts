@@ -1,8 +1,11 @@
 import { parse, type TNode } from 'txml/txml';
 
+import type { Coroutine } from '@/lib/formats/coroutine';
 import { RideFileError } from '@/lib/formats/RideFileError';
 
 export type XmlElement = TNode;
+
+const ELEMENTS_PER_STEP = 128;
 
 export const getLocalName = (tagName: string) =>
   tagName.slice(tagName.indexOf(':') + 1);
@@ -43,13 +46,14 @@ export function findRootName(xml: string): string | null {
  * times the file's size. An element in `containerNames` is visited without its children, which
  * follow it. Any other is visited whole, unless the file ends inside it.
  */
-export function visitElements(
+export function* visitElements(
   xml: string,
   containerNames: ReadonlySet<string>,
   visit: (localName: string, element: XmlElement) => void,
-): void {
+): Coroutine<void> {
   const pattern = createStartTagPattern();
-  for (let match; (match = pattern.exec(xml));) {
+  for (let match, count = 1; (match = pattern.exec(xml)); count++) {
+    if (count % ELEMENTS_PER_STEP === 0) yield;
     if (!match[1]) continue;
     const localName = getLocalName(match[1]);
     if (containerNames.has(localName)) {
@@ -62,6 +66,11 @@ export function visitElements(
     visit(localName, element);
   }
 }
+
+export const findChild = ({ children }: XmlElement, localName: string) =>
+  children
+    .filter((child) => typeof child !== 'string')
+    .find((child) => getLocalName(child.tagName) === localName);
 
 export function getText({ children }: XmlElement): string | null {
   return (

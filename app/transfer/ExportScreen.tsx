@@ -1,0 +1,79 @@
+import { useSelector } from 'react-redux';
+
+import { ExportResult } from '@/app/transfer/ExportResult';
+import { ProgressCard } from '@/app/transfer/ProgressCard';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Metric } from '@/components/ui/Metric';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { useCountRidesQuery } from '@/lib/store/rideEndpoints';
+import { useExportRidesMutation } from '@/lib/store/transferEndpoints';
+import { selectExportProgress } from '@/lib/store/transferSlice';
+import type { StackScreenProps } from '@/types/navigation';
+
+export function ExportScreen({ navigation }: StackScreenProps<'Export'>) {
+  const progress = useSelector(selectExportProgress);
+  const { data: rideCount } = useCountRidesQuery();
+  const [exportRides] = useExportRidesMutation();
+  const isRunning = progress?.status === 'running';
+  const isCompleted = progress?.status === 'completed';
+
+  function renderContent() {
+    if (isRunning) {
+      return (
+        <ProgressCard kind="export" progress={progress}>
+          <Metric
+            label="Exported"
+            value={progress.exportedCount.toLocaleString('en')}
+          />
+        </ProgressCard>
+      );
+    }
+    if (rideCount === 0) {
+      return (
+        <EmptyState
+          icon="bike"
+          title="No rides to export"
+          message="Record or import a ride first, then come back for a copy."
+        />
+      );
+    }
+    if (isCompleted) return <ExportResult progress={progress} />;
+    return (
+      <EmptyState
+        icon="tray-arrow-up"
+        title="Take everything with you"
+        message="Each ride becomes a GPX file that other apps can read, packed in ZIP files. Back in Wheelwake, rides keep their names, trims, pauses and sensor data."
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title="Export rides"
+      onBack={navigation.goBack}
+      footer={
+        !isRunning &&
+        rideCount !== 0 && (
+          <Button
+            label={isCompleted ? 'Export again' : 'Start export'}
+            variant={isCompleted ? 'onScreen' : 'main'}
+            onPress={exportRides}
+            style={{ flex: 1 }}
+          />
+        )
+      }
+    >
+      {progress?.failureMessage && (
+        <Notice
+          icon="alert-circle-outline"
+          tone="error"
+          title="The export stopped"
+          message={progress.failureMessage}
+        />
+      )}
+      {renderContent()}
+    </Screen>
+  );
+}

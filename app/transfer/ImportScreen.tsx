@@ -1,0 +1,78 @@
+import { useSelector } from 'react-redux';
+
+import { ImportCounts, ImportResult } from '@/app/transfer/ImportResult';
+import { ProgressCard } from '@/app/transfer/ProgressCard';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { useImportFilesMutation } from '@/lib/store/transferEndpoints';
+import { selectImportProgress } from '@/lib/store/transferSlice';
+import { describeFailure } from '@/lib/text/failures';
+import type { StackScreenProps } from '@/types/navigation';
+
+function ImportGuide() {
+  return (
+    <>
+      <EmptyState
+        icon="tray-arrow-down"
+        title="Bring your history"
+        message="Choose GPX, TCX or FIT files, or a whole ZIP archive. Rides already in your log aren’t added twice."
+      />
+      <SectionTitle title="Getting your archive" />
+      <Notice
+        icon="folder-zip-outline"
+        tone="accent"
+        title="From Strava"
+        message="Request your archive in the account settings of Strava’s website. Choose the ZIP file as it is."
+      />
+      <Notice
+        icon="folder-zip-outline"
+        tone="accent"
+        title="From Garmin"
+        message="Request a data export in your Garmin account on the web. Choose the ZIP file as it is."
+      />
+    </>
+  );
+}
+
+export function ImportScreen({ navigation }: StackScreenProps<'Import'>) {
+  const progress = useSelector(selectImportProgress);
+  const [importFiles, { isLoading, error }] = useImportFilesMutation();
+  const isRunning = progress?.status === 'running';
+  return (
+    <Screen
+      title="Import rides"
+      onBack={navigation.goBack}
+      footer={
+        !isRunning && (
+          <Button
+            label="Choose files"
+            icon="folder-open-outline"
+            variant="main"
+            isBusy={isLoading}
+            onPress={importFiles}
+            style={{ flex: 1 }}
+          />
+        )
+      }
+    >
+      {error && (
+        <Notice
+          icon="alert-circle-outline"
+          tone="error"
+          title="Couldn’t open your files"
+          message={describeFailure(error)}
+        />
+      )}
+      {!progress && <ImportGuide />}
+      {isRunning && (
+        <ProgressCard kind="import" progress={progress}>
+          <ImportCounts progress={progress} />
+        </ProgressCard>
+      )}
+      {progress && !isRunning && <ImportResult progress={progress} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { ExportProgress, ImportProgress } from '@/types/files';
+
+export interface ProgressByKind {
+  import: ImportProgress;
+  export: ExportProgress;
+}
+
+export type TransferKind = keyof ProgressByKind;
+
+const initialState: {
+  progress: Partial<ProgressByKind>;
+  isCancelled: Partial<Record<TransferKind, boolean>>;
+} = { progress: {}, isCancelled: {} };
+
+/** The latest import and export. They keep running when their screens close. */
+export const transferSlice = createSlice({
+  name: 'transfer',
+  initialState,
+  reducers: {
+    setTransferProgress(
+      state,
+      { payload }: PayloadAction<Partial<ProgressByKind>>,
+    ) {
+      Object.assign(state.progress, payload);
+    },
+    cancelTransfer(state, { payload: kind }: PayloadAction<TransferKind>) {
+      state.isCancelled[kind] = true;
+    },
+    resetTransfer(state, { payload: kind }: PayloadAction<TransferKind>) {
+      delete state.progress[kind];
+      delete state.isCancelled[kind];
+    },
+  },
+  selectors: {
+    selectImportProgress: (state) => state.progress.import,
+    selectExportProgress: (state) => state.progress.export,
+  },
+});
+
+export const { setTransferProgress, cancelTransfer, resetTransfer } =
+  transferSlice.actions;
+export const { selectImportProgress, selectExportProgress } =
+  transferSlice.selectors;

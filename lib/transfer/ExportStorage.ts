@@ -1,0 +1,50 @@
+import { ExplainedError } from '@/lib/text/failures';
+import type { MediaStore } from '@/types/files';
+
+export const MEDIA_TIMEOUT_MS = 10_000;
+
+/** The files of one export in the `MediaStore`. */
+export class ExportStorage {
+  private readonly keys: string[] = [];
+
+  constructor(
+    private readonly mediaStore: MediaStore,
+    private readonly createId: () => string,
+  ) {}
+
+  /** Resolves with the file's key. Keys are unique, so a late removal cannot delete a newer file. */
+  putFile(fileName: string, bytes: Uint8Array): Promise<string> {
+    const key = `${this.createId()}/${fileName}`;
+    this.keys.push(key);
+    return new Promise((resolve, reject) => {
+      const timer = setTimeout(() => {
+        reject(
+          new ExplainedError(
+            `MediaStore.put exceeded ${MEDIA_TIMEOUT_MS} ms`,
+            'Saving the file took too long. Please try again.',
+          ),
+        );
+      }, MEDIA_TIMEOUT_MS);
+      this.mediaStore
+        .put(key, bytes)
+        .then(
+          () => resolve(key),
+          (cause) =>
+            reject(
+              new ExplainedError(
+                `MediaStore.put failed for ${bytes.length} bytes`,
+                'The file couldn’t be saved. If your phone is out of storage, free some space, then try again.',
+                { cause },
+              ),
+            ),
+        )
+        .finally(() => clearTimeout(timer));
+    });
+  }
+
+  /** Does not wait, since a store that fails here must not hold up the next export. */
+  removeFiles(): void {
+    for (const key of this.keys.splice(0))
+      this.mediaStore.remove(key).catch(() => {});
+  }
+}

@@ -1,0 +1,68 @@
+import type { Database, Transaction } from '@/lib/database/database';
+import { selectRide } from '@/lib/database/finishedRides';
+import { selectFixes } from '@/lib/database/fixBatches';
+import type { RideRow } from '@/lib/database/schema';
+import { concatBytes } from '@/lib/formats/bytes';
+import { writeGpx } from '@/lib/formats/writeGpx';
+import { getRideFileStem } from '@/lib/transfer/fileNames';
+import { INITIAL_PROGRESS, TransferJob } from '@/lib/transfer/TransferJob';
+import type { PortableRide } from '@/types/files';
+
+export interface RideExportRequest {
+  rideId: string;
+  /** Leaves out the fixes outside the trim range, which other apps would show. */
+  isTrimApplied: boolean;
+}
+
+export async function loadPortableRide(
+  tx: Transaction,
+  row: RideRow,
+  isTrimApplied = false,
+): Promise<PortableRide> {
+  const {
+    name,
+    utcOffsetMinutes,
+    isExcluded,
+    riderWeightKg,
+    bikeWeightKg,
+    bikeType,
+    trimStartIdx,
+    trimEndIdx,
+  } = row;
+  const fixes = await selectFixes(tx, row.id);
+  if (fixes.length !== row.fixCount) {
+    throw new Error(
+      `fixes.length (${fixes.length}) must equal fixCount (${row.fixCount})`,
+    );
+  }
+  return {
+    name,
+    utcOffsetMinutes,
+    isExcluded,
+    setup: { riderWeightKg, bikeWeightKg, bikeType },
+    ...(isTrimApplied
+      ? { fixes: fixes.slice(trimStartIdx, trimEndIdx + 1) }
+      : { fixes, trimRange: { trimStartIdx, trimEndIdx } }),
+  };
+}
+
+export async function createRideFile(
+  { runTransaction }: Database,
+  { rideId, isTrimApplied }: RideExportRequest,
+) {
+  const { fileName, ride } = await runTransaction(async (tx) => {
+    const row = await selectRide(tx, rideId);
+    if (!row) throw new Error(`No ride has id ${rideId}`);
+    return {
+      fileName: `${getRideFileStem(row)}.gpx`,
+      ride: await loadPortableRide(tx, row, isTrimApplied),
+    };
+  });
+  const job = new TransferJob(INITIAL_PROGRESS);
+  const chunks: Uint8Array[] = [];
+  for (const chunk of writeGpx(ride)) {
+    chunks.push(chunk);
+    await job.yieldIfDue();
+  }
+  return { fileName, bytes: concatBytes(chunks) };
+}

@@ -1,0 +1,72 @@
+import { bisector } from 'd3-array';
+import { millisecondsInDay } from 'date-fns/constants';
+import { and, between, gte } from 'drizzle-orm';
+
+import { getDistanceM } from '@/lib/analysis/geometry';
+import type { Transaction } from '@/lib/database/database';
+import { selectFixes } from '@/lib/database/fixBatches';
+import { findTimeRange } from '@/lib/database/rideDefaults';
+import { rides } from '@/lib/database/schema';
+import type { Fix } from '@/types/track';
+
+const MAX_SAMPLE_COUNT = 200;
+/** Allows for the position and clock errors of two devices on one bike. */
+const POSITION_TOLERANCE_M = 150;
+const MAX_SPEED_MPS = 20;
+const MAX_EXTRAPOLATION_S = 60;
+/** Bounds the index scan, so that its cost does not grow with the log. */
+const MAX_LOOKBACK_MS = 30 * millisecondsInDay;
+
+const timeBisector = bisector((fix: Fix) => fix.t);
+
+function isReachable(a: Fix, b: Fix): boolean {
+  const intervalS = Math.min(Math.abs(a.t - b.t) / 1000, MAX_EXTRAPOLATION_S);
+  return getDistanceM(a, b) <= POSITION_TOLERANCE_M + MAX_SPEED_MPS * intervalS;
+}
+
+/** Whether the ride of `sortedFixes` was at the position of `sample` at its time. */
+function coversSample(sortedFixes: Fix[], sample: Fix): boolean {
+  const startIndex = timeBisector.left(sortedFixes, sample.t);
+  const endIndex = timeBisector.right(sortedFixes, sample.t);
+  return (
+    endIndex > 0 &&
+    startIndex < sortedFixes.length &&
+    sortedFixes
+      .slice(Math.max(0, startIndex - 1), endIndex + 1)
+      .some((fix) => isReachable(fix, sample))
+  );
+}
+
+/**
+ * The fraction of `fixes` that stored rides cover, and the name of one such ride. Times and
+ * positions are compared, since formats and devices differ in precision and sampling rate.
+ */
+export async function findOverlap(tx: Transaction, fixes: Fix[]) {
+  const { startedAt, endedAt } = findTimeRange(fixes);
+  const candidates = await tx
+    .select({ id: rides.id, name: rides.name })
+    .from(rides)
+    .where(
+      and(
+        between(rides.startedAt, startedAt - MAX_LOOKBACK_MS, endedAt),
+        gte(rides.endedAt, startedAt),
+      ),
+    );
+
+  const stride = Math.ceil(fixes.length / MAX_SAMPLE_COUNT);
+  const samples = fixes.filter((_, index) => index % stride === 0);
+  let uncoveredSamples = samples;
+  let rideName: string | undefined;
+  for (const { id, name } of candidates) {
+    const sortedFixes = (await selectFixes(tx, id)).sort((a, b) => a.t - b.t);
+    const remainingSamples = uncoveredSamples.filter(
+      (sample) => !coversSample(sortedFixes, sample),
+    );
+    if (remainingSamples.length < uncoveredSamples.length) rideName ??= name;
+    uncoveredSamples = remainingSamples;
+  }
+  return {
+    coveredFraction: 1 - uncoveredSamples.length / samples.length,
+    rideName,
+  };
+}

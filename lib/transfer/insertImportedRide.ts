@@ -1,0 +1,56 @@
+import { MAX_NAME_LENGTH, rideNameSchema } from '@/lib/contracts/inputs';
+import type { Transaction } from '@/lib/database/database';
+import { insertFinishedRide } from '@/lib/database/finishedRides';
+import { selectSetup } from '@/lib/database/profileRepository';
+import { findTimeRange } from '@/lib/database/rideDefaults';
+import { RideFileError } from '@/lib/formats/RideFileError';
+import { truncateText } from '@/lib/transfer/fileNames';
+import { findOverlap } from '@/lib/transfer/findOverlap';
+import type { PortableRide } from '@/types/files';
+import type { Adapters } from '@/types/services';
+
+const MIN_DUPLICATE_FRACTION = 0.9;
+const MAX_NEW_RIDE_FRACTION = 0.1;
+
+const normalizeName = (name: string) =>
+  rideNameSchema.safeParse(
+    truncateText(name.replace(/\p{Cc}/gu, ' '), MAX_NAME_LENGTH),
+  ).data;
+
+/** Resolves with the new ride's id, or with null if the log already has the ride. */
+export async function insertImportedRide(
+  tx: Transaction,
+  { fixes, name, setup, utcOffsetMinutes, ...settings }: PortableRide,
+  { clock, createId }: Pick<Adapters, 'clock' | 'createId'>,
+): Promise<string | null> {
+  const { coveredFraction, rideName } = await findOverlap(tx, fixes);
+  if (coveredFraction >= MIN_DUPLICATE_FRACTION) return null;
+  // Storing it would count the shared part twice, and calling it a duplicate would hide the rest.
+  if (coveredFraction > MAX_NEW_RIDE_FRACTION) {
+    throw new RideFileError(
+      'partialOverlap',
+      `Part of this ride is in your log as “${rideName}”. To use this file instead, delete that ride and import again.`,
+    );
+  }
+
+  const id = createId();
+  const { startedAt } = findTimeRange(fixes);
+  await insertFinishedRide(
+    tx,
+    {
+      ...settings,
+      id,
+      startedAt,
+      name: normalizeName(name ?? ''),
+      utcOffsetMinutes:
+        utcOffsetMinutes ?? clock.getUtcOffsetMinutes(startedAt),
+      setup: setup && {
+        ...setup,
+        riderWeightKg:
+          setup.riderWeightKg ?? (await selectSetup(tx)).riderWeightKg,
+      },
+    },
+    fixes,
+  );
+  return id;
+}

@@ -1,0 +1,82 @@
+import type { Database } from '@/lib/database/database';
+import { ExportJob, type ExportOptions } from '@/lib/transfer/ExportJob';
+import {
+  createRideFile,
+  type RideExportRequest,
+} from '@/lib/transfer/exportRide';
+import { ExportStorage } from '@/lib/transfer/ExportStorage';
+import { formatLocalDate } from '@/lib/transfer/fileNames';
+import { ImportJob } from '@/lib/transfer/ImportJob';
+import { insertImportedRide } from '@/lib/transfer/insertImportedRide';
+import type { JobControls } from '@/lib/transfer/TransferJob';
+import type {
+  ExportProgress,
+  FileAdapters,
+  ImportProgress,
+  PickedFile,
+} from '@/types/files';
+import type { Adapters } from '@/types/services';
+
+export interface TransferService {
+  /** Never rejects: the result has the status. Releases `files`. */
+  importFiles(
+    files: PickedFile[],
+    controls?: JobControls<ImportProgress>,
+  ): Promise<ImportProgress>;
+  /** Never rejects. Replaces the archives of the previous export. */
+  exportRides(options?: ExportOptions): Promise<ExportProgress>;
+  shareArchive(key: string): Promise<void>;
+  shareRide(request: RideExportRequest): Promise<void>;
+  removeExportedFiles(): void;
+}
+
+export function createTransferService(
+  database: Database,
+  adapters: FileAdapters & Pick<Adapters, 'clock' | 'createId'>,
+): TransferService {
+  const { clock, createId, mediaStore, fileSharer } = adapters;
+  // A file stays until the next export, since the receiving app may read it after the share sheet closes.
+  const archiveStorage = new ExportStorage(mediaStore, createId);
+  const rideStorage = new ExportStorage(mediaStore, createId);
+
+  return {
+    importFiles: (files, controls) =>
+      new ImportJob(
+        (ride) =>
+          database.runTransaction((tx) =>
+            insertImportedRide(tx, ride, adapters),
+          ),
+        controls,
+      ).importFiles(files),
+
+    exportRides(options) {
+      archiveStorage.removeFiles();
+      const date = formatLocalDate(
+        clock.now(),
+        clock.getUtcOffsetMinutes(clock.now()),
+      );
+      return new ExportJob(
+        database,
+        archiveStorage,
+        `wheelwake-${date}`,
+        options,
+      ).exportRides();
+    },
+
+    shareArchive: (key) => fileSharer.shareFile(key, 'application/zip'),
+
+    async shareRide(request) {
+      rideStorage.removeFiles();
+      const { fileName, bytes } = await createRideFile(database, request);
+      await fileSharer.shareFile(
+        await rideStorage.putFile(fileName, bytes),
+        'application/gpx+xml',
+      );
+    },
+
+    removeExportedFiles() {
+      archiveStorage.removeFiles();
+      rideStorage.removeFiles();
+    },
+  };
+}
