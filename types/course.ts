@@ -57,7 +57,7 @@ export interface CourseProgress extends LatLon {
   isOffCourse: boolean;
   /** More than 2 km from the course. */
   isFarFromCourse: boolean;
-  /** The rider has been on the course. It stays true. */
+  /** The rider has been on the course. It stays true, unless those positions prove wrong. */
   hasReachedCourse: boolean;
   /** The rider has reached the finish. It stays true. */
   isComplete: boolean;

@@ -13,8 +13,8 @@ import type { Course, CoursePoint } from '@/types/course';
 const MIN_READING_SHARE = 0.5;
 const MAX_SPIKE_READING_COUNT = 3;
 /** A planner's points can be far apart. Without readings between them, real hills would count as noise. */
-const MAX_READING_SPACING_M = 25;
-const MAX_INSERTED_READING_COUNT = 20;
+const MAX_READING_SPACING_M = 20;
+const MAX_INSERTED_READING_COUNT = 50_000;
 
 function findReadingRows(
   points: readonly CoursePoint[],
@@ -31,13 +31,14 @@ function findReadingRows(
 }
 
 function subdivideIntervals(distancesM: number[]): Float64Array {
+  const spacingM = Math.max(
+    MAX_READING_SPACING_M,
+    getTotal(distancesM) / MAX_INSERTED_READING_COUNT,
+  );
   const result = distancesM.slice(0, 1);
   for (let index = 1; index < distancesM.length; index++) {
     const intervalM = distancesM[index] - distancesM[index - 1];
-    const partCount = Math.min(
-      Math.ceil(intervalM / MAX_READING_SPACING_M),
-      MAX_INSERTED_READING_COUNT,
-    );
+    const partCount = Math.ceil(intervalM / spacingM);
     for (let part = partCount - 1; part >= 0; part--)
       result.push(distancesM[index] - (intervalM * part) / partCount);
   }

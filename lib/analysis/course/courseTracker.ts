@@ -11,7 +11,7 @@ import {
   createLineFollower,
   type FollowerState,
 } from '@/lib/analysis/matching/lineFollower';
-import { findPasses } from '@/lib/analysis/matching/passes';
+import { hasPass } from '@/lib/analysis/matching/passes';
 import { clamp } from '@/lib/analysis/numeric';
 import type { TrackPoint } from '@/lib/analysis/trackPoint';
 import type { Course, CourseProgress } from '@/types/course';
@@ -52,6 +52,7 @@ export function createCourseTracker(
   let pace = savedState.pace ?? INITIAL_PACE_STATE;
   let hasReachedCourse =
     savedState.hasReachedCourse ?? savedState.courseDistanceM > 0;
+  let hadReachedAtSegmentStart = hasReachedCourse;
   let lastPoint: TrackPoint | null = null;
   let progress: CourseProgress | null = null;
 
@@ -91,6 +92,9 @@ export function createCourseTracker(
       follower = next;
       const { fix } = point;
       const isOffCourse = !next.match.isNearLine;
+      // A cached first position on the course must not disclose where the rider really is.
+      if (point.link === 'pause') hadReachedAtSegmentStart = hasReachedCourse;
+      if (point.link === 'restart') hasReachedCourse = hadReachedAtSegmentStart;
       hasReachedCourse ||= !isOffCourse;
       progress = {
         t: fix.t,
@@ -99,8 +103,7 @@ export function createCourseTracker(
         speedMps: point.isUnderway ? point.speedMps : 0,
         courseDistanceM: getCourseDistanceM(next),
         isOffCourse,
-        isFarFromCourse:
-          isOffCourse && findPasses(course, fix, FAR_RADIUS_M).length === 0,
+        isFarFromCourse: isOffCourse && !hasPass(course, fix, FAR_RADIUS_M),
         hasReachedCourse,
         isComplete: next.hasReachedEnd,
         pace: getPace(pace),

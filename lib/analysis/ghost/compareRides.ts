@@ -52,11 +52,11 @@ function createLocator({ track, line }: Competitor) {
 function createTimeline(
   rider: Competitor,
   ghost: Competitor,
-  first: RaceSample,
-  last: RaceSample,
+  { point, gapS, start }: RaceSample,
 ): GhostTimeline {
-  const ghostRaceS = last.raceS - last.gapS;
-  const durationS = Math.max(last.raceS, ghostRaceS);
+  const raceS = point.elapsedS - start.elapsedS;
+  const ghostRaceS = raceS - gapS;
+  const durationS = Math.max(raceS, ghostRaceS);
   const stepS = Math.max(1, Math.ceil(durationS / MAX_TIMELINE_STEP_COUNT));
   const timesS = range(0, durationS + stepS, stepS);
   const locateRider = createLocator(rider);
@@ -64,11 +64,11 @@ function createTimeline(
   return {
     stepS,
     rider: timesS.map((timeS) =>
-      locateRider(first.point.elapsedS + Math.min(timeS, last.raceS)),
+      locateRider(start.elapsedS + Math.min(timeS, raceS)),
     ),
     ghost: timesS.map((timeS) => {
-      const ghostS = first.ghostS + Math.min(timeS, ghostRaceS);
-      return locateGhost(ghostS < 0 ? first.ghostLapS + ghostS : ghostS);
+      const ghostS = start.ghostS + Math.min(timeS, ghostRaceS);
+      return locateGhost(ghostS < 0 ? start.ghostLapS + ghostS : ghostS);
     }),
   };
 }
@@ -80,9 +80,13 @@ function createGapSeries(
   const gapsByIdx = new Map(
     samples.map(({ point, gapS }) => [point.idx, gapS]),
   );
+  const rowCount = sourceIdx.indexOf(samples[samples.length - 1].point.idx) + 1;
   return createSeries(
-    distanceM,
-    Float64Array.from(sourceIdx, (idx) => gapsByIdx.get(idx) ?? NaN),
+    distanceM.subarray(0, rowCount),
+    Float64Array.from(
+      sourceIdx.subarray(0, rowCount),
+      (idx) => gapsByIdx.get(idx) ?? NaN,
+    ),
   );
 }
 
@@ -94,17 +98,17 @@ export function compareRides(
   const rider = createCompetitor(fixes);
   const ghost = createCompetitor(ghostFixes);
   const overlapPct = measureLineOverlap(rider.line, ghost.line);
-  const samples: RaceSample[] = [];
+  const allSamples: RaceSample[] = [];
   if (overlapPct >= MIN_OVERLAP_PCT) {
-    const racer = createTrackRacer(ghost.track, (sample) => {
-      if (sample.raceS === 0) samples.length = 0;
-      samples.push(sample);
-    });
+    const racer = createTrackRacer(ghost.track, (sample) =>
+      allSamples.push(sample),
+    );
     for (const fix of fixes) racer.addFix(fix);
   }
-  const last = samples.at(-1);
+  const last = allSamples.at(-1);
   if (!last) return { isRouteMatch: false, overlapPct };
 
+  const samples = allSamples.filter(({ start }) => start === last.start);
   return {
     isRouteMatch: true,
     overlapPct,
@@ -114,6 +118,6 @@ export function compareRides(
       new Float64Array(samples.map(({ point }) => point.distanceM)),
       new Float64Array(samples.map(({ gapS }) => gapS)),
     ),
-    timeline: createTimeline(rider, ghost, samples[0], last),
+    timeline: createTimeline(rider, ghost, last),
   };
 }

@@ -1,8 +1,11 @@
+import { least } from 'd3-array';
+
 import { type CleanTrack, createCleanTrack } from '@/lib/analysis/cleanTrack';
 import { GHOST_RADIUS_M } from '@/lib/analysis/ghost/overlap';
 import {
   type Hypothesis,
   POSITION_NOISE_M,
+  START_AREA_M,
 } from '@/lib/analysis/matching/hypothesis';
 import {
   createFollowerState,
@@ -17,17 +20,24 @@ import type { Fix } from '@/types/track';
 
 /** A rider who has gone this far back along the ghost's line is riding it in the other direction. */
 const MIN_REVERSAL_M = 30;
+const MAX_REVERSAL_M = 50;
 const START_SPEED_MPS = 6;
 
-/** A point that both rides share. */
-export interface RaceSample {
-  gapS: number;
-  /** The rider's time since the first shared point. */
-  raceS: number;
-  point: TrackPoint;
-  /** The ghost's clock at this point. If negative, it counts back from `ghostLapS`. */
+/** Both clocks at a point that the rides share. */
+export interface SharedPoint {
+  elapsedS: number;
+  /** If negative, it counts back from `ghostLapS`. */
   ghostS: number;
+  /** When the ghost was back at its start, for a rider who joins the last part of its loop. Otherwise 0. */
   ghostLapS: number;
+  offsetM: number;
+}
+
+export interface RaceSample {
+  point: TrackPoint;
+  gapS: number;
+  /** Where the gap is measured from. A new start voids the samples before it. */
+  start: SharedPoint;
 }
 
 export interface GhostRacer {
@@ -35,59 +45,87 @@ export interface GhostRacer {
   getGap(): GhostGap;
 }
 
-/** A sample with a `raceS` of 0 starts the race again, and voids the samples before it. */
+function createSharedPoint(
+  ghost: CleanTrack,
+  { elapsedS }: TrackPoint,
+  { distanceM, lineDistanceM, offsetM }: Hypothesis,
+): SharedPoint {
+  const getArrivalS = (ghostDistanceM: number) =>
+    getValueAt(ghost.distanceM, ghost.elapsedS, ghostDistanceM);
+  // The ghost crosses its start at a nominal speed, so that noise does not decide whether a wait there counts.
+  if (Math.abs(distanceM) <= POSITION_NOISE_M)
+    return {
+      elapsedS,
+      ghostS: distanceM / START_SPEED_MPS,
+      ghostLapS: 0,
+      offsetM,
+    };
+  const ghostLapS =
+    distanceM < 0
+      ? getArrivalS(lineDistanceM - distanceM - POSITION_NOISE_M) +
+        POSITION_NOISE_M / START_SPEED_MPS
+      : 0;
+  return {
+    elapsedS,
+    ghostS: getArrivalS(lineDistanceM) - ghostLapS,
+    ghostLapS,
+    offsetM,
+  };
+}
+
+/** Movement along the line, which a change between the two readings of a loop's last part is not. */
+const getAdvanceM = (from: Hypothesis, to: Hypothesis) =>
+  least(
+    [to.distanceM - from.distanceM, to.lineDistanceM - from.lineDistanceM],
+    Math.abs,
+  )!;
+
 export function createTrackRacer(
   ghost: CleanTrack,
   onSample?: (sample: RaceSample) => void,
 ): GhostRacer {
   let gap: GhostGap = { status: 'waiting', gapS: null };
-  let start: { match: Hypothesis; elapsedS: number; ghostS: number } | null =
-    null;
+  let start: SharedPoint | null = null;
   let isConverging = false;
-  let lastDistanceM = 0;
+  let lastMatch: Hypothesis | null = null;
   let reversalM = 0;
 
-  const getArrivalS = (distanceM: number) =>
-    getValueAt(ghost.distanceM, ghost.elapsedS, distanceM);
+  function measureGap(point: TrackPoint, newMatch: Hypothesis): number | null {
+    const previous = lastMatch ?? newMatch;
+    const isRacing = gap.status === 'racing';
+    // Drift at a stop must not carry the rider back and forth past a stop of the ghost.
+    const isStopped = !point.isUnderway && point.link === 'continuous';
+    const match = isRacing && isStopped ? previous : newMatch;
+    lastMatch = match;
 
-  /** When the ghost was back at its start, for a rider who joins the last part of its loop. Otherwise 0. */
-  const getLapS = (match: Hypothesis) =>
-    getArrivalS(match.lineDistanceM - match.distanceM);
+    const advanceM = getAdvanceM(previous, match);
+    const isSkip = Math.abs(advanceM) > START_AREA_M;
+    // The matcher has found that the earlier contact with the line was only the way to it.
+    const hasRejoined =
+      match.joinDistanceM !== previous.joinDistanceM && (isSkip || !isRacing);
 
-  /** At the start, noise must not decide whether the ghost's wait there counts. */
-  const getGhostS = (match: Hypothesis) =>
-    Math.abs(match.distanceM) <= POSITION_NOISE_M
-      ? match.distanceM / START_SPEED_MPS
-      : getArrivalS(match.lineDistanceM) - getLapS(match);
-
-  function startRace(match: Hypothesis, { elapsedS }: TrackPoint) {
-    reversalM = 0;
-    lastDistanceM = match.distanceM;
-    return { match, elapsedS, ghostS: getGhostS(match) };
-  }
-
-  function measureGap(point: TrackPoint, match: Hypothesis): number | null {
-    // The routes first meet where they merge, not where the rider enters the radius.
-    if (start?.match.joinDistanceM !== match.joinDistanceM) {
-      start = startRace(match, point);
+    const shared = createSharedPoint(ghost, point, match);
+    if (!start || hasRejoined) {
+      start = shared;
       isConverging = match.offsetM > POSITION_NOISE_M;
     } else if (isConverging) {
-      if (match.offsetM < start.match.offsetM) start = startRace(match, point);
+      // The routes first meet where they merge, not where the rider enters the radius.
+      if (match.offsetM < start.offsetM) start = shared;
       isConverging =
         match.offsetM > POSITION_NOISE_M / 2 && match.coveredM < GHOST_RADIUS_M;
     }
-    reversalM = clamp(
-      reversalM + lastDistanceM - match.distanceM,
-      0,
-      2 * MIN_REVERSAL_M,
-    );
-    lastDistanceM = match.distanceM;
-    if (reversalM > MIN_REVERSAL_M) return null;
 
-    const raceS = point.elapsedS - start.elapsedS;
-    const ghostS = getGhostS(match);
-    const gapS = raceS - Math.max(0, ghostS - start.ghostS);
-    onSample?.({ gapS, raceS, point, ghostS, ghostLapS: getLapS(match) });
+    // A skip shows no direction, so the rider has to show it first.
+    reversalM =
+      isSkip && !isRacing
+        ? MAX_REVERSAL_M
+        : clamp(reversalM - advanceM, 0, MAX_REVERSAL_M);
+    if (reversalM > MIN_REVERSAL_M) return null;
+    const gapS =
+      shared.elapsedS -
+      start.elapsedS -
+      Math.max(0, shared.ghostS - start.ghostS);
+    onSample?.({ point, gapS, start });
     return gapS;
   }
 

@@ -1,7 +1,7 @@
-import { getMetresPerDegree, wrapLongitude } from '@/lib/analysis/geometry';
 import { findPasses } from '@/lib/analysis/matching/passes';
 import {
   createPolyline,
+  getBearingRad,
   getPositionAt,
   type Polyline,
 } from '@/lib/analysis/matching/polyline';
@@ -18,15 +18,12 @@ const DIRECTION_RADIUS_M = 20;
 /** Directions agree within 60 degrees. */
 const MIN_DIRECTION_COSINE = 0.5;
 
-function getBearingRad(line: Polyline, distanceM: number): number {
-  const from = getPositionAt(line, distanceM - DIRECTION_RADIUS_M);
-  const to = getPositionAt(line, distanceM + DIRECTION_RADIUS_M);
-  const scale = getMetresPerDegree(from.lat);
-  return Math.atan2(
-    wrapLongitude(to.lon - from.lon) * scale.lon,
-    (to.lat - from.lat) * scale.lat,
+const getDirectionRad = (line: Polyline, distanceM: number) =>
+  getBearingRad(
+    line,
+    distanceM - DIRECTION_RADIUS_M,
+    distanceM + DIRECTION_RADIUS_M,
   );
-}
 
 function isSharedAt(
   line: Polyline,
@@ -36,7 +33,8 @@ function isSharedAt(
   return findPasses(other, getPositionAt(line, distanceM), GHOST_RADIUS_M).some(
     (pass) =>
       Math.cos(
-        getBearingRad(line, distanceM) - getBearingRad(other, pass.distanceM),
+        getDirectionRad(line, distanceM) -
+          getDirectionRad(other, pass.distanceM),
       ) >= MIN_DIRECTION_COSINE,
   );
 }

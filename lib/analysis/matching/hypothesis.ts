@@ -110,6 +110,7 @@ export function followLine(
     from.unmatchedM > 0
       ? clamp(advanceM, 0, from.unmatchedM + lengthM)
       : lengthM;
+  // A skip backwards is charged twice, unless it leads back to the start.
   const backwardSkipM =
     to.distanceM >= 0 ? Math.max(0, -advanceM - MAX_EVIDENCE_M) : 0;
   const transitionCost =

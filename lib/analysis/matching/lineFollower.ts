@@ -51,10 +51,16 @@ function estimateStep(
   if (!lastFix) return null;
   const chordM = getDistanceM(lastFix, fix);
   const intervalS = (fix.t - lastFix.t) / 1000;
-  if (intervalS <= MAX_SAMPLING_INTERVAL_S || chordM <= STOP_RADIUS_M)
-    return { lengthM: chordM, isObserved: match.isNearLine };
-  const riddenS = fix.isAfterPause ? 0 : Math.min(intervalS, MAX_RIDDEN_GAP_S);
-  return { lengthM: Math.max(chordM, speedMps * riddenS), isObserved: false };
+  const isGap = intervalS > MAX_SAMPLING_INTERVAL_S;
+  // The chord is too short wherever the road bends between two fixes.
+  const reckonedM = isGap
+    ? speedMps * Math.min(intervalS, MAX_RIDDEN_GAP_S)
+    : Math.min(speedMps, fix.speedMps ?? 0) * intervalS;
+  const isStop = isGap && chordM <= STOP_RADIUS_M;
+  return {
+    lengthM: isStop || fix.isAfterPause ? chordM : Math.max(chordM, reckonedM),
+    isObserved: match.isNearLine && (isStop || !isGap),
+  };
 }
 
 function smoothSpeed(speedMps: number, point: TrackPoint): number {
@@ -79,6 +85,7 @@ export function createLineFollower(
   const odometer = createOdometer();
   let state = initialState;
   let segmentStartState = state;
+  let segmentStartM = 0;
 
   const isNearEnd = (
     { isMatched, hypotheses: [best] }: MatchState,
@@ -89,14 +96,15 @@ export function createLineFollower(
     best.distanceM >= lengthM - toleranceM;
 
   return createFixFilter((fix, idx, link) => {
+    const point = odometer.addFix(fix, idx, link);
     if (link === 'pause') segmentStartState = state;
     if (link === 'restart') state = segmentStartState;
-    const point = odometer.addFix(fix, idx, link);
+    if (link !== 'continuous') segmentStartM = point.distanceM;
     const match = matchPosition(state.match, fix, estimateStep(state, fix));
     const chordM = getDistanceM(state.lastFix ?? fix, fix);
-    // Only a continuous link shows that the position is no spike.
+    // Only continuous movement shows that the position is not a spike or a cached one.
     const isAtEnd =
-      link === 'continuous' &&
+      point.distanceM > segmentStartM &&
       (isNearEnd(match, END_TOLERANCE_M) ||
         isNearEnd(state.match, Math.min(chordM, END_APPROACH_M)));
     state = {

@@ -1,7 +1,5 @@
-import { getMetresPerDegree, wrapLongitude } from '@/lib/analysis/geometry';
 import type { Polyline } from '@/lib/analysis/matching/polyline';
-import { visitSegments } from '@/lib/analysis/matching/segmentTree';
-import { clamp, divideOrZero } from '@/lib/analysis/numeric';
+import { findProjections } from '@/lib/analysis/matching/segmentTree';
 import type { LatLon } from '@/types/track';
 
 /** Two approaches are separate passes if the line moves this much further away between them. */
@@ -21,50 +19,32 @@ export function findPasses(
   position: LatLon,
   radiusM: number,
 ): Pass[] {
-  const { lat, lon, distanceM } = line;
-  const scale = getMetresPerDegree(position.lat);
   const passes: Pass[] = [];
-  let previousRow = -2;
+  let previousEndM = NaN;
   /** The largest offset since the newest pass. */
   let peakOffsetM = Infinity;
 
-  visitSegments(
-    line,
-    position,
-    radiusM / scale.lat,
-    radiusM / scale.lon,
-    (row) => {
-      const x = wrapLongitude(lon[row] - position.lon) * scale.lon;
-      const y = (lat[row] - position.lat) * scale.lat;
-      const dx = wrapLongitude(lon[row + 1] - lon[row]) * scale.lon;
-      const dy = (lat[row + 1] - lat[row]) * scale.lat;
-      const fraction = clamp(
-        divideOrZero(-x * dx - y * dy, dx * dx + dy * dy),
-        0,
-        1,
-      );
-      const offsetM = Math.sqrt(
-        (x + fraction * dx) ** 2 + (y + fraction * dy) ** 2,
-      );
-      if (offsetM > radiusM) return;
-
-      peakOffsetM =
-        distanceM[row] === distanceM[previousRow + 1]
-          ? Math.max(peakOffsetM, Math.sqrt(x * x + y * y))
-          : Infinity;
-      previousRow = row;
-      const passOffsetM = passes.at(-1)?.offsetM ?? 0;
-      if (peakOffsetM < Math.max(passOffsetM, offsetM) + MIN_PROMINENCE_M) {
-        if (offsetM >= passOffsetM) return;
-        passes.pop();
-      }
-      passes.push({
-        distanceM:
-          distanceM[row] + fraction * (distanceM[row + 1] - distanceM[row]),
-        offsetM,
-      });
-      peakOffsetM = offsetM;
-    },
-  );
+  for (const projection of findProjections(line, position, radiusM)) {
+    const { row, distanceM, offsetM, startOffsetM } = projection;
+    const isContiguous = line.distanceM[row] === previousEndM;
+    previousEndM = line.distanceM[row + 1];
+    peakOffsetM = isContiguous ? Math.max(peakOffsetM, startOffsetM) : Infinity;
+    const passOffsetM = passes.at(-1)?.offsetM ?? 0;
+    if (peakOffsetM < Math.max(passOffsetM, offsetM) + MIN_PROMINENCE_M) {
+      if (offsetM >= passOffsetM) continue;
+      passes.pop();
+    }
+    passes.push({ distanceM, offsetM });
+    peakOffsetM = offsetM;
+  }
   return passes;
+}
+
+/** Stops at the first segment in range, so a large `radiusM` costs no more than a small one. */
+export function hasPass(
+  line: Polyline,
+  position: LatLon,
+  radiusM: number,
+): boolean {
+  return findProjections(line, position, radiusM, 1).length > 0;
 }

@@ -1,6 +1,6 @@
 import { bisectLeft } from 'd3-array';
 
-import { wrapLongitude } from '@/lib/analysis/geometry';
+import { getMetresPerDegree, wrapLongitude } from '@/lib/analysis/geometry';
 import { clamp, divideOrZero } from '@/lib/analysis/numeric';
 import type { LatLon } from '@/types/track';
 
@@ -64,4 +64,19 @@ export function getPositionAt(line: Polyline, distanceM: number): LatLon {
       lon[startRow] + fraction * wrapLongitude(lon[endRow] - lon[startRow]),
     ),
   };
+}
+
+/** The direction of the chord between two distances, clockwise from north. */
+export function getBearingRad(
+  line: Polyline,
+  startM: number,
+  endM: number,
+): number {
+  const from = getPositionAt(line, startM);
+  const to = getPositionAt(line, endM);
+  const scale = getMetresPerDegree(from.lat);
+  return Math.atan2(
+    wrapLongitude(to.lon - from.lon) * scale.lon,
+    (to.lat - from.lat) * scale.lat,
+  );
 }

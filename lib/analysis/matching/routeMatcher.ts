@@ -90,6 +90,9 @@ export function createRouteMatcher(line: Polyline, radiusM: number) {
     return candidates;
   }
 
+  const isWithinWarmUp = ({ distanceM, joinDistanceM }: Hypothesis) =>
+    distanceM - Math.max(0, joinDistanceM) <= maxWarmUpM;
+
   function matchCandidate(
     hypotheses: Hypothesis[],
     candidate: Candidate,
@@ -97,13 +100,7 @@ export function createRouteMatcher(line: Polyline, radiusM: number) {
   ) {
     if (hypotheses.length === 0) return joinLine(candidate);
     const origins =
-      candidate.distanceM < 0
-        ? hypotheses.filter(
-            ({ coveredM, distanceM, joinDistanceM }) =>
-              Math.max(coveredM, distanceM - joinDistanceM) <= maxWarmUpM ||
-              distanceM <= maxWarmUpM,
-          )
-        : hypotheses;
+      candidate.distanceM < 0 ? hypotheses.filter(isWithinWarmUp) : hypotheses;
     return least(
       origins.map((from) => followLine(from, candidate, step)),
       getCost,

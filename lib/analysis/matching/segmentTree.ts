@@ -1,6 +1,7 @@
-import { wrapLongitude } from '@/lib/analysis/geometry';
+import { getMetresPerDegree, wrapLongitude } from '@/lib/analysis/geometry';
 import type { Polyline } from '@/lib/analysis/matching/polyline';
 import { memoizeByIdentity } from '@/lib/analysis/memoize';
+import { clamp, divideOrZero } from '@/lib/analysis/numeric';
 import type { LatLon } from '@/types/track';
 
 const SEGMENTS_PER_LEAF = 8;
@@ -36,35 +37,76 @@ const getTree = memoizeByIdentity(({ lat, lon }: Polyline) => {
   };
 });
 
-/** Visits, in order, the first row of each segment that may lie within the radii (in degrees) of `centre`. */
-export function visitSegments(
+/** The point of a segment that is nearest to a position. */
+interface Projection {
+  /** The segment's first row. */
+  row: number;
+  distanceM: number;
+  offsetM: number;
+  /** From the position to the segment's first point. */
+  startOffsetM: number;
+}
+
+const getLength = (x: number, y: number) => Math.sqrt(x * x + y * y);
+
+function projectPosition(
+  { lat, lon, distanceM }: Polyline,
+  row: number,
+  position: LatLon,
+  scale: LatLon,
+): Projection {
+  const x = wrapLongitude(lon[row] - position.lon) * scale.lon;
+  const y = (lat[row] - position.lat) * scale.lat;
+  const dx = wrapLongitude(lon[row + 1] - lon[row]) * scale.lon;
+  const dy = (lat[row + 1] - lat[row]) * scale.lat;
+  const fraction = clamp(
+    divideOrZero(-x * dx - y * dy, dx * dx + dy * dy),
+    0,
+    1,
+  );
+  return {
+    row,
+    distanceM:
+      distanceM[row] + fraction * (distanceM[row + 1] - distanceM[row]),
+    offsetM: getLength(x + fraction * dx, y + fraction * dy),
+    startOffsetM: getLength(x, y),
+  };
+}
+
+/** Projects `position` on the first `maxCount` segments within `radiusM`, in order along the line. */
+export function findProjections(
   line: Polyline,
-  centre: LatLon,
-  latRadius: number,
-  lonRadius: number,
-  visitRow: (row: number) => void,
-): void {
+  position: LatLon,
+  radiusM: number,
+  maxCount = Infinity,
+): Projection[] {
   const { leafCount, north, south, east, west } = getTree(line);
   const { distanceM } = line;
-  const { lat } = centre;
-  const lon = wrapLongitude(centre.lon - line.lon[0]);
+  const { lat } = position;
+  const lon = wrapLongitude(position.lon - line.lon[0]);
+  const scale = getMetresPerDegree(lat);
+  const isBoxInRange = (node: number) =>
+    getLength(
+      Math.max(0, lon - east[node], -lon - west[node]) * scale.lon,
+      Math.max(0, lat - north[node], -lat - south[node]) * scale.lat,
+    ) <= radiusM;
 
+  const projections: Projection[] = [];
   for (const stack = [1]; stack.length > 0;) {
     const node = stack.pop()!;
-    if (
-      lat - latRadius > north[node] ||
-      -lat - latRadius > south[node] ||
-      lon - lonRadius > east[node] ||
-      -lon - lonRadius > west[node]
-    )
-      continue;
+    if (!isBoxInRange(node)) continue;
     if (node < leafCount) {
       stack.push(2 * node + 1, 2 * node);
       continue;
     }
     const startRow = (node - leafCount) * SEGMENTS_PER_LEAF;
     const endRow = Math.min(startRow + SEGMENTS_PER_LEAF, distanceM.length - 1);
-    for (let row = startRow; row < endRow; row++)
-      if (distanceM[row + 1] > distanceM[row]) visitRow(row);
+    for (let row = startRow; row < endRow; row++) {
+      if (distanceM[row + 1] === distanceM[row]) continue;
+      const projection = projectPosition(line, row, position, scale);
+      if (projection.offsetM <= radiusM) projections.push(projection);
+      if (projections.length === maxCount) return projections;
+    }
   }
+  return projections;
 }
