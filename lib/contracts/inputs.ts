@@ -2,11 +2,19 @@ import { z } from 'zod';
 
 export const MAX_NAME_LENGTH = 120;
 
-export const rideNameSchema = z
-  .string()
-  .overwrite((name) => name.replace(/\s+/g, ' ').trim())
-  .min(1, 'Give the ride a name.')
-  .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`);
+/** A letter, digit, punctuation mark or symbol, other than the Hangul fillers and the blank Braille cell. */
+const VISIBLE_CHARACTER =
+  /(?![\u115f\u1160\u2800\u3164\uffa0])[\p{L}\p{N}\p{P}\p{S}]/u;
+
+const createNameSchema = (noun: string) =>
+  z
+    .string()
+    .overwrite((name) => name.replace(/\s+/g, ' ').trim())
+    .regex(VISIBLE_CHARACTER, `Give the ${noun} a name.`)
+    .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`);
+
+export const rideNameSchema = createNameSchema('ride');
+export const climbNameSchema = createNameSchema('climb');
 
 export const riderWeightKgSchema = z.number().min(15).max(300);
 

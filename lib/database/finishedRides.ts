@@ -1,23 +1,50 @@
-import { eq } from 'drizzle-orm';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 
 import { ANALYSIS_VERSION, computeRideReport } from '@/lib/analysis/rideReport';
 import { createThumbnail } from '@/lib/analysis/thumbnail';
+import { MIN_TRIM_SPAN } from '@/lib/analysis/trimPreview';
 import type { Transaction } from '@/lib/database/database';
 import { insertFixBatches, selectFixes } from '@/lib/database/fixBatches';
 import { selectSetup } from '@/lib/database/profileRepository';
 import { findTimeRange, getDefaultRideName } from '@/lib/database/rideDefaults';
 import { rideReports, rides, type RideRow } from '@/lib/database/schema';
 import type { RiderSetup } from '@/types/profile';
+import type { RideReport, TrimRange } from '@/types/report';
+import type { Ride, RideOptions } from '@/types/ride';
 import type { Fix } from '@/types/track';
 
-interface NewRide {
+interface NewRide extends RideOptions {
   id: string;
-  /** Defaults to a name for the local time of day. */
-  name?: string;
   /** Dates a ride that has no fixes. */
   startedAt: number;
   utcOffsetMinutes: number;
+  /** Defaults to the rider's current setup. */
+  setup?: RiderSetup;
+  trimRange?: TrimRange;
+  isExcluded?: boolean;
 }
+
+function assertTrimRange(
+  { trimStartIdx, trimEndIdx }: TrimRange,
+  fixCount: number,
+) {
+  if (trimStartIdx === 0 && trimEndIdx === fixCount - 1) return;
+  const isFixIndex = (index: number) =>
+    Number.isInteger(index) && index >= 0 && index < fixCount;
+  if (!isFixIndex(trimStartIdx) || !isFixIndex(trimEndIdx)) {
+    throw new RangeError(
+      `trimStartIdx (${trimStartIdx}) and trimEndIdx (${trimEndIdx}) must be integers in [0, ${fixCount - 1}]`,
+    );
+  }
+  if (trimEndIdx - trimStartIdx < MIN_TRIM_SPAN) {
+    throw new RangeError(
+      `trimEndIdx (${trimEndIdx}) - trimStartIdx (${trimStartIdx}) must be >= ${MIN_TRIM_SPAN}`,
+    );
+  }
+}
+
+const trimFixes = (fixes: Fix[], { trimStartIdx, trimEndIdx }: TrimRange) =>
+  fixes.slice(trimStartIdx, trimEndIdx + 1);
 
 function analyzeFixes(fixes: Fix[], setup: RiderSetup) {
   const report = computeRideReport(fixes, setup);
@@ -29,24 +56,39 @@ function analyzeFixes(fixes: Fix[], setup: RiderSetup) {
   return { report, columns };
 }
 
-/** Stores a recorded or imported ride with its rounded `fixes`, its report and the rider's current setup. */
+/** Stores a recorded or imported ride with its rounded `fixes` and its report. Its log rows are derived later. */
 export async function insertFinishedRide(
   tx: Transaction,
-  { id, name, startedAt, utcOffsetMinutes }: NewRide,
+  {
+    id,
+    name,
+    eventEntryId,
+    ghostRideId,
+    startedAt,
+    utcOffsetMinutes,
+    ...edits
+  }: NewRide,
   fixes: Fix[],
 ): Promise<void> {
-  const setup = await selectSetup(tx);
-  const { report, columns } = analyzeFixes(fixes, setup);
+  const setup = edits.setup ?? (await selectSetup(tx));
+  const trimRange = edits.trimRange ?? {
+    trimStartIdx: 0,
+    trimEndIdx: fixes.length - 1,
+  };
+  assertTrimRange(trimRange, fixes.length);
+  const { report, columns } = analyzeFixes(trimFixes(fixes, trimRange), setup);
   const timeRange =
     fixes.length > 0 ? findTimeRange(fixes) : { startedAt, endedAt: startedAt };
 
   await tx.insert(rides).values({
     id,
     name: name ?? getDefaultRideName(timeRange.startedAt, utcOffsetMinutes),
+    eventEntryId,
+    ghostRideId,
     utcOffsetMinutes,
     fixCount: fixes.length,
-    trimStartIdx: 0,
-    trimEndIdx: fixes.length - 1,
+    isExcluded: edits.isExcluded,
+    ...trimRange,
     ...timeRange,
     ...setup,
     ...columns,
@@ -55,16 +97,59 @@ export async function insertFinishedRide(
   await insertFixBatches(tx, id, fixes);
 }
 
-/** Stores the trim range of `ride`, and the figures for that range and its setup. */
+export type RideCursor = Pick<Ride, 'startedAt' | 'id'>;
+
+export interface RidePage {
+  limit: number;
+  /** The last ride of the previous page. */
+  before?: RideCursor;
+}
+
+/** A condition on `rides`: earlier or later than `ride`. The id orders equal start times. */
+export const compareRideOrder = (operator: '<' | '>', ride: RideCursor) =>
+  sql`(${rides.startedAt}, ${rides.id}) ${sql.raw(operator)} (${ride.startedAt}, ${ride.id})`;
+
+/** Newest first. */
+export const selectRidePage = (
+  tx: Transaction,
+  { limit, before }: RidePage,
+  condition?: SQL,
+): Promise<RideRow[]> =>
+  tx
+    .select()
+    .from(rides)
+    .where(and(before && compareRideOrder('<', before), condition))
+    .orderBy(desc(rides.startedAt), desc(rides.id))
+    .limit(limit);
+
+export const selectRide = (tx: Transaction, id: string) =>
+  tx.select().from(rides).where(eq(rides.id, id)).get();
+
+export async function selectTrimmedFixes(
+  tx: Transaction,
+  row: RideRow,
+): Promise<Fix[]> {
+  return trimFixes(await selectFixes(tx, row.id), row);
+}
+
+export const isCurrent = (row: RideRow) =>
+  row.analysisVersion === ANALYSIS_VERSION;
+
+interface AnalyzedRide {
+  row: RideRow;
+  report: RideReport;
+}
+
+/** Stores the trim range of `row`, and the figures for that range and its setup. */
 export async function reanalyzeRide(
   tx: Transaction,
-  ride: RideRow,
-): Promise<RideRow> {
-  const { id, trimStartIdx, trimEndIdx } = ride;
-  const fixes = await selectFixes(tx, id);
+  row: RideRow,
+): Promise<AnalyzedRide> {
+  const { id, trimStartIdx, trimEndIdx } = row;
+  assertTrimRange(row, row.fixCount);
   const { report, columns } = analyzeFixes(
-    fixes.slice(trimStartIdx, trimEndIdx + 1),
-    ride,
+    await selectTrimmedFixes(tx, row),
+    row,
   );
 
   await tx
@@ -75,5 +160,18 @@ export async function reanalyzeRide(
     .update(rideReports)
     .set({ report })
     .where(eq(rideReports.rideId, id));
-  return { ...ride, ...columns };
+  return { row: { ...row, ...columns }, report };
+}
+
+/** Recomputes the figures first if they are outdated. */
+export async function loadCurrentReport(
+  tx: Transaction,
+  row: RideRow,
+): Promise<AnalyzedRide> {
+  if (!isCurrent(row)) return reanalyzeRide(tx, row);
+  const [{ report }] = await tx
+    .select()
+    .from(rideReports)
+    .where(eq(rideReports.rideId, row.id));
+  return { row, report };
 }
