@@ -1,3 +1,6 @@
+import { StyleSheet, View } from 'react-native';
+
+import { PB_BADGE } from '@/app/log/badges';
 import { POWER_SOURCE_LABELS } from '@/app/report/PowerCard';
 import { AppText } from '@/components/ui/AppText';
 import { TitledCard } from '@/components/ui/Card';
@@ -7,21 +10,36 @@ import { METRIC_COLORS } from '@/constants/themes';
 import { useProfile } from '@/hooks/useProfile';
 import { formatPower, formatQuantity } from '@/lib/text/quantities';
 import { formatMinutes } from '@/lib/text/time';
+import type { PersonalBest } from '@/types/log';
 import type { RideReport } from '@/types/report';
 
 const COLUMNS = [
-  { title: 'Duration', flex: 1 },
+  { title: 'Duration', flex: 1.9 },
   { title: 'Power', flex: 1 },
-  { title: 'Speed', flex: 1.2 },
+  { title: 'Speed', flex: 1.4 },
 ];
 
 export function BestEffortsCard({
   report: { bestEfforts, summary },
+  personalBests,
 }: {
   report: RideReport;
+  personalBests: PersonalBest[];
 }) {
   const { units } = useProfile();
   const hasPower = bestEfforts.some(({ avgPowerW }) => avgPowerW !== null);
+
+  function renderDuration(durationS: number) {
+    if (!personalBests.some((best) => best.durationS === durationS))
+      return formatMinutes(durationS);
+    return (
+      <View style={styles.duration}>
+        <AppText variant="strong">{formatMinutes(durationS)}</AppText>
+        <Chip {...PB_BADGE} />
+      </View>
+    );
+  }
+
   return (
     <TitledCard
       title="Best efforts"
@@ -41,7 +59,7 @@ export function BestEffortsCard({
           label="Best efforts"
           columns={COLUMNS}
           rows={bestEfforts.map(({ durationS, avgPowerW, avgSpeedMps }) => [
-            formatMinutes(durationS),
+            renderDuration(durationS),
             formatPower(avgPowerW),
             formatQuantity('speed', avgSpeedMps, units),
           ])}
@@ -50,3 +68,12 @@ export function BestEffortsCard({
     </TitledCard>
   );
 }
+
+const styles = StyleSheet.create({
+  duration: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+  },
+});

@@ -1,6 +1,9 @@
+import { GhostActions } from '@/app/ghost/GhostActions';
+import { LogProgressNotice } from '@/app/log/LogProgressNotice';
 import { BestEffortsCard } from '@/app/report/BestEffortsCard';
 import { ClimbsCard } from '@/app/report/ClimbsCard';
 import { PowerCard } from '@/app/report/PowerCard';
+import { RecordCelebration } from '@/app/report/RecordCelebration';
 import { EditButtons, RideActions } from '@/app/report/RideActions';
 import { RouteExplorer } from '@/app/report/RouteExplorer';
 import { SplitsCard } from '@/app/report/SplitsCard';
@@ -9,18 +12,32 @@ import { EmptyState, LoadErrorState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { useProfile } from '@/hooks/useProfile';
+import { useGetRideAchievementsQuery } from '@/lib/store/logEndpoints';
 import { useGetRideQuery } from '@/lib/store/rideEndpoints';
+import { describeRecords } from '@/lib/text/segments';
+import type { RideAchievements } from '@/types/log';
 import type { StackScreenProps } from '@/types/navigation';
+
+/** The report does not wait for the log, and does not fail with it. */
+const NO_ACHIEVEMENTS: RideAchievements = {
+  personalBests: [],
+  climbAttempts: [],
+};
 
 export function ReportScreen({
   navigation,
   route,
 }: StackScreenProps<'Report'>) {
-  const {
-    currentData: data,
-    isError,
-    refetch,
-  } = useGetRideQuery(route.params.rideId);
+  const { rideId, isJustFinished } = route.params;
+  const { units } = useProfile();
+  const { currentData: data, isError, refetch } = useGetRideQuery(rideId);
+  const achievementsQuery = useGetRideAchievementsQuery(rideId);
+  const achievements =
+    (!achievementsQuery.isError && achievementsQuery.currentData) ||
+    NO_ACHIEVEMENTS;
+  const { personalBests, climbAttempts } = achievements;
+  const newRecords = isJustFinished ? describeRecords(achievements, units) : [];
 
   function renderContent() {
     if (isError)
@@ -42,14 +59,19 @@ export function ReportScreen({
     const { ride, report } = data;
     return (
       <>
+        {newRecords.length > 0 && (
+          <RecordCelebration descriptions={newRecords} />
+        )}
         <SummaryCard ride={ride} />
         {/* A trim moves the origin of the distance axis, so the cursor starts afresh. */}
         <RouteExplorer
           key={`${ride.trimStartIdx}-${ride.trimEndIdx}`}
+          ride={ride}
           report={report}
         />
-        {ride.summary.hasElevation ? (
-          <ClimbsCard climbs={report.climbs} />
+        <LogProgressNotice />
+        {ride.summary.hasElevation || climbAttempts.length > 0 ? (
+          <ClimbsCard climbs={report.climbs} attempts={climbAttempts} />
         ) : (
           <Notice
             icon="image-filter-hdr"
@@ -59,8 +81,9 @@ export function ReportScreen({
           />
         )}
         <PowerCard ride={ride} />
-        <BestEffortsCard report={report} />
+        <BestEffortsCard report={report} personalBests={personalBests} />
         <SplitsCard report={report} />
+        <GhostActions ride={ride} />
         <RideActions ride={ride} />
       </>
     );

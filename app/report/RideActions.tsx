@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { ExportRideRow } from '@/app/transfer/ExportRideRow';
 import { ActionDialog } from '@/components/ui/ActionDialog';
 import { Button } from '@/components/ui/Button';
+import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { InputDialog } from '@/components/ui/InputDialog';
 import { Row, RowGroup } from '@/components/ui/RowGroup';
 import { useDialog } from '@/hooks/useDialog';
@@ -10,8 +12,21 @@ import { rideNameSchema } from '@/lib/contracts/inputs';
 import {
   useDeleteRideMutation,
   useRenameRideMutation,
+  useSetRideExcludedMutation,
 } from '@/lib/store/rideEndpoints';
 import type { Ride } from '@/types/ride';
+
+const RANKING_OPTIONS = {
+  included: {
+    label: 'Counted',
+    description: 'This ride can set bests and climb times.',
+  },
+  excluded: {
+    label: 'Left out',
+    description:
+      'For an e-bike or a fast group. It still counts in your weeks.',
+  },
+};
 
 /** The frequent actions, for the header. */
 export function EditButtons({ ride }: { ride: Ride }) {
@@ -54,6 +69,7 @@ export function RideActions({ ride }: { ride: Ride }) {
   const navigation = useNavigation();
   const { showDialog } = useDialog();
   const [deleteRide] = useDeleteRideMutation();
+  const [setRideExcluded] = useSetRideExcludedMutation();
 
   async function deleteAndLeave() {
     await deleteRide(ride.id).unwrap();
@@ -77,6 +93,19 @@ export function RideActions({ ride }: { ride: Ride }) {
   );
   return (
     <RowGroup>
+      <ChoiceRow
+        icon="podium"
+        label="Bests and ranks"
+        options={RANKING_OPTIONS}
+        selectedValue={ride.isExcluded ? 'excluded' : 'included'}
+        onSelect={(value) =>
+          setRideExcluded({
+            rideId: ride.id,
+            isExcluded: value === 'excluded',
+          }).unwrap()
+        }
+      />
+      <ExportRideRow ride={ride} />
       <Row
         icon="trash-can-outline"
         label="Delete"

@@ -1,16 +1,17 @@
 import { useMemo, useState } from 'react';
 
+import { GhostRaceCard } from '@/app/ghost/GhostRaceCard';
 import { ChartCard } from '@/app/report/ChartCard';
 import { MapCard } from '@/components/map/MapCard';
 import { METRIC_COLORS } from '@/constants/themes';
 import { getRoutePointAt } from '@/lib/drawing/route';
-import type { RideReport } from '@/types/report';
+import type { RideWithReport } from '@/types/ride';
 
 /** A smaller range would draw the noise of a flat ride as hills. */
-const MIN_ELEVATION_SPAN_M = 60;
+export const MIN_ELEVATION_SPAN_M = 60;
 
 /** The map and the charts, which share one cursor. They are adjacent so that a touch on a chart shows on the map. */
-export function RouteExplorer({ report }: { report: RideReport }) {
+export function RouteExplorer({ ride, report }: RideWithReport) {
   const [cursorDistanceM, setCursorDistanceM] = useState<number | null>(null);
   const cursorPoint =
     cursorDistanceM === null
@@ -60,6 +61,13 @@ export function RouteExplorer({ report }: { report: RideReport }) {
               series={report.elevationSeries}
               minSiSpan={MIN_ELEVATION_SPAN_M}
               highlights={climbRanges}
+              {...sharedProps}
+            />
+          )}
+          {ride.ghostRideId && (
+            <GhostRaceCard
+              rideId={ride.id}
+              ghostRideId={ride.ghostRideId}
               {...sharedProps}
             />
           )}

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { EXCLUDED_BADGE } from '@/app/log/badges';
 import { TotalsMetrics } from '@/app/report/TotalsMetrics';
 import { isTrimmed } from '@/app/report/trimRange';
 import { AppText } from '@/components/ui/AppText';
@@ -27,6 +28,7 @@ export function SummaryCard({ ride }: { ride: Ride }) {
             {formatStartTime(ride)}
           </AppText>
           {isTrimmed(ride) && <Chip label="Trimmed" icon="content-cut" />}
+          {ride.isExcluded && <Chip {...EXCLUDED_BADGE} />}
         </View>
       </View>
       <MetricGrid>

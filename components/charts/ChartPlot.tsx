@@ -1,11 +1,9 @@
 import { Fragment, memo } from 'react';
-import { Line, Rect } from 'react-native-svg';
+import { Rect } from 'react-native-svg';
 
+import { ChartAxes } from '@/components/charts/ChartAxes';
 import { GradientLine } from '@/components/charts/GradientLine';
-import { SvgLabel } from '@/components/charts/SvgLabel';
 import { SvgLayer } from '@/components/charts/SvgLayer';
-import { useTheme } from '@/hooks/useTheme';
-import { AXIS_LABEL_GAP } from '@/lib/drawing/chartLayout';
 import type { ChartLayout } from '@/lib/drawing/chartLayout';
 import type { Size } from '@/lib/drawing/geometry';
 import type { DistanceRange } from '@/types/map';
@@ -23,46 +21,10 @@ export const ChartPlot = memo(function ChartPlot({
   highlights,
   ...size
 }: Props) {
-  const { colors } = useTheme();
   const { plot, getX } = layout;
   return (
     <SvgLayer {...size}>
-      {layout.yTicks.map(({ y, label }, index) => (
-        <Fragment key={index}>
-          <Line
-            x1={plot.left}
-            x2={plot.right}
-            y1={y}
-            y2={y}
-            stroke={colors.border}
-            strokeDasharray={index === 0 ? undefined : '3 5'}
-          />
-          <SvgLabel
-            x={plot.left - AXIS_LABEL_GAP}
-            y={y}
-            text={label}
-            color={colors.textMuted}
-            anchor="end"
-          />
-        </Fragment>
-      ))}
-      {layout.xTicks.map(({ x, label }, index) => (
-        <Fragment key={index}>
-          <Line
-            x1={x}
-            x2={x}
-            y1={plot.bottom}
-            y2={plot.bottom + 4}
-            stroke={colors.border}
-          />
-          <SvgLabel
-            x={x}
-            y={plot.bottom + 14}
-            text={label}
-            color={colors.textMuted}
-          />
-        </Fragment>
-      ))}
+      <ChartAxes layout={layout} />
       {highlights?.map(({ startDistanceM, endDistanceM }) => {
         const x = getX(startDistanceM);
         const width = getX(endDistanceM) - x;

@@ -1,9 +1,10 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { Line } from 'react-native-svg';
 
 import { ChartPlot } from '@/components/charts/ChartPlot';
+import { createScrubGesture } from '@/components/charts/createScrubGesture';
 import { createSliderProps } from '@/components/charts/createSliderProps';
 import { PositionDot } from '@/components/charts/PositionDot';
 import { SvgLayer } from '@/components/charts/SvgLayer';
@@ -71,19 +72,9 @@ export function DistanceChart({
     ],
   );
 
-  const moveCursor = ({ x }: { x: number }) => {
+  const gesture = createScrubGesture((x) => {
     if (layout) onCursorChange(layout.getDistanceAt(x));
-  };
-  // A vertical drag fails both gestures and is left to the scroll view.
-  const gesture = Gesture.Race(
-    Gesture.Pan()
-      .runOnJS(true)
-      .activeOffsetX([-5, 5])
-      .failOffsetY([-10, 10])
-      .onStart(moveCursor)
-      .onUpdate(moveCursor),
-    Gesture.Tap().runOnJS(true).maxDistance(10).onStart(moveCursor),
-  );
+  });
 
   const fraction = divideOrZero(cursorDistanceM ?? 0, totalDistanceM);
   const sliderProps = createSliderProps({

@@ -7,7 +7,7 @@ import { useTheme } from '@/hooks/useTheme';
 
 export type Tone = 'textMuted' | 'accent' | 'success' | 'warning' | 'error';
 
-interface ChipProps {
+export interface ChipProps {
   label: string;
   tone?: Tone;
   icon?: IconName;

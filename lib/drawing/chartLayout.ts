@@ -16,6 +16,7 @@ const Y_TICK_SPACING = 45;
 export interface ValueAxisOptions {
   /** The least range of the value axis, in axis values, so that a flat ride looks flat. */
   minValueSpan?: number;
+  /** Keeps 0 on the axis, and fills the area between the line and 0. */
   startsAtZero?: boolean;
 }
 
@@ -40,7 +41,7 @@ export function computeValueDomain(
   // Most of the slack goes above the line, and none takes positive values below zero.
   const padded = Math.max(lowest - slack / 4, lowest < 0 ? -Infinity : 0);
   const start = startsAtZero ? Math.min(0, lowest) : padded;
-  return [start, Math.max(highest, start + span)];
+  return [start, Math.max(highest, start + span, startsAtZero ? 0 : -Infinity)];
 }
 
 /** SVG path data of the line and of the area under it. Both break at a null value. */
@@ -84,23 +85,35 @@ function computeValueAxis(
   return { scale, ticks };
 }
 
-export function computeChartLayout(options: ChartOptions, size: Size) {
-  const { series, totalDistanceM, units, valueFactor } = options;
+/** The plot area and the value axis that fit `axisValues` into `size`. */
+export function computePlotFrame(
+  axisValues: (number | null)[],
+  options: ValueAxisOptions,
+  size: Size,
+) {
   const { top } = MARGIN;
   const bottom = size.height - MARGIN.bottom;
-  const axisValues = series.values.map((value) =>
-    value === null ? null : value * valueFactor,
-  );
   const yAxis = computeValueAxis(
     computeValueDomain(axisValues, options),
     top,
     bottom,
   );
-
   // Room for at least four digits, so that the cursors of stacked charts line up.
   const labels = ['0000', ...yAxis.ticks.map(({ label }) => label)];
   const left = (max(labels, estimateTextWidth) ?? 0) + AXIS_LABEL_GAP;
-  const right = size.width - MARGIN.right;
+  return {
+    plot: { top, right: size.width - MARGIN.right, bottom, left },
+    yAxis,
+  };
+}
+
+export function computeChartLayout(options: ChartOptions, size: Size) {
+  const { series, totalDistanceM, units, valueFactor } = options;
+  const axisValues = series.values.map((value) =>
+    value === null ? null : value * valueFactor,
+  );
+  const { plot, yAxis } = computePlotFrame(axisValues, options, size);
+  const { left, right, bottom } = plot;
   const { factor, unit } = QUANTITIES.distance[units];
   const xScale = scaleLinear(
     [0, Math.max(totalDistanceM, 1) * factor],
@@ -112,7 +125,7 @@ export function computeChartLayout(options: ChartOptions, size: Size) {
   const getX = (distanceM: number) => xScale(distanceM * factor);
   const getY = (value: number) => yAxis.scale(value * valueFactor);
   return {
-    plot: { top, right, bottom, left },
+    plot,
     getX,
     getY,
     getDistanceAt: (x: number) =>
@@ -127,7 +140,7 @@ export function computeChartLayout(options: ChartOptions, size: Size) {
       series.values,
       (index) => getX(series.distancesM[index]),
       getY,
-      bottom,
+      options.startsAtZero ? getY(0) : bottom,
     ),
   };
 }

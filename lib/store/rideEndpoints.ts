@@ -4,35 +4,18 @@ import {
 } from '@/lib/analysis/trimPreview';
 import { api, createQueryFn } from '@/lib/store/api';
 import type { TrimRange } from '@/types/report';
-import type { Ride, RideWithReport } from '@/types/ride';
-
-const PAGE_SIZE = 30;
-
-type RideCursor = Pick<Ride, 'id' | 'startedAt'> | null;
+import type { RideWithReport } from '@/types/ride';
 
 export const {
-  useListRidesInfiniteQuery,
   useCountRidesQuery,
   useGetRideQuery,
   useGetTrimPreviewQuery,
   useRenameRideMutation,
   useTrimRideMutation,
+  useSetRideExcludedMutation,
   useDeleteRideMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
-    listRides: build.infiniteQuery<Ride[], void, RideCursor>({
-      infiniteQueryOptions: {
-        initialPageParam: null,
-        getNextPageParam(page) {
-          const lastRide = page.at(PAGE_SIZE - 1);
-          return lastRide && { id: lastRide.id, startedAt: lastRide.startedAt };
-        },
-      },
-      queryFn: createQueryFn(({ rides }, { pageParam }) =>
-        rides.listRides({ limit: PAGE_SIZE, before: pageParam ?? undefined }),
-      ),
-      providesTags: ['Rides'],
-    }),
     countRides: build.query<number, void>({
       queryFn: createQueryFn(({ rides }) => rides.countRides()),
       providesTags: ['Rides'],
@@ -62,8 +45,21 @@ export const {
       ),
       invalidatesTags: ['Rides'],
     }),
+    setRideExcluded: build.mutation<
+      void,
+      { rideId: string; isExcluded: boolean }
+    >({
+      queryFn: createQueryFn(({ rides }, { rideId, isExcluded }) =>
+        rides.setRideExcluded(rideId, isExcluded),
+      ),
+      invalidatesTags: ['Rides'],
+    }),
     deleteRide: build.mutation<void, string>({
-      queryFn: createQueryFn(({ rides }, rideId) => rides.deleteRide(rideId)),
+      queryFn: createQueryFn(async ({ rides, uploader }, rideId) => {
+        await rides.deleteRide(rideId);
+        // Erases the live track of an event ride.
+        void uploader.flushUploadQueue();
+      }),
       invalidatesTags: ['Rides'],
     }),
   }),

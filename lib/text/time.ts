@@ -17,6 +17,12 @@ export function formatStopwatch(durationS: number): string {
     : `${minutes}:${seconds}`;
 }
 
+/** Hours and minutes: "0:09" or "12:30". */
+export function formatHours(hours: number): string {
+  const totalMinutes = Math.round(hours * 60);
+  return `${Math.floor(totalMinutes / 60)}:${padTwoDigits(totalMinutes % 60)}`;
+}
+
 /** A duration to the nearest minute: "5 min", "1 h" or "2 h 15 min". */
 export function formatMinutes(durationS: number): string {
   const totalMinutes = Math.round(durationS / secondsInMinute);

@@ -1,0 +1,137 @@
+import type { Locator } from '@playwright/test';
+
+import { formatGpx } from '@/__tests__/helpers/rideFiles';
+import { buildTrack, createLeg } from '@/__tests__/helpers/trackBuilder';
+
+import { expect, test } from './fixtures';
+import {
+  expectMetricBetween,
+  getButton,
+  getCard,
+  getHeading,
+  getRideItems,
+  openTab,
+  readMetric,
+  startRide,
+  stopRide,
+} from './rider';
+
+/** On the flat, for 70 kg on a 9 kg road bike. */
+const SPEEDS_MPS = { 250: 10.19, 260: 10.34 };
+
+async function recordSteadyRide(
+  phone: Locator,
+  simulator,
+  powerW: keyof typeof SPEEDS_MPS,
+) {
+  const fixes = buildTrack([createLeg(330, SPEEDS_MPS[powerW])]);
+  await openTab(phone, 'Ride');
+  await simulator.loadFile({
+    name: `${powerW}.gpx`,
+    buffer: Buffer.from(formatGpx({ segments: [fixes] })),
+  });
+  await simulator.setPlaybackRate(200);
+  await startRide(phone);
+  await simulator.waitForRouteEnd();
+  await stopRide(phone);
+}
+
+async function addSeason(phone: Locator, simulator) {
+  await Promise.all([
+    phone.page().waitForEvent('load', { timeout: 90_000 }),
+    getButton(simulator.panel, 'A season').click(),
+  ]);
+  await openTab(phone, 'Log');
+  await expect(phone.getByText('90 rides')).toBeVisible();
+}
+
+test('acceptance 3: 260 W for 5 minutes after a best of 250 W gets a PB badge', async ({
+  phone,
+  simulator,
+}) => {
+  const row = getCard(phone, 'Best efforts').getByRole('row', {
+    name: /^5 min/,
+  });
+  const celebration = getCard(phone, 'New records');
+  await recordSteadyRide(phone, simulator, 250);
+  await phone.getByLabel('Your weight (kg)').fill('70');
+  await getButton(phone, 'Save weight').click();
+  await expect(row).toContainText('250 W');
+  await getButton(phone, 'Back').click();
+
+  await recordSteadyRide(phone, simulator, 260);
+  await expect(row).toHaveAccessibleName(/^5 min PB 260 W/);
+  await expect(celebration).toContainText('5 min: 260 W estimated');
+  await getButton(phone, 'Back').click();
+
+  await recordSteadyRide(phone, simulator, 250);
+  await expect(phone.getByText('PB 1, 5 min')).toHaveCount(2);
+  await expect(row).toHaveAccessibleName(/^5 min 250 W/);
+  await expect(celebration).toHaveCount(0);
+  await getButton(phone, 'Back').click();
+
+  await openTab(phone, 'Personal bests');
+  const best = getCard(phone, 'Best 5 min');
+  await expectMetricBetween(best, 'Power', 260, 260);
+  await getButton(best, /^Open /).click();
+  await expect(row).toHaveAccessibleName(/^5 min PB 260 W/);
+  await expect(celebration).toHaveCount(0);
+  await getButton(phone, /^Bests and ranks/).click();
+  await phone.page().getByRole('radio', { name: 'Left out' }).click();
+  await expect(row).toHaveAccessibleName(/^5 min 260 W/);
+  await getButton(phone, 'Back').click();
+  await expectMetricBetween(best, 'Power', 250, 250);
+});
+
+test('log: a season has weeks, trends, a search and climbs that can be named', async ({
+  phone,
+  simulator,
+}) => {
+  await addSeason(phone, simulator);
+
+  await getButton(phone, 'Earlier weeks').click();
+  await expect(getButton(phone, 'Later weeks')).toBeEnabled();
+  const weeks = getCard(phone, 'Weeks');
+  await weeks.getByRole('slider').click({ position: { x: 290, y: 60 } });
+  await expect(getButton(phone, 'Show all rides')).toBeVisible();
+  await expect(async () => {
+    const labels = await getRideItems(phone).evaluateAll((items) =>
+      items.map((item) => item.ariaLabel),
+    );
+    const totalKm = labels.reduce(
+      (sum, label) => sum + Number(/([\d.]+) km/.exec(label)[1]),
+      0,
+    );
+    expect(totalKm).toBeGreaterThan(0);
+    expect(totalKm).toBeCloseTo(await readMetric(weeks, 'Distance'), 0);
+  }).toPass({ timeout: 15_000 });
+  await getButton(phone, 'Show all rides').click();
+
+  await getButton(phone, 'Speed trends').click();
+  await expect(getCard(phone, 'Commute')).toContainText('Trend +', {
+    timeout: 60_000,
+  });
+  await getButton(phone, 'Back').click();
+
+  await getButton(phone, 'Search rides').click();
+  await phone.getByLabel('Ride name').fill('CAFE');
+  await expect(
+    getRideItems(phone).filter({ hasNotText: 'Café run' }),
+  ).toHaveCount(0);
+  await expect(getRideItems(phone).first()).toBeVisible();
+  await phone.getByLabel('Ride name').fill('%');
+  await expect(getHeading(phone, 'No ride has that name')).toBeVisible();
+  await getButton(phone, 'Back').click();
+
+  await openTab(phone, 'Climbs');
+  await getButton(phone, / climb, /)
+    .first()
+    .click();
+  await getButton(phone, 'Rename climb').click();
+  await phone.page().getByLabel('Climb name').fill('Côte du Bureau');
+  await phone.page().keyboard.press('Enter');
+  await getButton(phone, /^1st, /)
+    .first()
+    .click();
+  await expect(getButton(phone, /^Côte du Bureau, 1st of \d+$/)).toBeVisible();
+});

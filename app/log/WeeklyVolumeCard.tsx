@@ -1,0 +1,125 @@
+import { useCalendars } from 'expo-localization';
+import { useRef, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { VOLUME_METRICS } from '@/app/log/volumeMetrics';
+import { WeekPage } from '@/app/log/WeekPage';
+import { useMeasuredWidth } from '@/components/charts/useMeasuredWidth';
+import { Button } from '@/components/ui/Button';
+import { TitledCard } from '@/components/ui/Card';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SPACING } from '@/constants/design';
+import { getWeekPageDays } from '@/lib/analysis/log/calendar';
+import { clamp } from '@/lib/analysis/numeric';
+import type { LogOverview, VolumeKey } from '@/types/log';
+
+/** expo-localization counts weekdays from 1 for Sunday. */
+const MONDAY = 2;
+const MIN_PAGE_HEIGHT = 196;
+
+interface WeeklyVolumeCardProps {
+  overview: LogOverview;
+  selectedStartDay?: number;
+  /** Called without a day when the selected week scrolls out of view. */
+  onSelectWeek(startDay?: number): void;
+}
+
+export function WeeklyVolumeCard({
+  overview,
+  ...selection
+}: WeeklyVolumeCardProps) {
+  const [{ firstWeekday }] = useCalendars();
+  const { width, onLayout } = useMeasuredWidth();
+  const listRef = useRef<FlatList>(null);
+  const [volumeKey, setVolumeKey] = useState<VolumeKey>('distanceM');
+  const [laterPageCount, setLaterPageCount] = useState(0);
+
+  const pages = getWeekPageDays(overview.days, (firstWeekday ?? MONDAY) - 1);
+  const lastIndex = pages.length - 1;
+  const pageIndex = Math.max(0, lastIndex - laterPageCount);
+
+  function trackScroll(offsetX: number) {
+    const index = clamp(Math.round(offsetX / width), 0, lastIndex);
+    if (index === pageIndex) return;
+    setLaterPageCount(lastIndex - index);
+    selection.onSelectWeek();
+  }
+
+  const renderPageButton = (
+    label: string,
+    icon: 'chevron-left' | 'chevron-right',
+    index: number,
+  ) => (
+    <Button
+      label={label}
+      icon={icon}
+      isLabelHidden
+      variant="secondary"
+      isDisabled={!(index in pages)}
+      onPress={() => listRef.current?.scrollToIndex({ index, animated: false })}
+    />
+  );
+
+  return (
+    <TitledCard
+      title="Weeks"
+      icon="chart-bar"
+      color={VOLUME_METRICS[volumeKey].color}
+      accessory={
+        lastIndex > 0 && (
+          <View style={styles.buttons}>
+            {renderPageButton('Earlier weeks', 'chevron-left', pageIndex - 1)}
+            {renderPageButton('Later weeks', 'chevron-right', pageIndex + 1)}
+          </View>
+        )
+      }
+    >
+      <View style={styles.pager} onLayout={onLayout}>
+        {width > 0 && (
+          <FlatList
+            // Either change moves every page, so the list starts again from `pageIndex`.
+            key={`${width}-${pages.length}`}
+            ref={listRef}
+            horizontal
+            pagingEnabled
+            showsHorizontalScrollIndicator={false}
+            data={pages}
+            keyExtractor={(days) => String(days.startDay)}
+            getItemLayout={(_, index) => ({
+              index,
+              length: width,
+              offset: index * width,
+            })}
+            initialScrollIndex={pageIndex}
+            initialNumToRender={1}
+            windowSize={3}
+            onScroll={(event) => trackScroll(event.nativeEvent.contentOffset.x)}
+            renderItem={({ item, index }) => (
+              <View aria-hidden={index !== pageIndex}>
+                <WeekPage
+                  days={item}
+                  today={overview.today}
+                  width={width}
+                  volumeKey={volumeKey}
+                  {...selection}
+                />
+              </View>
+            )}
+          />
+        )}
+      </View>
+      <SegmentedControl
+        label="Weekly measure"
+        surface="card"
+        options={VOLUME_METRICS}
+        selectedValue={volumeKey}
+        onSelect={setVolumeKey}
+      />
+    </TitledCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: SPACING.sm, marginVertical: -5 },
+  pager: { minHeight: MIN_PAGE_HEIGHT },
+});
