@@ -11,7 +11,8 @@ import { ORGANISER_CLAIM } from '@/lib/contracts/organiserCalls';
 import type { FirebaseClients } from '@/types/services';
 
 Object.assign(process.env, EMULATOR_ENV);
-const adminAuth = getAuth(initializeApp({ projectId: PROJECT_ID }, 'accounts'));
+export const adminApp = initializeApp({ projectId: PROJECT_ID }, 'dev');
+const adminAuth = getAuth(adminApp);
 
 /** Creates a password account in the Auth emulator, unless `email` has one. */
 export async function createAccount({

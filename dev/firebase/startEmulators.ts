@@ -1,4 +1,4 @@
-import { exec, spawn } from 'node:child_process';
+import { exec, spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { closeSync, openSync, readFileSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -15,7 +15,7 @@ import {
 } from '@/dev/firebase/emulatorSettings';
 import { isPortInUse } from '@/dev/scripts/isPortInUse';
 
-export const EMULATOR_LOG_PATH = 'emulators.log';
+const EMULATOR_LOG_PATH = 'emulators.log';
 /** Includes the CLI's download of the Firestore emulator on its first run. */
 const START_TIMEOUT_MS = 300_000;
 const POLL_INTERVAL_MS = 300;
@@ -71,10 +71,27 @@ function spawnEmulators() {
       // A second Ctrl-C would make the CLI exit without stopping Java.
       detached: true,
       stdio: ['pipe', logFile, logFile],
+      // In seconds. The default of 10 is too short on a busy machine.
+      env: { ...process.env, FUNCTIONS_DISCOVERY_TIMEOUT: '120' },
     },
   );
   closeSync(logFile);
   return cli;
+}
+
+async function waitUntilReady(cli: ChildProcess): Promise<void> {
+  const deadline = Date.now() + START_TIMEOUT_MS;
+  while (true) {
+    const log = readFileSync(EMULATOR_LOG_PATH, 'utf8');
+    if (await areEmulatorsReady()) return;
+    // The CLI runs its script even if the functions failed to load.
+    const hasFailed = cli.exitCode !== null || log.includes('Running script');
+    if (hasFailed || Date.now() > deadline) {
+      cli.stdin!.end();
+      throw new Error(`The Firebase emulators did not start:\n${log}`);
+    }
+    await sleep(POLL_INTERVAL_MS);
+  }
 }
 
 /**
@@ -91,16 +108,7 @@ export async function startEmulators(): Promise<() => Promise<void>> {
 
   const cli = spawnEmulators();
   const exit = once(cli, 'exit');
-  const deadline = Date.now() + START_TIMEOUT_MS;
-  while (!(await areEmulatorsReady())) {
-    if (cli.exitCode !== null || Date.now() > deadline) {
-      cli.stdin!.end();
-      throw new Error(
-        `The Firebase emulators did not start:\n${readFileSync(EMULATOR_LOG_PATH, 'utf8')}`,
-      );
-    }
-    await sleep(POLL_INTERVAL_MS);
-  }
+  await waitUntilReady(cli);
   return async () => {
     cli.stdin!.end();
     await exit;

@@ -7,6 +7,8 @@ import { useColorScheme } from 'react-native';
 import { App } from '@/app/App';
 import { THEMES } from '@/constants/themes';
 import { DeviceSection } from '@/dev/panel/DeviceSection';
+import { FilesSection } from '@/dev/panel/FilesSection';
+import { HistorySection } from '@/dev/panel/HistorySection';
 import { LocationSection } from '@/dev/panel/LocationSection';
 import { NotificationSection } from '@/dev/panel/NotificationSection';
 import { PhoneFrame } from '@/dev/panel/PhoneFrame';
@@ -61,6 +63,8 @@ export function SimulatorPage({ simulator }: { simulator: Simulator }) {
         <RouteSection simulator={simulator} />
         <NotificationSection world={simulator.world} />
         <LocationSection world={simulator.world} />
+        <HistorySection services={simulator.services} />
+        <FilesSection />
         <DeviceSection simulator={simulator} />
       </section>
     </Page>

@@ -19,6 +19,8 @@ function serveAppBuild(appDirectory: string): void {
       'export',
       '--platform',
       'web',
+      // Minifying is about a third of a cold build's CPU time.
+      '--no-minify',
       '--output-dir',
       appDirectory,
     ],

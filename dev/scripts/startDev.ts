@@ -64,7 +64,7 @@ async function startAppServer(hasEmulators: boolean) {
 }
 
 function printBlock(lines: string[]): void {
-  console.log(`\n${lines.map((line) => `  ${line}`).join('\n')}\n`);
+  console.log(`\n${lines.map((line) => `  ${line}`.trimEnd()).join('\n')}\n`);
 }
 
 async function startBackend(): Promise<void> {

@@ -1,3 +1,4 @@
+import { browserFileAdapters } from '@/dev/fakes/browserFiles';
 import { FakeLocationService } from '@/dev/fakes/FakeLocationService';
 import { FakeNetworkService } from '@/dev/fakes/FakeNetworkService';
 import { FakeShareService } from '@/dev/fakes/FakeShareService';
@@ -39,6 +40,7 @@ export function createDevice(
 
   const services = createServices({
     ...adapters,
+    ...browserFileAdapters,
     clock,
     location,
     network,
