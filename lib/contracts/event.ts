@@ -40,6 +40,8 @@ export const eventSchema = z.object({
   /** `YYYY-MM-DD` in `timeZone`. */
   date: z.string(),
   timeZone: z.string(),
+  /** The first instant at which an event ride can no longer start. */
+  startDeadline: z.number(),
   minBib: z.int(),
   maxBib: z.int(),
   teams: z.array(z.string()),

@@ -38,6 +38,8 @@ export const setShareMode = {
     shareMode: shareModeSchema,
     /** Replaces the entry's team when given. */
     team: z.nullish(teamNameSchema),
+    /** Requests that this one replaces. They are ignored if they still arrive. */
+    cancelledRequestIds: z.nullish(z.array(idSchema).check(z.maxLength(10))),
   }),
   output: entrySchema,
 } satisfies Callable;

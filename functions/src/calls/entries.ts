@@ -7,7 +7,7 @@ import { defineCallable } from '@/functions/src/defineCallable';
 import { generateToken } from '@/functions/src/secrets';
 import { db, refs, type StoredEntry } from '@/functions/src/store/documents';
 import {
-  appendRecentId,
+  appendRecentIds,
   eraseEntry,
   readOwnEntry,
   updateOwnEntry,
@@ -68,7 +68,7 @@ async function createEntry(
     feedId: generateToken(),
     liveState: 'not_started',
     ride: null,
-    appliedRequestIds: [],
+    handledRequestIds: [],
     retiredRideIds: [],
   };
   const claim = { entryId, bib, team, claimedAt: Date.now() };
@@ -95,7 +95,11 @@ export const claimBib = defineCallable(
 
 /** Applies a change once for each `requestId`, and makes every page authorize again. */
 function changeSharing(
-  { entryId, requestId }: z.output<typeof calls.revokeShareKey.input>,
+  {
+    entryId,
+    requestId,
+    cancelledRequestIds,
+  }: Omit<z.output<typeof calls.setShareMode.input>, 'shareMode'>,
   uid: string,
   getChanges: (
     transaction: Transaction,
@@ -103,12 +107,16 @@ function changeSharing(
   ) => Promise<Partial<StoredEntry>>,
 ): Promise<StoredEntry> {
   return updateOwnEntry(entryId, uid, async (transaction, entry) => {
-    if (entry.appliedRequestIds.includes(requestId)) return entry;
+    if (entry.handledRequestIds.includes(requestId)) return entry;
     const feed = await readOpenFeed(transaction, entry.feedId);
     const changedEntry = {
       ...entry,
       ...(await getChanges(transaction, entry)),
-      appliedRequestIds: appendRecentId(entry.appliedRequestIds, requestId),
+      handledRequestIds: appendRecentIds(
+        entry.handledRequestIds,
+        ...(cancelledRequestIds ?? []),
+        requestId,
+      ),
     };
     return rotateFeed(transaction, changedEntry, feed);
   });

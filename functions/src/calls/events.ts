@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { requireOrganiser } from '@/functions/src/callers';
 import { defineCallable } from '@/functions/src/defineCallable';
+import { getStartDeadline } from '@/functions/src/startDeadline';
 import { db, type EventSecrets, refs } from '@/functions/src/store/documents';
 import { eraseEntry } from '@/functions/src/store/entries';
 import {
@@ -42,6 +43,7 @@ function writeEvent(
   const event = {
     ...input,
     id: previous?.id ?? input.id,
+    startDeadline: getStartDeadline(input),
     lengthM: getCourseLengthM(input.course),
     restStops: input.restStops.toSorted((a, b) => a.distanceM - b.distanceM),
     courseVersion: previous?.courseVersion ?? 0,

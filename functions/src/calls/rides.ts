@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { requireUser } from '@/functions/src/callers';
 import { defineCallable } from '@/functions/src/defineCallable';
 import { refs, type StoredEntry } from '@/functions/src/store/documents';
-import { appendRecentId, updateOwnEntry } from '@/functions/src/store/entries';
+import { appendRecentIds, updateOwnEntry } from '@/functions/src/store/entries';
 import { readEventSummary } from '@/functions/src/store/events';
 import {
   LIVE_DATA_TTL_MS,
@@ -15,10 +15,7 @@ import {
   readChunks,
   toPositions,
 } from '@/functions/src/store/history';
-import {
-  CONTINUE_WINDOW_MS,
-  getStartDeadline,
-} from '@/lib/contracts/eventWindow';
+import { CONTINUE_WINDOW_MS } from '@/lib/contracts/eventWindow';
 import { CallError } from '@/lib/contracts/failures';
 import {
   type LivePosition,
@@ -71,8 +68,7 @@ export const startEventRide = defineCallable(
       if (isSuperseded(entry, rideId, startedAt))
         throw new CallError('ride_superseded');
       const event = await readEventSummary(transaction, entry.eventCode);
-      if (startedAt >= getStartDeadline(event))
-        throw new CallError('event_over');
+      if (startedAt >= event.startDeadline) throw new CallError('event_over');
 
       const lastFeed = await readOpenFeed(transaction, entry.feedId);
       const chunks = await readChunks(transaction, entryId);
@@ -88,7 +84,7 @@ export const startEventRide = defineCallable(
         expiresAt: now + LIVE_DATA_TTL_MS,
       };
       const retiredRideIds = entry.ride
-        ? appendRecentId(entry.retiredRideIds, entry.ride.id)
+        ? appendRecentIds(entry.retiredRideIds, entry.ride.id)
         : entry.retiredRideIds;
       return rotateFeed(
         transaction,
@@ -112,6 +108,26 @@ export const finishEventRide = defineCallable(
     }),
 );
 
+/** What spectators see once `rideId` is erased from a track, which may span several rides. */
+function getStateWithoutRide(
+  { ride, liveState }: StoredEntry,
+  rideId: string,
+  feed: OpenFeed | null,
+  keptPositions: LivePosition[],
+): Pick<StoredEntry, 'ride' | 'liveState'> & Pick<OpenFeed, 'position'> {
+  let position = keptPositions.at(-1) ?? null;
+  if (ride?.id === rideId) {
+    // Earlier rides stay visible until they expire, under an id that no phone holds.
+    ride = { ...ride, id: randomUUID() };
+    liveState = 'finished';
+  } else if (ride && feed?.position && feed.position.index >= ride.firstIndex) {
+    position = feed.position;
+  }
+  return position || liveState === 'live'
+    ? { ride, liveState, position }
+    : { ride: null, liveState: 'not_started', position };
+}
+
 export const eraseRideTrack = defineCallable(
   calls.eraseRideTrack,
   requireUser,
@@ -123,25 +139,17 @@ export const eraseRideTrack = defineCallable(
       const kept = chunks.filter((chunk) => !erased.includes(chunk));
       deleteChunks(transaction, erased);
 
-      let { ride, liveState } = entry;
-      let position = toPositions(kept).at(-1) ?? null;
-      if (ride?.id === rideId) {
-        // Earlier rides stay visible until they expire, under an id that no phone holds.
-        ride = position && { ...ride, id: randomUUID() };
-        liveState = position ? 'finished' : 'not_started';
-      } else if (
-        ride &&
-        feed?.position &&
-        feed.position.index >= ride.firstIndex
-      ) {
-        position = feed.position;
-      }
-
-      const retiredRideIds = appendRecentId(entry.retiredRideIds, rideId);
+      const { position, ...state } = getStateWithoutRide(
+        entry,
+        rideId,
+        feed,
+        toPositions(kept),
+      );
+      const retiredRideIds = appendRecentIds(entry.retiredRideIds, rideId);
       return rotateFeed(
         transaction,
-        { ...entry, ride, liveState, retiredRideIds },
-        ride && { ...feed, position },
+        { ...entry, ...state, retiredRideIds },
+        state.ride && { ...feed, position },
       );
     }),
 );

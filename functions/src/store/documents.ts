@@ -34,7 +34,7 @@ export interface EventSecrets {
 
 /** The two lists stop a delayed duplicate of a call from undoing a later call. */
 export interface StoredEntry extends EventEntry {
-  appliedRequestIds: string[];
+  handledRequestIds: string[];
   retiredRideIds: string[];
 }
 

@@ -11,10 +11,10 @@ import { closeFeed } from '@/functions/src/store/feeds';
 import { deleteChunks, readChunks } from '@/functions/src/store/history';
 import { CallError } from '@/lib/contracts/failures';
 
-const MAX_RECENT_ID_COUNT = 20;
+const MAX_RECENT_ID_COUNT = 50;
 
-export function appendRecentId(ids: string[], id: string): string[] {
-  return [...ids, id].slice(-MAX_RECENT_ID_COUNT);
+export function appendRecentIds(ids: string[], ...newIds: string[]): string[] {
+  return [...ids, ...newIds].slice(-MAX_RECENT_ID_COUNT);
 }
 
 /** Another user's entry counts as missing. */
