@@ -60,6 +60,15 @@ const config: ExpoConfig = {
     ],
     'expo-background-task',
     [
+      'react-native-ble-plx',
+      {
+        modes: ['central'],
+        neverForLocation: true,
+        bluetoothAlwaysPermission:
+          'Wheelwake connects to your heart-rate and cadence sensors to record them with your ride.',
+      },
+    ],
+    [
       'expo-notifications',
       { icon: './assets/images/notification-icon.png', color: BRAND.accent },
     ],

@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '@/app/App';
 import { openExpoConnection } from '@/lib/database/openExpoConnection';
+import { bluetoothService } from '@/lib/native/bluetoothService';
 import { createNativeBackend } from '@/lib/native/createNativeBackend';
 import { filePicker } from '@/lib/native/filePicker';
 import { localNotifier } from '@/lib/native/localNotifier';
@@ -26,6 +27,7 @@ import { createServices } from '@/lib/services';
 const services = createServices({
   clock: systemClock,
   location: locationService,
+  bluetooth: bluetoothService,
   openConnection: openExpoConnection,
   createId: randomUUID,
   RouteMap: NativeRouteMap,

@@ -17,6 +17,10 @@ import { createTrainingLog, type TrainingLog } from '@/lib/log/trainingLog';
 import { createRecorder, type Recorder } from '@/lib/recording/recorder';
 import { notifyOnWriteFailure } from '@/lib/recording/writeFailureAlert';
 import {
+  createSensorService,
+  type SensorService,
+} from '@/lib/sensors/sensorService';
+import {
   createTransferService,
   type TransferService,
 } from '@/lib/transfer/transferService';
@@ -27,6 +31,7 @@ export type Services = Adapters & {
   rides: RideRepository;
   profile: ProfileRepository;
   log: TrainingLog;
+  sensors: SensorService;
   transfer: TransferService;
   ghosts: GhostService;
   uploader: Uploader;
@@ -36,12 +41,14 @@ export type Services = Adapters & {
 /** Does no I/O, so an entry point can call it at module scope. */
 export function createServices(adapters: Adapters): Services {
   const database = createDatabase(adapters.openConnection);
-  const recorder = createRecorder(database, adapters);
+  const sensors = createSensorService(database, adapters);
+  const recorder = createRecorder(database, sensors, adapters);
   const uploader = createUploader(database, recorder, adapters);
   notifyOnWriteFailure(recorder, adapters.notifier);
   return {
     ...adapters,
     recorder,
+    sensors,
     ghosts: createGhostService(database),
     uploader,
     events: createEventService(database, uploader, adapters),

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { SensorKind } from '@/types/sensors';
 import type { LatLon } from '@/types/track';
 
 export type TabParamList = {
@@ -17,6 +18,7 @@ export type StackParamList = {
   Trim: { rideId: string };
   Climb: { climbId: string };
   Trends: undefined;
+  Sensor: { kind: SensorKind };
   Import: undefined;
   Export: undefined;
   GhostPicker: { hasGhost: boolean };

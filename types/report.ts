@@ -73,6 +73,13 @@ export interface RoutePoint extends LatLon {
 /** A bounded number of points, in one line for each stretch between pauses. */
 export type Route = RoutePoint[][];
 
+/** In beats or revolutions a minute. */
+export interface SensorReport {
+  avgValue: number;
+  maxValue: number;
+  series: Series;
+}
+
 /** Everything that the Report screen shows. JSON-safe, so it is stored with the ride. */
 export interface RideReport {
   summary: RideSummary;
@@ -83,6 +90,9 @@ export interface RideReport {
   speedSeries: Series;
   /** Null when no fix has an altitude. */
   elevationSeries: Series | null;
+  /** Null when no fix has a reading. */
+  heartRate: SensorReport | null;
+  cadence: SensorReport | null;
 }
 
 /** The figures of Live Ride, as of the newest fix. */

@@ -6,6 +6,7 @@ import type { ComponentType } from 'react';
 import type { FileAdapters } from '@/types/files';
 import type { LocationService } from '@/types/location';
 import type { RouteMapProps } from '@/types/map';
+import type { BluetoothService } from '@/types/sensors';
 
 export interface Clock {
   /** Epoch milliseconds. */
@@ -60,6 +61,7 @@ export interface Backend {
 export interface Adapters extends FileAdapters {
   clock: Clock;
   location: LocationService;
+  bluetooth: BluetoothService;
   openConnection(): Promise<SqlConnection>;
   createId(): string;
   RouteMap: ComponentType<RouteMapProps>;

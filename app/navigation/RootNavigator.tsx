@@ -17,6 +17,7 @@ import { ReportScreen } from '@/app/report/ReportScreen';
 import { TrimScreen } from '@/app/report/TrimScreen';
 import { LiveRideScreen } from '@/app/ride/LiveRideScreen';
 import { RideScreen } from '@/app/ride/RideScreen';
+import { SensorScreen } from '@/app/sensors/SensorScreen';
 import { SettingsScreen } from '@/app/settings/SettingsScreen';
 import { ExportScreen } from '@/app/transfer/ExportScreen';
 import { ImportScreen } from '@/app/transfer/ImportScreen';
@@ -59,6 +60,7 @@ export function RootNavigator() {
         >
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="RideSearch" component={RideSearchScreen} />
+          <Stack.Screen name="Sensor" component={SensorScreen} />
           <Stack.Screen name="Import" component={ImportScreen} />
           <Stack.Screen name="Export" component={ExportScreen} />
           <Stack.Screen name="GhostPicker" component={GhostPickerScreen} />

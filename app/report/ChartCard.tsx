@@ -1,4 +1,4 @@
-import type { ComponentProps } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 
 import { DistanceChart } from '@/components/charts/DistanceChart';
 import { AppText } from '@/components/ui/AppText';
@@ -8,6 +8,7 @@ import { METRIC_COLORS } from '@/constants/themes';
 import { useProfile } from '@/hooks/useProfile';
 import { getSeriesValueAt } from '@/lib/drawing/series';
 import { formatQuantity, QUANTITIES } from '@/lib/text/quantities';
+import type { SensorKind } from '@/types/sensors';
 
 type ChartProps = ComponentProps<typeof DistanceChart>;
 
@@ -22,7 +23,9 @@ interface ChartCardProps extends Pick<
 > {
   title: string;
   icon: IconName;
-  kind: 'speed' | 'elevation';
+  kind: 'speed' | 'elevation' | SensorKind;
+  /** Shown above the chart. */
+  children?: ReactNode;
   /** The least range of the value axis, in SI units. */
   minSiSpan?: number;
 }
@@ -32,6 +35,7 @@ export function ChartCard({
   icon,
   kind,
   minSiSpan = 0,
+  children,
   ...chartProps
 }: ChartCardProps) {
   const { units } = useProfile();
@@ -53,6 +57,7 @@ export function ChartCard({
         </AppText>
       }
     >
+      {children}
       <DistanceChart
         {...chartProps}
         height={160}

@@ -2,9 +2,11 @@ import { useMemo, useState } from 'react';
 
 import { GhostRaceCard } from '@/app/ghost/GhostRaceCard';
 import { ChartCard } from '@/app/report/ChartCard';
+import { SensorChartCard } from '@/app/sensors/SensorChartCard';
 import { MapCard } from '@/components/map/MapCard';
 import { METRIC_COLORS } from '@/constants/themes';
 import { getRoutePointAt } from '@/lib/drawing/route';
+import { SENSOR_KINDS } from '@/lib/sensors/sensorProfiles';
 import type { RideWithReport } from '@/types/ride';
 
 /** A smaller range would draw the noise of a flat ride as hills. */
@@ -64,6 +66,14 @@ export function RouteExplorer({ ride, report }: RideWithReport) {
               {...sharedProps}
             />
           )}
+          {SENSOR_KINDS.map((kind) => (
+            <SensorChartCard
+              key={kind}
+              kind={kind}
+              report={report[kind]}
+              {...sharedProps}
+            />
+          ))}
           {ride.ghostRideId && (
             <GhostRaceCard
               rideId={ride.id}

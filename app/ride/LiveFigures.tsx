@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { SENSOR_TEXTS } from '@/app/sensors/sensorTexts';
+import { useSensorStatuses } from '@/app/sensors/useSensorStatuses';
 import { AppText, type TextVariant } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -9,6 +11,7 @@ import { SPACING } from '@/constants/design';
 import { METRIC_COLORS, type Metric } from '@/constants/themes';
 import { useProfile } from '@/hooks/useProfile';
 import { useTheme } from '@/hooks/useTheme';
+import { SENSOR_KINDS } from '@/lib/sensors/sensorProfiles';
 import { formatNumber, getQuantityParts } from '@/lib/text/quantities';
 import { formatStopwatch } from '@/lib/text/time';
 import type { LiveStats } from '@/types/report';
@@ -73,6 +76,25 @@ function PauseCard({ title }: { title: string }) {
   );
 }
 
+function SensorFigures() {
+  const statuses = useSensorStatuses();
+  const pairedKinds = SENSOR_KINDS.filter((kind) => statuses?.[kind]);
+  if (pairedKinds.length === 0) return null;
+  return (
+    <View style={styles.row}>
+      {pairedKinds.map((kind) => (
+        <Figure
+          key={kind}
+          label={SENSOR_TEXTS[kind].title}
+          metric={kind}
+          value={formatNumber(statuses?.[kind]?.value ?? null)}
+          unit={SENSOR_TEXTS[kind].unit}
+        />
+      ))}
+    </View>
+  );
+}
+
 export function LiveFigures({
   stats,
   pauseTitle,
@@ -118,6 +140,7 @@ export function LiveFigures({
           unit="%"
         />
       </View>
+      <SensorFigures />
     </>
   );
 }

@@ -7,6 +7,7 @@ import { RideListItem } from '@/app/log/RideListItem';
 import { GpsStatus } from '@/app/ride/GpsStatus';
 import { StartButton } from '@/app/ride/StartButton';
 import { useStartRide } from '@/app/ride/useStartRide';
+import { SensorChips } from '@/app/sensors/SensorChips';
 import { AppText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -39,6 +40,7 @@ export function RideScreen({
       }
     >
       <GpsStatus />
+      <SensorChips />
       {failureMessage && (
         <Notice
           icon="alert-circle-outline"

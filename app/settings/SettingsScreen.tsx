@@ -1,3 +1,4 @@
+import { SensorsGroup } from '@/app/sensors/SensorsGroup';
 import { APPEARANCE_OPTIONS, UNITS_OPTIONS } from '@/app/settings/options';
 import { RiderSetupGroup } from '@/app/settings/RiderSetupGroup';
 import { FilesGroup } from '@/app/transfer/FilesGroup';
@@ -19,6 +20,7 @@ export function SettingsScreen() {
   return (
     <Screen title="Settings">
       <RiderSetupGroup />
+      <SensorsGroup />
       <RowGroup title="Display">
         <ChoiceRow
           icon="ruler"

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createNodeFileAdapters } from '@/dev/fakes/createNodeFileAdapters';
+import { FakeBluetoothService } from '@/dev/fakes/FakeBluetoothService';
 import { FakeLocationService } from '@/dev/fakes/FakeLocationService';
 import { FakeNetworkService } from '@/dev/fakes/FakeNetworkService';
 import { FakeShareService } from '@/dev/fakes/FakeShareService';
@@ -27,6 +28,7 @@ export function createNodeServices({
     ...createNodeFileAdapters(),
     clock: new SimulatedClock(Date.now()),
     location: new FakeLocationService(),
+    bluetooth: new FakeBluetoothService(),
     notifier: new InMemoryNotifier(),
     share: new FakeShareService(),
     network: new FakeNetworkService(),

@@ -13,6 +13,7 @@ import { LocationSection } from '@/dev/panel/LocationSection';
 import { NotificationSection } from '@/dev/panel/NotificationSection';
 import { PhoneFrame } from '@/dev/panel/PhoneFrame';
 import { RouteSection } from '@/dev/panel/RouteSection';
+import { SensorSection } from '@/dev/panel/SensorSection';
 import type { Simulator } from '@/dev/simulator/startSimulator';
 
 import './panel.css';
@@ -63,6 +64,7 @@ export function SimulatorPage({ simulator }: { simulator: Simulator }) {
         <RouteSection simulator={simulator} />
         <NotificationSection world={simulator.world} />
         <LocationSection world={simulator.world} />
+        <SensorSection world={simulator.world} />
         <HistorySection services={simulator.services} />
         <FilesSection />
         <DeviceSection simulator={simulator} />

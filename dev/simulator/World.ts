@@ -1,3 +1,4 @@
+import type { BluetoothEnvironment } from '@/dev/fakes/FakeBluetoothService';
 import type { SharedLink } from '@/dev/fakes/FakeShareService';
 import type { BuiltInRouteId } from '@/dev/routes/builtInRoutes';
 import type { GpsQuality } from '@/dev/simulator/gpsQuality';
@@ -12,7 +13,7 @@ interface RideProgress {
 }
 
 /** Everything outside the app. It is JSON-safe, and survives when the app is killed. */
-export interface WorldState extends LocationAccess {
+export interface WorldState extends LocationAccess, BluetoothEnvironment {
   /** Simulated time, in epoch milliseconds. */
   nowMs: number;
   routeId: BuiltInRouteId;
@@ -50,6 +51,9 @@ const DEFAULT_STATE: Omit<WorldState, 'nowMs'> = {
   isPrecise: true,
   isServiceEnabled: true,
   gpsQuality: 'good',
+  bluetoothState: 'ready',
+  isHeartRateInRange: true,
+  isCadenceInRange: true,
   isUpdating: false,
   isSettingsOpen: false,
   isLocked: false,

@@ -1,13 +1,17 @@
 import { browserFileAdapters } from '@/dev/fakes/browserFiles';
+import { FakeBluetoothService } from '@/dev/fakes/FakeBluetoothService';
 import { FakeLocationService } from '@/dev/fakes/FakeLocationService';
 import { FakeNetworkService } from '@/dev/fakes/FakeNetworkService';
 import { FakeShareService } from '@/dev/fakes/FakeShareService';
 import { InMemoryNotifier } from '@/dev/fakes/InMemoryNotifier';
 import { SimulatedClock } from '@/dev/fakes/SimulatedClock';
 import { limitStorage } from '@/dev/simulator/limitStorage';
+import { RESTING_STATE } from '@/dev/simulator/riderBody';
 import type { World } from '@/dev/simulator/World';
 import { createServices } from '@/lib/services';
 import type { Adapters } from '@/types/services';
+
+const MAX_SENSOR_BACKLOG_MS = 10 * 60_000;
 
 /** Creates the app's services over stand-ins that follow `world`. */
 export function createDevice(
@@ -18,16 +22,35 @@ export function createDevice(
   >,
 ) {
   const clock = new SimulatedClock(world.state.nowMs);
+  const onOpenSettings = () => world.update({ isSettingsOpen: true });
   const location: FakeLocationService = new FakeLocationService({
     onChange: () =>
       world.update({ ...location.access, isUpdating: location.isUpdating }),
-    onOpenSettings: () => world.update({ isSettingsOpen: true }),
+    onOpenSettings,
   });
   const network = new FakeNetworkService();
+  const bluetooth = new FakeBluetoothService(onOpenSettings);
+  const rider = { getBodyState: (_epochMs: number) => RESTING_STATE };
+
+  /** Sends the packets of each simulated second up to `nowMs`, with the clock at that second. */
+  function playSensors(nowMs: number): void {
+    const fromMs = Math.max(clock.now(), nowMs - MAX_SENSOR_BACKLOG_MS);
+    for (
+      let second = Math.floor(fromMs / 1000) + 1;
+      bluetooth.isInUse && second * 1000 <= nowMs;
+      second++
+    ) {
+      clock.setTime(second * 1000);
+      const { heartRateBpm, cadenceRpm } = rider.getBodyState(second * 1000);
+      bluetooth.sendPackets(heartRateBpm, cadenceRpm);
+    }
+  }
 
   function applyWorldState(): void {
     const { state } = world;
     const { permission, isPrecise, isServiceEnabled } = state;
+    bluetooth.setEnvironment(state);
+    playSensors(state.nowMs);
     clock.setTime(state.nowMs);
     location.access = { permission, isPrecise, isServiceEnabled };
     location.promptResult = state.promptResult;
@@ -44,6 +67,7 @@ export function createDevice(
     clock,
     location,
     network,
+    bluetooth,
     share: new FakeShareService((sharedLink) => world.update({ sharedLink })),
     notifier: new InMemoryNotifier((message) => {
       const { notifications, nowMs } = world.state;
@@ -58,5 +82,5 @@ export function createDevice(
       ),
   });
   location.setTaskHandler(services.recorder.handleLocations);
-  return { services, location };
+  return { services, location, rider };
 }

@@ -16,6 +16,7 @@ import {
 import { toFix } from '@/lib/recording/toFix';
 import type { RawLocation } from '@/types/location';
 import type { ActiveRide, Pause } from '@/types/ride';
+import type { SensorStatuses } from '@/types/sensors';
 
 const STALE_TIMEOUT_MS = 6 * 60 * 60 * 1000;
 /** Bounds the parameters of a statement, and the cost of a retry that fails. */
@@ -88,11 +89,22 @@ export class Recording {
     };
   }
 
-  addLocations(locations: RawLocation[], receivedAt: number): void {
+  addLocations(
+    locations: RawLocation[],
+    receivedAt: number,
+    readSensors: (epochMs: number) => SensorStatuses,
+  ): void {
     if (this.isStale) return;
     const fixes = locations.flatMap((location) => toFix(location) ?? []);
     for (const row of this.filter.acceptFixes(fixes, receivedAt, this.ride)) {
-      this.unwrittenRows.push(row);
+      const { heartRate, cadence } = readSensors(
+        Math.min(row.t + row.clockOffsetMs, row.receivedAt),
+      );
+      this.unwrittenRows.push({
+        ...row,
+        hr: heartRate?.value ?? null,
+        cadence: cadence?.value ?? null,
+      });
     }
   }
 

@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 
 import type { Database } from '@/lib/database/database';
 import { Recording } from '@/lib/recording/Recording';
+import type { SensorService } from '@/lib/sensors/sensorService';
 import type { LocationHandler, RawLocation } from '@/types/location';
 import type { ActiveRide, RideOptions } from '@/types/ride';
 import type { Adapters } from '@/types/services';
@@ -38,6 +39,7 @@ const logFailure = (error: unknown) => console.warn('Recorder:', error);
 /** Needs no React tree, store or timer, since a background process has none. */
 export function createRecorder(
   database: Database,
+  sensors: SensorService,
   {
     clock,
     location,
@@ -61,7 +63,7 @@ export function createRecorder(
       recording?.updateStaleness(pendingDeliveries[0]?.[1] ?? now);
     }
     for (const delivery of pendingDeliveries.splice(0)) {
-      recording?.addLocations(...delivery);
+      recording?.addLocations(...delivery, sensors.getStatusesAt);
     }
   }
 
@@ -71,6 +73,7 @@ export function createRecorder(
     });
     if (!recording && !snapshot) return;
     snapshot = recording?.getSnapshot() ?? null;
+    void sensors.setDemand('recorder', snapshot?.isStale === false);
     for (const listener of listeners) {
       try {
         listener(snapshot);

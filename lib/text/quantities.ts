@@ -1,7 +1,8 @@
 import { METRES_PER_MILE } from '@/lib/analysis/units';
 import type { Units } from '@/types/profile';
 
-export type QuantityKind = 'distance' | 'speed' | 'elevation' | 'weight';
+export type QuantityKind =
+  'distance' | 'speed' | 'elevation' | 'weight' | 'heartRate' | 'cadence';
 
 interface QuantityFormat {
   unit: string;
@@ -11,6 +12,8 @@ interface QuantityFormat {
 }
 
 const FEET_PER_METRE = 1 / 0.3048;
+const BEATS_PER_MINUTE = { unit: 'bpm', factor: 1, fractionDigits: 0 };
+const REVOLUTIONS_PER_MINUTE = { unit: 'rpm', factor: 1, fractionDigits: 0 };
 
 export const QUANTITIES: Record<QuantityKind, Record<Units, QuantityFormat>> = {
   distance: {
@@ -29,6 +32,8 @@ export const QUANTITIES: Record<QuantityKind, Record<Units, QuantityFormat>> = {
     metric: { unit: 'm', factor: 1, fractionDigits: 0 },
     imperial: { unit: 'ft', factor: FEET_PER_METRE, fractionDigits: 0 },
   },
+  heartRate: { metric: BEATS_PER_MINUTE, imperial: BEATS_PER_MINUTE },
+  cadence: { metric: REVOLUTIONS_PER_MINUTE, imperial: REVOLUTIONS_PER_MINUTE },
   weight: {
     metric: { unit: 'kg', factor: 1, fractionDigits: 1 },
     imperial: { unit: 'lb', factor: 1 / 0.45359237, fractionDigits: 1 },

@@ -2,6 +2,7 @@ import { CREATE_RIDES } from '@/lib/database/migrations/001-rides';
 import { CREATE_EVENTS } from '@/lib/database/migrations/002-events';
 import { CREATE_LOG } from '@/lib/database/migrations/003-log';
 import { CREATE_GHOSTS } from '@/lib/database/migrations/004-ghosts';
+import { CREATE_SENSORS } from '@/lib/database/migrations/005-sensors';
 import { runInTransaction } from '@/lib/database/transaction';
 import type { SqlConnection } from '@/types/services';
 
@@ -11,6 +12,7 @@ export const MIGRATIONS: readonly string[] = [
   CREATE_EVENTS,
   CREATE_LOG,
   CREATE_GHOSTS,
+  CREATE_SENSORS,
 ];
 
 /** Applies each pending migration, with its `user_version`, in a transaction of its own. */

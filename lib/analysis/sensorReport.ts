@@ -1,0 +1,38 @@
+import { max } from 'd3-array';
+
+import type { CleanTrack } from '@/lib/analysis/cleanTrack';
+import { createSeries } from '@/lib/analysis/series';
+import type { SensorReport } from '@/types/report';
+
+/** A reading stands for the time since the previous fix, but not for a whole signal gap. */
+const MAX_READING_SPAN_S = 30;
+
+/** Null when no fix has a reading. The average is over time, without gaps and without the zeros of coasting. */
+export function computeSensorReport(
+  track: CleanTrack,
+  channel: 'hr' | 'cadence',
+): SensorReport | null {
+  const { fixes, elapsedS } = track;
+  const maxValue = max(fixes, (fix) => fix[channel]);
+  if (maxValue === undefined) return null;
+
+  const values = new Float64Array(fixes.length);
+  let weightedSum = 0;
+  let durationS = 0;
+  for (let row = 0; row < fixes.length; row++) {
+    values[row] = fixes[row][channel] ?? NaN;
+    if (row > 0 && values[row] > 0) {
+      const spanS = Math.min(
+        elapsedS[row] - elapsedS[row - 1],
+        MAX_READING_SPAN_S,
+      );
+      weightedSum += values[row] * spanS;
+      durationS += spanS;
+    }
+  }
+  return {
+    avgValue: durationS > 0 ? weightedSum / durationS : maxValue,
+    maxValue,
+    series: createSeries(track.distanceM, values),
+  };
+}
