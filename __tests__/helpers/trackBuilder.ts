@@ -54,6 +54,10 @@ export function createLeg(
   return { durationS, speedMps, gradePct };
 }
 
+export function repeatLegs(count: number, legs: Leg[]): Leg[] {
+  return Array.from({ length: count }, () => legs).flat();
+}
+
 /** Seeded standard normal values, by the Box-Muller transform. */
 function createNormalRandom(seed: number) {
   const random = createRandom(seed);
@@ -70,6 +74,7 @@ export function buildTrack(
     origin = { lat: 46.5, lon: 11.3 },
     startAltM = 250,
     startT = START_T,
+    getHeading = (distanceM: number) => 1.2 + 0.8 * Math.sin(distanceM / 300),
   } = {},
 ): Fix[] {
   const getNormal = createNormalRandom(seed);
@@ -115,7 +120,7 @@ export function buildTrack(
   addFix(legs[0].speedMps);
   for (const { durationS, speedMps, gradePct = 0 } of legs) {
     for (let second = 0; second < durationS; second++) {
-      const heading = 1.2 + 0.8 * Math.sin(distanceM / 300);
+      const heading = getHeading(distanceM);
       position = offsetPosition(
         position,
         speedMps * Math.sin(heading),
@@ -148,6 +153,11 @@ export function insertGap(
   nextIdx: number,
 ): Fix[] {
   return fixes.filter((_, idx) => idx <= lastIdx || idx >= nextIdx);
+}
+
+/** Keeps one fix every `intervalS`. */
+export function downsampleFixes(fixes: Fix[], intervalS: number): Fix[] {
+  return fixes.filter((_, idx) => idx % intervalS === 0);
 }
 
 /** A manual pause between the two indexes. */

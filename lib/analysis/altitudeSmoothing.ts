@@ -1,14 +1,14 @@
 import {
   accumulateRows,
   clamp,
-  createWindowDelta,
+  createIntegrator,
   divideOrZero,
   getTotal,
 } from '@/lib/analysis/numeric';
 
 const NOISE_WINDOW_RADIUS = 150;
 const MIN_RADIUS_M = 15;
-const MAX_RADIUS_M = 100;
+const MAX_RADIUS_M = 70;
 const RADIUS_PER_NOISE = 70;
 /** Standard deviation of a normal variable, in units of its mean absolute value. */
 const SIGMA_PER_MEAN_ABSOLUTE = Math.sqrt(Math.PI / 2);
@@ -49,15 +49,8 @@ export function smoothAltitudes(
 ) {
   const noiseM = estimateNoiseM(distancesM, altitudesM);
   if (altitudesM.length < 3) return { smoothedM: altitudesM, noiseM };
-  const getArea = createWindowDelta(
-    distancesM,
-    accumulateRows(
-      altitudesM.length,
-      (index) =>
-        ((altitudesM[index - 1] + altitudesM[index]) / 2) *
-        (distancesM[index] - distancesM[index - 1]),
-    ),
-  );
+  const getStartArea = createIntegrator(distancesM, altitudesM);
+  const getEndArea = createIntegrator(distancesM, altitudesM);
   const firstM = distancesM[0];
   const lastM = getTotal(distancesM);
   const smoothedM = distancesM.map((distanceM, index) => {
@@ -73,7 +66,7 @@ export function smoothAltitudes(
     );
     const startM = Math.max(firstM, distanceM - radiusM);
     const endM = Math.min(lastM, distanceM + radiusM);
-    return getArea(startM, endM) / (endM - startM);
+    return (getEndArea(endM) - getStartArea(startM)) / (endM - startM);
   });
   return { smoothedM, noiseM };
 }

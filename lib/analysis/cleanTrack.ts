@@ -3,6 +3,7 @@ import {
   type ElevationColumns,
 } from '@/lib/analysis/elevation';
 import { createFixFilter } from '@/lib/analysis/fixFilter';
+import { isSamePosition } from '@/lib/analysis/geometry';
 import { createOdometer } from '@/lib/analysis/odometer';
 import type { TrackPoint } from '@/lib/analysis/trackPoint';
 import type { RideTotals } from '@/types/report';
@@ -47,7 +48,8 @@ function createMotionColumns(points: readonly TrackPoint[]): MotionColumns {
     movingDistanceM[row] = point.movingDistanceM;
     speedMps[row] = point.isUnderway ? point.speedMps : 0;
     if (row > 0) {
-      segment[row] = segment[row - 1] + (point.link === 'continuous' ? 0 : 1);
+      const isJoined = point.link === 'continuous' || point.link === 'unfreeze';
+      segment[row] = segment[row - 1] + (isJoined ? 0 : 1);
       clockS[row] =
         clockS[row - 1] +
         Math.max(0, point.fix.t - points[row - 1].fix.t) / 1000;
@@ -81,11 +83,21 @@ function relocateSegment(points: TrackPoint[], { lat, lon }: Fix) {
   }
 }
 
+/** Removes the final repeats of one position, which leaves a signal gap. */
+function dropFrozenPoints(points: TrackPoint[]) {
+  while (
+    points.at(-1)!.link === 'continuous' &&
+    isSamePosition(points.at(-1)!.fix, points.at(-2)!.fix)
+  )
+    points.pop();
+}
+
 /** Removes outliers from `fixes` and derives the columns that every figure is computed from. */
 export function createCleanTrack(fixes: readonly Fix[]): CleanTrack {
   const points: TrackPoint[] = [];
   const odometer = createOdometer();
   const filter = createFixFilter((fix, idx, link) => {
+    if (link === 'unfreeze') dropFrozenPoints(points);
     points.push(odometer.addFix(fix, idx, link));
     if (link === 'restart') relocateSegment(points, fix);
   });

@@ -64,12 +64,12 @@ function findAscents(
 }
 
 function measureClimb(
-  { fixes, distanceM, riseM, elapsedS }: CleanTrack,
+  { fixes, distanceM, riseM, clockS }: CleanTrack,
   [startRow, endRow]: RowRange,
 ): RideClimb {
   const lengthM = distanceM[endRow] - distanceM[startRow];
   const gainM = riseM[endRow] - riseM[startRow];
-  const durationS = elapsedS[endRow] - elapsedS[startRow];
+  const durationS = clockS[endRow] - clockS[startRow];
   return {
     startDistanceM: distanceM[startRow],
     start: getLatLon(fixes[startRow]),

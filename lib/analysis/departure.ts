@@ -1,6 +1,7 @@
 import { max, maxIndex, pairs } from 'd3-array';
 
 import { getDistanceM } from '@/lib/analysis/geometry';
+import { getPositionErrorM } from '@/lib/analysis/jitter';
 import { clamp } from '@/lib/analysis/numeric';
 import { SPEED_WINDOW_S, trimWindow } from '@/lib/analysis/speedometer';
 import {
@@ -13,6 +14,7 @@ import type { TrackPoint } from '@/lib/analysis/trackPoint';
 const DRIFT_RADIUS_PER_ACCURACY = 3;
 const MIN_DRIFT_RADIUS_M = 15;
 const MAX_DRIFT_RADIUS_M = 60;
+const MIN_SPEED_PER_JITTER = 3;
 /** Indoors, a stationary phone's position can move this far in one step. */
 const MAX_INDOOR_STEP_M = 100;
 
@@ -24,7 +26,7 @@ function getSurplusM(from: TrackPoint, to: TrackPoint): number {
   );
 }
 
-/** Riding speed needs one step to bear it out, and walking speed the whole window. */
+/** One step confirms a riding speed well above the jitter. A lower speed needs the whole window. */
 function isDepartureReported(
   speedWindow: TrackPoint[],
   point: TrackPoint,
@@ -32,7 +34,10 @@ function isDepartureReported(
   if (!point.isSpeedReported || point.speedMps < AUTO_PAUSE_SPEED_MPS)
     return false;
   const [start, ...points] =
-    point.speedMps >= RIDING_SPEED_MPS ? speedWindow.slice(-2) : speedWindow;
+    point.speedMps >=
+    Math.max(RIDING_SPEED_MPS, MIN_SPEED_PER_JITTER * point.jitterM)
+      ? speedWindow.slice(-2)
+      : speedWindow;
   const intervalS = Math.min(point.elapsedS - start.elapsedS, SPEED_WINDOW_S);
   return (
     points.every(({ fix }) => (fix.speedMps ?? 0) >= MIN_PROGRESS_MPS) &&
@@ -50,7 +55,7 @@ export function findDeparture(
   point: TrackPoint,
 ): TrackPoint[] | null {
   const radiusM = clamp(
-    DRIFT_RADIUS_PER_ACCURACY * (point.fix.accuracyM ?? 0),
+    DRIFT_RADIUS_PER_ACCURACY * getPositionErrorM(point),
     MIN_DRIFT_RADIUS_M,
     MAX_DRIFT_RADIUS_M,
   );

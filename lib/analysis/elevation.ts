@@ -1,3 +1,5 @@
+import { adjustNoiseForDrift } from '@/lib/analysis/altitudeDrift';
+import { findSections } from '@/lib/analysis/altitudeReadings';
 import { smoothAltitudes } from '@/lib/analysis/altitudeSmoothing';
 import type { MotionColumns } from '@/lib/analysis/cleanTrack';
 import {
@@ -5,24 +7,19 @@ import {
   createInterpolator,
   createWindowDelta,
   getTotal,
-  splitRuns,
 } from '@/lib/analysis/numeric';
 
-export const GRADE_WINDOW_M = 100;
-/** Readings closer than this along the road repeat the same place. */
-export const MIN_READING_SPACING_M = 2;
+export {
+  isAltitudeStep,
+  MIN_READING_SPACING_M,
+} from '@/lib/analysis/altitudeReadings';
 
-const STEP_TOLERANCE_M = 15;
-const MAX_GRADE = 0.4;
-const MAX_SPIKE_S = 30;
-/** Altitude drifts during a longer stop, with the weather or the satellites. */
-const MAX_BRIDGED_STOP_S = 60;
+export const GRADE_WINDOW_M = 100;
+
 const MAX_CHARTED_GAP_M = 1000;
 const MIN_HYSTERESIS_M = 0.6;
-const MAX_HYSTERESIS_M = 10;
+const MAX_HYSTERESIS_M = 15;
 const HYSTERESIS_PER_NOISE = 8;
-/** A phone may smooth its altitude, which hides the noise but not the drift. Its accuracy sets a floor. */
-const MIN_NOISE_PER_ACCURACY = 0.05;
 
 export interface ElevationColumns {
   hasElevation: boolean;
@@ -34,43 +31,6 @@ export interface ElevationColumns {
   gainM: Float64Array;
   /** Rise over distance in the `GRADE_WINDOW_M` around the row, as a fraction. */
   grade: Float64Array;
-}
-
-/** Whether no road could change altitude by `riseM` within `distanceM`. */
-export function isAltitudeStep(riseM: number, distanceM: number): boolean {
-  return Math.abs(riseM) > STEP_TOLERANCE_M + MAX_GRADE * distanceM;
-}
-
-/** The rows with a usable altitude, in sections within which altitude changes only by riding. */
-function findSections({
-  fixes,
-  distanceM,
-  elapsedS,
-  movingS,
-  segment,
-}: MotionColumns): number[][] {
-  const rows: number[] = [];
-  for (let row = 0, nextM = 0; row < fixes.length; row++) {
-    if (distanceM[row] < nextM || !Number.isFinite(fixes[row].altM)) continue;
-    rows.push(row);
-    nextM = distanceM[row] + MIN_READING_SPACING_M;
-  }
-  const isStep = (from: number, to: number) =>
-    isAltitudeStep(
-      fixes[to].altM! - fixes[from].altM!,
-      distanceM[to] - distanceM[from],
-    );
-  const lastingRuns = splitRuns(rows, isStep).filter(
-    (run) => elapsedS[run[run.length - 1]] - elapsedS[run[0]] > MAX_SPIKE_S,
-  );
-  return splitRuns(
-    lastingRuns.length > 0 ? ([] as number[]).concat(...lastingRuns) : rows,
-    (from, to) =>
-      segment[from] !== segment[to] ||
-      elapsedS[to] - elapsedS[from] - (movingS[to] - movingS[from]) >
-        MAX_BRIDGED_STOP_S ||
-      isStep(from, to),
-  );
 }
 
 /** Counts each ascent in full, from valley to peak, once it exceeds the hysteresis. */
@@ -144,10 +104,7 @@ export function computeElevation(motion: MotionColumns): ElevationColumns {
       if (reading + 1 < rows.length && rows[reading + 1] === row) reading++;
       const smoothedM = getAltitudeM(distanceM[row]);
       riseM[row] = startRiseM + (smoothedM - readings.smoothedM[0]);
-      noiseM[row] = Math.max(
-        readings.noiseM[reading],
-        MIN_NOISE_PER_ACCURACY * (fixes[row].accuracyM ?? 0),
-      );
+      noiseM[row] = readings.noiseM[reading];
       if (
         Math.abs(distanceM[row] - readingDistancesM[reading]) <=
         MAX_CHARTED_GAP_M
@@ -156,11 +113,14 @@ export function computeElevation(motion: MotionColumns): ElevationColumns {
     }
   });
 
+  const grade = computeGrades(distanceM, riseM);
+  for (const rows of sections) adjustNoiseForDrift(motion, rows, grade, noiseM);
+
   return {
     hasElevation: sections.length > 0,
     altitudeM,
     riseM,
     gainM: accumulateGainM(riseM, noiseM),
-    grade: computeGrades(distanceM, riseM),
+    grade,
   };
 }

@@ -1,11 +1,18 @@
 import { bisector } from 'd3-array';
 
-import { getDistanceM } from '@/lib/analysis/geometry';
+import { isSamePosition } from '@/lib/analysis/geometry';
+import {
+  createFirstStep,
+  createStep,
+  isConnected,
+  isFreezeRidden,
+  isSpike,
+  isSuspect,
+  type Step,
+} from '@/lib/analysis/step';
 import {
   AUTO_PAUSE_SPEED_MPS,
-  classifyStep,
   RIDING_SPEED_MPS,
-  type StepKind,
 } from '@/lib/analysis/stepClassifier';
 import type { Link } from '@/lib/analysis/trackPoint';
 import type { Fix } from '@/types/track';
@@ -15,16 +22,8 @@ const CONFIRMATION_MS = 20_000;
 const MIN_CONFIRMATION_COUNT = 4;
 /** A fix that fits both the track and the candidates joins the track unless that needs this much more speed. */
 const TRACK_PREFERENCE_FACTOR = 1.25;
-const SPEED_DECAY_FACTOR = 0.7;
-
-interface Step {
-  fix: Fix;
-  idx: number;
-  kind: StepKind;
-  speedMps: number;
-  /** Decaying peak of `speedMps`, so that one short step does not make the next look like a jump. */
-  recentSpeedMps: number | null;
-}
+const MAX_SUSPECT_COUNT = 3;
+const MAX_SUSPECT_MS = 10_000;
 
 const timeBisector = bisector((fix: Fix) => fix.t);
 
@@ -34,31 +33,14 @@ const isValidFix = ({ t, lat, lon }: Fix) =>
   Math.abs(lon) <= 180 &&
   (lat !== 0 || lon !== 0);
 
-const isConnected = ({ kind }: Step) => kind === 'ridden' || kind === 'stop';
-
 /** A unit without signal repeats its last position while its wheel sensor still reports speed. */
 const isPositionFrozen = (from: Fix, to: Fix) =>
-  from.lat === to.lat &&
-  from.lon === to.lon &&
-  (to.speedMps ?? 0) >= RIDING_SPEED_MPS;
-
-function createStep(from: Step, fix: Fix, idx: number): Step {
-  const distanceM = getDistanceM(from.fix, fix);
-  const kind = classifyStep(from.fix, fix, distanceM, from.recentSpeedMps);
-  const speedMps = distanceM / Math.max(1, (fix.t - from.fix.t) / 1000);
-  const step: Step = { fix, idx, kind, speedMps, recentSpeedMps: null };
-  if (isConnected(step)) {
-    step.recentSpeedMps = Math.max(
-      speedMps,
-      SPEED_DECAY_FACTOR * (from.recentSpeedMps ?? 0),
-    );
-  }
-  return step;
-}
+  isSamePosition(from, to) && (to.speedMps ?? 0) >= RIDING_SPEED_MPS;
 
 /**
  * Streaming removal of position spikes, repeated fixes and wrong timestamps. A fix that does not
- * continue the track is held as a candidate until later fixes confirm or contradict it.
+ * continue the track is held as a candidate until later fixes confirm or contradict it. One that
+ * continues it implausibly is held as a suspect, and accepted unless the next fixes show a spike.
  */
 export function createFixFilter(
   onAccept: (fix: Fix, idx: number, link: Link) => void,
@@ -66,11 +48,16 @@ export function createFixFilter(
   const acceptedFixes: Fix[] = [];
   let last: Step | null = null;
   let candidates: Step[] = [];
+  let suspects: Step[] = [];
+  /** The first of the latest accepted steps that share one position. */
+  let freezeStart: Step;
   let fixCount = 0;
   let segmentStartT = 0;
   let segmentFixCount = 0;
 
-  function acceptStep(step: Step, link: Link) {
+  function acceptStep(step: Step) {
+    const link = getLink(step);
+    if (link === 'pause' || step.distanceM > 0) freezeStart = step;
     if (link === 'pause') {
       segmentStartT = step.fix.t;
       segmentFixCount = 0;
@@ -81,16 +68,19 @@ export function createFixFilter(
     onAccept(step.fix, step.idx, link);
   }
 
-  function getLink({ kind }: Step): Link {
-    if (kind === 'pause' || !last) return 'pause';
-    if (kind !== 'jump') return 'continuous';
+  function getLink(step: Step): Link {
+    if (!last) return 'pause';
+    if (freezeStart !== last && isFreezeRidden(freezeStart, last, step))
+      return 'unfreeze';
+    if (step.kind === 'pause') return 'pause';
+    if (step.kind !== 'jump') return 'continuous';
     return isLongRun(segmentFixCount, last.fix.t - segmentStartT)
       ? 'jump'
       : 'restart';
   }
 
   function acceptCandidates() {
-    for (const step of candidates) acceptStep(step, getLink(step));
+    candidates.forEach(acceptStep);
     candidates = [];
   }
 
@@ -111,13 +101,31 @@ export function createFixFilter(
     );
   }
 
+  /** Drops or accepts the suspects after `from` in the light of `fix`. Returns false if `fix` joins them instead. */
+  function resolveSuspects(from: Step, fix: Fix, idx: number): boolean {
+    const exit = createStep(suspects[suspects.length - 1], fix, idx);
+    if (!isSpike(from, suspects, exit)) {
+      if (
+        exit.kind === 'ridden' &&
+        suspects.length < MAX_SUSPECT_COUNT &&
+        fix.t - suspects[0].fix.t < MAX_SUSPECT_MS
+      ) {
+        suspects.push(exit);
+        return false;
+      }
+      suspects.forEach(acceptStep);
+    }
+    suspects = [];
+    return true;
+  }
+
   function isRepeated(fix: Fix, lastT: number): boolean {
     if (fix.t > lastT) return false;
     const match = acceptedFixes[timeBisector.left(acceptedFixes, fix.t)];
-    return match?.t === fix.t && match.lat === fix.lat && match.lon === fix.lon;
+    return match?.t === fix.t && isSamePosition(match, fix);
   }
 
-  /** Ends the segment. No later fix can contradict a final stop; other candidates are outliers. */
+  /** Ends the segment. No later fix can contradict a final stop; suspects and other candidates are outliers. */
   function flush() {
     const [first] = candidates;
     if (
@@ -127,6 +135,7 @@ export function createFixFilter(
     )
       acceptCandidates();
     candidates = [];
+    suspects = [];
     last = null;
   }
 
@@ -135,23 +144,20 @@ export function createFixFilter(
     if (fix.isAfterPause) flush();
     if (!isValidFix(fix)) return;
     if (!last) {
-      acceptStep(
-        { fix, idx, kind: 'pause', speedMps: 0, recentSpeedMps: null },
-        'pause',
-      );
+      acceptStep(createFirstStep(fix, idx));
       return;
     }
-    const newest =
-      candidates.length > 0 ? candidates[candidates.length - 1] : last;
+    const newest = candidates.at(-1) ?? suspects.at(-1) ?? last;
     if (
       fix.t === newest.fix.t ||
       isPositionFrozen(newest.fix, fix) ||
       isRepeated(fix, last.fix.t)
     )
       return;
+    if (suspects.length > 0 && !resolveSuspects(last, fix, idx)) return;
 
     const step = createStep(last, fix, idx);
-    if (newest !== last) {
+    if (candidates.length > 0) {
       const candidate = createStep(newest, fix, idx);
       // Later fixes do not make the signal gap before the candidates any more plausible.
       const isAfterGap =
@@ -167,8 +173,9 @@ export function createFixFilter(
       }
       candidates = [];
     }
-    if (step.kind === 'ridden') acceptStep(step, 'continuous');
-    else candidates.push(step);
+    if (step.kind !== 'ridden') candidates.push(step);
+    else if (isSuspect(last, step)) suspects.push(step);
+    else acceptStep(step);
   }
 
   return { addFix, flush };

@@ -31,6 +31,10 @@ export function getMetresPerDegree(lat: number): LatLon {
   };
 }
 
+export function isSamePosition(a: LatLon, b: LatLon): boolean {
+  return a.lat === b.lat && a.lon === b.lon;
+}
+
 /** The position alone, without the other fields of a fix or a route point. */
 export function getLatLon({ lat, lon }: LatLon): LatLon {
   return { lat, lon };

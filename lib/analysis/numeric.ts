@@ -40,6 +40,28 @@ export function createInterpolator(
   };
 }
 
+/**
+ * Exact area under the linear interpolation of `ys`, from `xs[0]` to an `x` within the strictly
+ * increasing `xs`, of which there are at least two. It resumes from the previous query.
+ */
+export function createIntegrator(
+  xs: ArrayLike<number>,
+  ys: ArrayLike<number>,
+): (x: number) => number {
+  const getTrapezoidArea = (start: number) =>
+    ((ys[start] + ys[start + 1]) / 2) * (xs[start + 1] - xs[start]);
+  let index = 0;
+  let area = 0;
+  return (x) => {
+    while (index < xs.length - 2 && xs[index + 1] <= x)
+      area += getTrapezoidArea(index++);
+    while (index > 0 && xs[index] > x) area -= getTrapezoidArea(--index);
+    const offset = x - xs[index];
+    const slope = (ys[index + 1] - ys[index]) / (xs[index + 1] - xs[index]);
+    return area + offset * (ys[index] + (slope * offset) / 2);
+  };
+}
+
 /** The change of `ys` between two values of `xs`, for a window that slides along them. */
 export function createWindowDelta(
   xs: ArrayLike<number>,

@@ -1,9 +1,18 @@
 import { pairs } from 'd3-array';
 
 import { findDeparture } from '@/lib/analysis/departure';
-import { getDistanceM } from '@/lib/analysis/geometry';
+import { getDistanceM, isSamePosition } from '@/lib/analysis/geometry';
+import {
+  getDefaultJitterM,
+  getMinChordM,
+  measureJitterM,
+} from '@/lib/analysis/jitter';
 import { clamp } from '@/lib/analysis/numeric';
-import { getIntervalSpeedMps, measureSpeed } from '@/lib/analysis/speedometer';
+import {
+  getIntervalSpeedMps,
+  getMeanSpeedMps,
+  measureSpeed,
+} from '@/lib/analysis/speedometer';
 import {
   AUTO_PAUSE_SPEED_MPS,
   MAX_SPEED_MPS,
@@ -15,13 +24,6 @@ import type { Fix } from '@/types/track';
 export const AUTO_PAUSE_DELAY_S = 5;
 
 const STANDSTILL_SPEED_MPS = 0.3;
-const CHORD_PER_ACCURACY = 2;
-const MIN_CHORD_M = 3;
-const MAX_CHORD_M = 40;
-
-/** Distance is summed over chords well above the position error, since noise lengthens short ones. */
-const getMinChordM = (fix: Fix) =>
-  clamp(CHORD_PER_ACCURACY * (fix.accuracyM ?? 0), MIN_CHORD_M, MAX_CHORD_M);
 
 /**
  * Streaming accumulation of distance, clocks and speed. While the rider is stationary, points add no
@@ -35,6 +37,8 @@ export function createOdometer() {
   let chordStartM = 0;
   let autoPauseAtS = AUTO_PAUSE_DELAY_S;
   let last: TrackPoint | null = null;
+  /** The first of the latest points that share one position. */
+  let freezeStart: TrackPoint;
 
   function startChord(fix: Fix, distanceM: number) {
     chordStart = fix;
@@ -63,7 +67,7 @@ export function createOdometer() {
     const chordM = getDistanceM(chordStart, point.fix);
     point.distanceM = Math.max(previous.distanceM, chordStartM + chordM);
     point.isUnderway = true;
-    if (chordM >= getMinChordM(point.fix))
+    if (chordM >= getMinChordM(point))
       startChord(point.fix, chordStartM + chordM);
     addMovingTime(previous, point, getIntervalSpeedMps(previous, point));
   }
@@ -75,6 +79,8 @@ export function createOdometer() {
   }
 
   function continueSegment(previous: TrackPoint, point: TrackPoint) {
+    point.stepSpeedMps = getMeanSpeedMps(previous, point);
+    point.jitterM = measureJitterM(previous, point);
     measureSpeed(speedWindow, point);
     const speedMps = getIntervalSpeedMps(previous, point);
     if (
@@ -100,7 +106,11 @@ export function createOdometer() {
   }
 
   function startSegment(previous: TrackPoint | null, point: TrackPoint) {
-    if (previous && point.link !== 'pause') {
+    if (point.link === 'unfreeze') {
+      point.speedMps = getMeanSpeedMps(freezeStart, point);
+      point.distanceM += getDistanceM(freezeStart.fix, point.fix);
+      addMovingTime(freezeStart, point, point.speedMps);
+    } else if (previous && point.link !== 'pause') {
       // The displacement across a jump is false, so the last speed stands in for it.
       point.speedMps = previous.isUnderway ? previous.speedMps : 0;
       point.distanceM += point.speedMps * (point.elapsedS - previous.elapsedS);
@@ -125,11 +135,15 @@ export function createOdometer() {
       distanceM: last?.distanceM ?? 0,
       movingDistanceM: last?.movingDistanceM ?? 0,
       speedMps: 0,
+      stepSpeedMps: 0,
       isSpeedReported: false,
+      jitterM: getDefaultJitterM(fix),
       isUnderway: false,
     };
     if (last && link === 'continuous') continueSegment(last, point);
     else startSegment(last, point);
+    if (!last || link === 'pause' || !isSamePosition(last.fix, fix))
+      freezeStart = point;
     last = point;
     return point;
   }

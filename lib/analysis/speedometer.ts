@@ -41,7 +41,7 @@ export function measureSpeed(speedWindow: TrackPoint[], point: TrackPoint) {
     point.elapsedS - SPEED_WINDOW_S - Math.max(0, accuracyM - GOOD_ACCURACY_M),
   );
   const windowMps = getMeanSpeedMps(speedWindow[0], point);
-  const stepMps = getMeanSpeedMps(speedWindow[speedWindow.length - 1], point);
+  const stepMps = point.stepSpeedMps;
   const reportedMps = point.fix.speedMps;
   speedWindow.push(point);
 

@@ -3,11 +3,12 @@ import type { Fix } from '@/types/track';
 /**
  * How a point follows the previous one.
  * - `continuous`: the time and the displacement are both real.
+ * - `unfreeze`: continuous with the first of the preceding points at one position. The others were stale.
  * - `jump`: the time is real, but the receiver corrected its position.
  * - `restart`: a jump which shows that the positions since the last pause were wrong.
  * - `pause`: neither counts. The first point has this link too.
  */
-export type Link = 'continuous' | 'jump' | 'restart' | 'pause';
+export type Link = 'continuous' | 'unfreeze' | 'jump' | 'restart' | 'pause';
 
 /** A fix that passed the filter, with the ride's running totals at that fix. */
 export interface TrackPoint {
@@ -22,7 +23,11 @@ export interface TrackPoint {
   movingDistanceM: number;
   /** The speed measured at this fix, which is drift unless `isUnderway`. */
   speedMps: number;
+  /** The speed from the previous point by positions, or 0 unless `link` is continuous. */
+  stepSpeedMps: number;
   /** Whether `speedMps` came from the receiver and not from the positions. */
   isSpeedReported: boolean;
+  /** Running mean of the position noise in one step, which the reported accuracy says little about. */
+  jitterM: number;
   isUnderway: boolean;
 }

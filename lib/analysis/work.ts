@@ -1,6 +1,8 @@
 import { mean } from 'd3-array';
 
 import type { CleanTrack } from '@/lib/analysis/cleanTrack';
+import { limitDescentWorkJ } from '@/lib/analysis/descentPower';
+import { GRADE_WINDOW_M } from '@/lib/analysis/elevation';
 import {
   accumulateRows,
   createWindowDelta,
@@ -64,7 +66,7 @@ function measureWorkJ(
 }
 
 function estimateWorkJ(
-  { clockS, elapsedS, movingS, distanceM, grade }: CleanTrack,
+  { clockS, elapsedS, movingS, distanceM, riseM, grade }: CleanTrack,
   model: PowerModel,
 ): Float64Array {
   const getDistanceDeltaM = createWindowDelta(elapsedS, distanceM);
@@ -78,18 +80,19 @@ function estimateWorkJ(
   const signedWorkJ = accumulateRows(movingS.length, (row) => {
     const intervalS = elapsedS[row] - elapsedS[row - 1];
     if (intervalS === 0) return 0;
+    const lengthM = distanceM[row] - distanceM[row - 1];
+    // The grades at the ends of a long interval say little about the road between them.
+    const meanGrade =
+      lengthM > GRADE_WINDOW_M
+        ? (riseM[row] - riseM[row - 1]) / lengthM
+        : (grade[row - 1] + grade[row]) / 2;
     const speedMps =
       intervalS > SPEED_RADIUS_S
-        ? (distanceM[row] - distanceM[row - 1]) / intervalS
+        ? lengthM / intervalS
         : (speedsMps[row - 1] + speedsMps[row]) / 2;
     const accelerationMps2 = (speedsMps[row] - speedsMps[row - 1]) / intervalS;
     return (
-      computePowerW(
-        model,
-        speedMps,
-        (grade[row - 1] + grade[row]) / 2,
-        accelerationMps2,
-      ) *
+      computePowerW(model, speedMps, meanGrade, accelerationMps2) *
       (movingS[row] - movingS[row - 1])
     );
   });
@@ -117,15 +120,14 @@ export function computeWork(
 ): Work {
   const measuredJ = measureWorkJ(track, fixes);
   if (measuredJ) return { powerSource: 'measured', workJ: measuredJ };
+  if (riderWeightKg === null) return { powerSource: 'estimated', workJ: null };
+  const model = {
+    ...BIKE_PROFILES[bikeType],
+    massKg: riderWeightKg + bikeWeightKg,
+  };
   return {
     powerSource: 'estimated',
-    workJ:
-      riderWeightKg === null
-        ? null
-        : estimateWorkJ(track, {
-            ...BIKE_PROFILES[bikeType],
-            massKg: riderWeightKg + bikeWeightKg,
-          }),
+    workJ: limitDescentWorkJ(track, estimateWorkJ(track, model)),
   };
 }
 

@@ -1,6 +1,7 @@
 import {
   buildTrack,
   createLeg,
+  downsampleFixes,
   insertGap,
   insertPause,
   NOISE,
@@ -11,7 +12,7 @@ import {
   expectNear,
 } from '@/__tests__/unit/analysis/testSupport';
 import { offsetPosition } from '@/dev/routes/offsetPosition';
-import { getDistanceM } from '@/lib/analysis/geometry';
+import { getDistanceM, getLatLon } from '@/lib/analysis/geometry';
 
 const HOUR_MS = 3_600_000;
 const YEAR_MS = 365 * 24 * HOUR_MS;
@@ -24,12 +25,48 @@ describe('a flat 4 km at 8 m/s', () => {
     patchFixes(fixes, startIdx, endIdx, (fix) =>
       offsetPosition(fix, 0, northM),
     );
+  const freezePosition = (speedMps) =>
+    patchRide(161, 200, { ...getLatLon(fixes[160]), speedMps });
   const shiftClock = (startIdx, endIdx, offsetMs) =>
     patchFixes(fixes, startIdx, endIdx, ({ t }) => ({ t: t + offsetMs }));
 
   test.each([
     ['no fault', fixes],
     ['a 40 m spike', moveNorth(100, 101, 40)],
+    [
+      'a 35 m spike with poor accuracy',
+      patchFixes(moveNorth(100, 101, 35), 100, 101, () => ({ accuracyM: 29 })),
+    ],
+    [
+      'a 25 m spike with a false speed',
+      patchFixes(moveNorth(100, 101, 25), 100, 101, () => ({ speedMps: 31 })),
+    ],
+    [
+      'a 100 m spike in fixes 5 s apart',
+      downsampleFixes(moveNorth(100, 101, 100), 5),
+    ],
+    [
+      'a spike of two fixes 5 s apart',
+      downsampleFixes(moveNorth(100, 106, 100), 5),
+    ],
+    [
+      'a 300 m spike in fixes 10 s apart',
+      downsampleFixes(moveNorth(100, 101, 300), 10),
+    ],
+    [
+      'a spike at the end of a signal gap',
+      insertGap(moveNorth(200, 201, 250), 160, 200),
+    ],
+    [
+      'an inaccurate fix behind the end of a signal gap',
+      insertGap(
+        patchFixes(moveNorth(200, 201, -150), 200, 201, () => ({
+          accuracyM: 28,
+        })),
+        160,
+        200,
+      ),
+    ],
     ['a 10 s spike of 200 m', moveNorth(100, 110, 200)],
     ['a spike as the first fixes', moveNorth(0, 3, 2000)],
     ['a spike just after the first fix', moveNorth(1, 7, 2000)],
@@ -43,6 +80,8 @@ describe('a flat 4 km at 8 m/s', () => {
       'a frozen position',
       patchRide(220, 250, { lat: fixes[220].lat, lon: fixes[220].lon }),
     ],
+    ['a frozen position with speed 0', freezePosition(0)],
+    ['a frozen position with no speed', freezePosition(null)],
     ['no speed', patchRide(0, 501, { speedMps: null })],
     ['speed 0 while riding', patchRide(100, 160, { speedMps: 0 })],
     ['speed stuck at 0.1 m/s', patchRide(100, 160, { speedMps: 0.1 })],
@@ -53,7 +92,7 @@ describe('a flat 4 km at 8 m/s', () => {
       'an altitude step',
       patchFixes(fixes, 250, 501, ({ altM }) => ({ altM: altM + 48 })),
     ],
-    ['a fix every 20 s', fixes.filter((_, idx) => idx % 20 === 0)],
+    ['a fix every 20 s', downsampleFixes(fixes, 20)],
     ['a 40 s signal gap', insertGap(fixes, 160, 200)],
     ['a repeated batch', [...fixes.slice(0, 200), ...fixes.slice(160)]],
     ['every fix twice', [...fixes, ...fixes]],
@@ -151,6 +190,42 @@ describe('a 10-minute stop', () => {
     expect(summary.elevGainM).toBeLessThan(8);
     expect(route).toHaveLength(1);
   });
+});
+
+describe.each([1, 2, 3])('with seed %d', (seed) => {
+  test.each([
+    ['no speed and an optimistic accuracy', 6, () => ({ speedMps: null })],
+    ['a noisy speed', 15, () => ({})],
+  ])(
+    'a 30-minute indoor stop with %s adds little',
+    (_, accuracyM, getChanges) => {
+      const noise = {
+        ...NOISE.good,
+        positionDriftM: 8,
+        speedMps: 0.7,
+        accuracyM,
+      };
+      const fixes = buildTrack([createLeg(1800, 0)], { noise, seed });
+      const { summary } = computeReport(
+        patchFixes(fixes, 0, fixes.length, getChanges),
+      );
+      expect(summary.distanceM).toBeLessThan(50);
+      expect(summary.movingTimeS).toBeLessThan(60);
+    },
+  );
+
+  test.each([10, 20])(
+    'hairpins keep their length at an accuracy of %d m',
+    (accuracyM) => {
+      const fixes = buildTrack([createLeg(900, 4, 7)], {
+        noise: { ...NOISE.good, accuracyM },
+        seed,
+        getHeading: (distanceM) =>
+          1.5 * Math.tanh(6 * Math.sin(distanceM / 80)),
+      });
+      expectNear(computeReport(fixes).summary.distanceM, 3600, 50);
+    },
+  );
 });
 
 describe('a stretch without fixes', () => {

@@ -24,6 +24,42 @@ test('computePowerW sums rolling, climbing, accelerating and drag', () => {
 
 describe('estimated power', () => {
   test.each([
+    ['a steady climb', createLeg(240, 4, 6)],
+    ['level road between two climbs', createLeg(240, 4)],
+  ])('is not changed by a signal gap on %s', (_, gapLeg) => {
+    const climb = createLeg(200, 4, 6);
+    const fixes = buildTrack([climb, gapLeg, climb], { getHeading: () => 0 });
+    expectNear(
+      computeReport(insertGap(fixes, 200, 440)).summary.avgPowerW,
+      computeReport(fixes).summary.avgPowerW,
+      4,
+    );
+  });
+
+  test('is limited on a fast descent by the rest of the ride', () => {
+    const { bestEfforts } = computeReport(
+      buildTrack([createLeg(400, 20, -4), createLeg(1200, 8)]),
+    );
+    expect(bestEfforts).toHaveLength(3);
+    expectNear(bestEfforts[0].avgPowerW, 1.3 * 133, 5);
+  });
+
+  test.each([
+    [14, 0],
+    [12, -1],
+  ])('is not limited at %d m/s on a grade of %d %%', (speedMps, gradePct) => {
+    const { bestEfforts } = computeReport(
+      buildTrack([createLeg(200, speedMps, gradePct), createLeg(1200, 8)]),
+    );
+    const model = { ...BIKE_PROFILES.road, massKg: 79 };
+    expectNear(
+      bestEfforts[0].avgPowerW,
+      computePowerW(model, speedMps, gradePct / 100, 0),
+      2,
+    );
+  });
+
+  test.each([
     [8, 0, 133.3],
     [4, 6, 220.4],
     [12, -8, 0],
