@@ -5,6 +5,7 @@ import { createCleanTrack, getTrackTotals } from '@/lib/analysis/cleanTrack';
 import { detectClimbs } from '@/lib/analysis/climbs';
 import { divideOrZero, getTotal } from '@/lib/analysis/numeric';
 import { createRoute } from '@/lib/analysis/route';
+import { computeSensorReport } from '@/lib/analysis/sensorReport';
 import { applyMedianFilter, createSeries } from '@/lib/analysis/series';
 import { computeSplits } from '@/lib/analysis/splits';
 import { SPLIT_LENGTH_M } from '@/lib/analysis/units';
@@ -57,5 +58,7 @@ export function computeRideReport(
     elevationSeries: track.hasElevation
       ? createSeries(track.distanceM, track.altitudeM)
       : null,
+    heartRate: computeSensorReport(track, 'hr'),
+    cadence: computeSensorReport(track, 'cadence'),
   };
 }
