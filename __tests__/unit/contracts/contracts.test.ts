@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getStartDeadline } from '@/functions/src/startDeadline';
 import { decodeCourse, encodeCourse } from '@/lib/contracts/courseCodec';
