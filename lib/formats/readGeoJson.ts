@@ -1,4 +1,5 @@
-import { z } from 'zod';
+// The classic build probes eval, which the web pages' CSP forbids.
+import * as z from 'zod/mini';
 
 import { RideFileError } from '@/lib/formats/RideFileError';
 import {
@@ -11,15 +12,17 @@ const MAX_NESTING_DEPTH = 8;
 
 const objectSchema = z.object({
   type: z.string(),
-  properties: z.object({ name: z.string().trim() }).nullish().catch(null),
-  features: z.array(z.unknown()).optional(),
-  geometries: z.array(z.unknown()).optional(),
-  geometry: z.unknown().optional(),
-  coordinates: z.unknown().optional(),
+  properties: z.catch(z.nullish(z.object({ name: z.string() })), null),
+  features: z.optional(z.array(z.unknown())),
+  geometries: z.optional(z.array(z.unknown())),
+  geometry: z.optional(z.unknown()),
+  coordinates: z.optional(z.unknown()),
 });
 
 const linesSchema = z.array(
-  z.array(z.tuple([z.number(), z.number(), z.number().nullish()], z.unknown())),
+  z.array(
+    z.tuple([z.number(), z.number(), z.nullish(z.number())], z.unknown()),
+  ),
 );
 
 function readLines(coordinates: unknown, name: string | null): FileTrack[] {
@@ -47,7 +50,7 @@ function findTracks(
   if (!value || depth > MAX_NESTING_DEPTH) return [];
   const { type, properties, features, geometries, geometry, coordinates } =
     objectSchema.parse(value);
-  const name = properties?.name || parentName;
+  const name = properties?.name.trim() || parentName;
   if (type === 'LineString') return readLines([coordinates], name);
   if (type === 'MultiLineString') return readLines(coordinates, name);
   return (features ?? geometries ?? [geometry]).flatMap((child) =>
@@ -66,9 +69,9 @@ export function readGeoJson(text: string): TrackFile {
     if (error instanceof SyntaxError)
       throw new RideFileError(
         'malformedGeoJson',
-        `The file is not valid JSON: ${error.message}`,
+        `The file is not valid JSON: ${error.message.replace(/\s+/g, ' ')}`,
       );
-    if (error instanceof z.ZodError) {
+    if (error instanceof z.core.$ZodError) {
       throw new RideFileError(
         'malformedGeoJson',
         'The file is not valid GeoJSON. Each object needs a "type", and each position a longitude and a latitude as numbers.',

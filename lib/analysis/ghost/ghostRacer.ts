@@ -3,6 +3,11 @@ import { least } from 'd3-array';
 import { type CleanTrack, createCleanTrack } from '@/lib/analysis/cleanTrack';
 import { GHOST_RADIUS_M } from '@/lib/analysis/ghost/overlap';
 import {
+  computeGapS,
+  createSharedPoint,
+  type SharedPoint,
+} from '@/lib/analysis/ghost/sharedPoint';
+import {
   type Hypothesis,
   POSITION_NOISE_M,
   START_AREA_M,
@@ -12,7 +17,7 @@ import {
   createLineFollower,
   type FollowerState,
 } from '@/lib/analysis/matching/lineFollower';
-import { createPolyline, getValueAt } from '@/lib/analysis/matching/polyline';
+import { createPolyline } from '@/lib/analysis/matching/polyline';
 import { clamp } from '@/lib/analysis/numeric';
 import type { TrackPoint } from '@/lib/analysis/trackPoint';
 import type { GhostGap } from '@/types/ghost';
@@ -21,17 +26,6 @@ import type { Fix } from '@/types/track';
 /** A rider who has gone this far back along the ghost's line is riding it in the other direction. */
 const MIN_REVERSAL_M = 30;
 const MAX_REVERSAL_M = 50;
-const START_SPEED_MPS = 6;
-
-/** Both clocks at a point that the rides share. */
-export interface SharedPoint {
-  elapsedS: number;
-  /** If negative, it counts back from `ghostLapS`. */
-  ghostS: number;
-  /** When the ghost was back at its start, for a rider who joins the last part of its loop. Otherwise 0. */
-  ghostLapS: number;
-  offsetM: number;
-}
 
 export interface RaceSample {
   point: TrackPoint;
@@ -43,34 +37,6 @@ export interface RaceSample {
 export interface GhostRacer {
   addFix(fix: Fix): void;
   getGap(): GhostGap;
-}
-
-function createSharedPoint(
-  ghost: CleanTrack,
-  { elapsedS }: TrackPoint,
-  { distanceM, lineDistanceM, offsetM }: Hypothesis,
-): SharedPoint {
-  const getArrivalS = (ghostDistanceM: number) =>
-    getValueAt(ghost.distanceM, ghost.elapsedS, ghostDistanceM);
-  // The ghost crosses its start at a nominal speed, so that noise does not decide whether a wait there counts.
-  if (Math.abs(distanceM) <= POSITION_NOISE_M)
-    return {
-      elapsedS,
-      ghostS: distanceM / START_SPEED_MPS,
-      ghostLapS: 0,
-      offsetM,
-    };
-  const ghostLapS =
-    distanceM < 0
-      ? getArrivalS(lineDistanceM - distanceM - POSITION_NOISE_M) +
-        POSITION_NOISE_M / START_SPEED_MPS
-      : 0;
-  return {
-    elapsedS,
-    ghostS: getArrivalS(lineDistanceM) - ghostLapS,
-    ghostLapS,
-    offsetM,
-  };
 }
 
 /** Movement along the line, which a change between the two readings of a loop's last part is not. */
@@ -121,10 +87,7 @@ export function createTrackRacer(
         ? MAX_REVERSAL_M
         : clamp(reversalM - advanceM, 0, MAX_REVERSAL_M);
     if (reversalM > MIN_REVERSAL_M) return null;
-    const gapS =
-      shared.elapsedS -
-      start.elapsedS -
-      Math.max(0, shared.ghostS - start.ghostS);
+    const gapS = computeGapS(start, shared);
     onSample?.({ point, gapS, start });
     return gapS;
   }

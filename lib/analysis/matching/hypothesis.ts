@@ -4,6 +4,7 @@ import { clamp } from '@/lib/analysis/numeric';
 // Costs accrue by distance, so they do not depend on the fix rate. A metre ridden along the line
 // costs 0, across it 0.5, and against it 1.
 export const UNMATCHED_COST_PER_M = 1.4;
+const DETOUR_COST_PER_M = 0.5;
 const MAX_OFFSET_COST_PER_M = 1.3;
 /** Smaller offsets are position noise, which must not favour one lap or leg over another. */
 export const POSITION_NOISE_M = 15;
@@ -13,6 +14,8 @@ const MAX_EVIDENCE_M = 50;
 const MISMATCH_SCALE_M = 300;
 /** A skip along the line is more likely where the rider was not observed on it. */
 const UNOBSERVED_COST_FACTOR = 0.5;
+/** Even a plausible return to the line needs more evidence than a crossing gives. */
+const REJOIN_COST_FACTOR = 0.3;
 
 export const START_AREA_M = 300;
 /** The longest ride along the line that can still be the way to its start. */
@@ -33,6 +36,8 @@ export interface Hypothesis extends Candidate {
   joinDistanceM: number;
   /** Net distance ridden along the line since then, without skipped parts. */
   coveredM: number;
+  /** `coveredM` at the latest skip. */
+  coveredAtSkipM: number;
 }
 
 export interface Step {
@@ -46,43 +51,24 @@ export interface Step {
 const getMismatchCost = (mismatchM: number) =>
   (MISMATCH_SCALE_M / 2) * Math.log1p(Math.abs(mismatchM) / MISMATCH_SCALE_M);
 
-function createHypothesis(
-  { distanceM, lineDistanceM, offsetM }: Candidate,
-  cost: number,
-  joinDistanceM: number,
-  coveredM: number,
-  unmatchedM = 0,
-): Hypothesis {
+/** The rider first meets the line at `candidate`, which is the more likely the nearer it is to the start. */
+export function joinLine(candidate: Candidate, baseCost = 0): Hypothesis {
   return {
-    distanceM,
-    lineDistanceM,
-    offsetM,
-    cost,
-    unmatchedM,
-    joinDistanceM,
-    coveredM,
+    ...candidate,
+    cost: baseCost + getMismatchCost(candidate.distanceM),
+    unmatchedM: 0,
+    joinDistanceM: candidate.distanceM,
+    coveredM: 0,
+    coveredAtSkipM: 0,
   };
 }
 
-/** The rider first meets the line at `candidate`, which is the more likely the nearer it is to the start. */
-export function joinLine(candidate: Candidate, baseCost = 0): Hypothesis {
-  const { distanceM } = candidate;
-  return createHypothesis(
-    candidate,
-    baseCost + getMismatchCost(distanceM),
-    distanceM,
-    0,
-  );
-}
-
 export function leaveLine(from: Hypothesis, { lengthM }: Step): Hypothesis {
-  return createHypothesis(
-    from,
-    from.cost + UNMATCHED_COST_PER_M * lengthM,
-    from.joinDistanceM,
-    from.coveredM,
-    from.unmatchedM + lengthM,
-  );
+  return {
+    ...from,
+    cost: from.cost + UNMATCHED_COST_PER_M * lengthM,
+    unmatchedM: from.unmatchedM + lengthM,
+  };
 }
 
 /** A rider who reaches the start, having skipped far more of the line than ridden, was on the way to it. */
@@ -91,11 +77,33 @@ const isArrivalAtStart = (from: Hypothesis, to: Candidate) =>
   from.joinDistanceM > START_AREA_M &&
   from.coveredM < Math.min(from.joinDistanceM / 2, MAX_APPROACH_M);
 
-export function followLine(
+function getTransitionCost(
   from: Hypothesis,
   to: Candidate,
   { lengthM, isObserved }: Step,
+): number {
+  const advanceM = to.distanceM - from.distanceM;
+  const isRejoining = from.unmatchedM > 0;
+  // A detour explains any advance up to its own length.
+  const expectedM = isRejoining
+    ? clamp(advanceM, 0, from.unmatchedM + lengthM)
+    : lengthM;
+  // A skip backwards is charged twice, unless it leads back to the start.
+  const backwardSkipM =
+    to.distanceM >= 0 ? Math.max(0, -advanceM - MAX_EVIDENCE_M) : 0;
+  return Math.max(
+    (getMismatchCost(advanceM - expectedM) + getMismatchCost(backwardSkipM)) *
+      (isObserved ? 1 : UNOBSERVED_COST_FACTOR),
+    isRejoining ? REJOIN_COST_FACTOR * getMismatchCost(advanceM) : 0,
+  );
+}
+
+export function followLine(
+  from: Hypothesis,
+  to: Candidate,
+  step: Step,
 ): Hypothesis {
+  const { lengthM } = step;
   const baseCost =
     from.cost +
     MAX_OFFSET_COST_PER_M *
@@ -105,20 +113,24 @@ export function followLine(
     return joinLine(to, baseCost - getMismatchCost(from.joinDistanceM));
 
   const advanceM = to.distanceM - from.distanceM;
-  // A detour explains any advance up to its own length.
-  const expectedM =
-    from.unmatchedM > 0
-      ? clamp(advanceM, 0, from.unmatchedM + lengthM)
-      : lengthM;
-  // A skip backwards is charged twice, unless it leads back to the start.
-  const backwardSkipM =
-    to.distanceM >= 0 ? Math.max(0, -advanceM - MAX_EVIDENCE_M) : 0;
-  const transitionCost =
-    getMismatchCost(advanceM - expectedM) + getMismatchCost(backwardSkipM);
-  return createHypothesis(
-    to,
-    baseCost + transitionCost * (isObserved ? 1 : UNOBSERVED_COST_FACTOR),
-    from.joinDistanceM,
-    Math.max(0, from.coveredM + clamp(advanceM, -lengthM, lengthM)),
+  const coveredM = Math.max(
+    0,
+    from.coveredM + clamp(advanceM, -lengthM, lengthM),
   );
+  // Riding against a part that the rider skipped is a detour over it, not a way back.
+  const isDetour = advanceM < 0 && coveredM < from.coveredAtSkipM;
+  const isSkip = Math.abs(advanceM) > lengthM + MISMATCH_SCALE_M;
+  return {
+    distanceM: to.distanceM,
+    lineDistanceM: to.lineDistanceM,
+    offsetM: to.offsetM,
+    cost:
+      baseCost +
+      getTransitionCost(from, to, step) +
+      (isDetour ? DETOUR_COST_PER_M * Math.min(-advanceM, lengthM) : 0),
+    unmatchedM: 0,
+    joinDistanceM: from.joinDistanceM,
+    coveredM,
+    coveredAtSkipM: isSkip ? coveredM : from.coveredAtSkipM,
+  };
 }

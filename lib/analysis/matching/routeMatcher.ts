@@ -154,6 +154,8 @@ export function createRouteMatcher(line: Polyline, radiusM: number) {
     const match = least(matched, getCost);
     const isMatched =
       !!match &&
+      Math.abs(match.distanceM - beam[0].distanceM) <=
+        knownStep.lengthM + radiusM &&
       match.cost <=
         beam[0].cost +
           UNMATCHED_COST_PER_M * (knownStep.lengthM + radiusM / 10);
