@@ -24,7 +24,7 @@ export const createLocation = (elapsedS, coords = {}) => ({
 export const createFix = (elapsedS) => toFix(createLocation(elapsedS));
 
 /** A real in-memory SQLite database that outlives each app process launched over it. */
-export async function createTestPhone() {
+export async function createTestPhone({ backend = null } = {}) {
   const connection = await openNodeConnection();
   let processId = 0;
 
@@ -48,6 +48,7 @@ export async function createTestPhone() {
         return method(sql, parameters);
       };
       const { services, clock, location } = createNodeServices({
+        backend,
         openConnection: async () => ({
           executeScript: wrapMethod(connection.executeScript),
           executeQuery: wrapMethod(connection.executeQuery),

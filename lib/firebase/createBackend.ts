@@ -1,6 +1,6 @@
 import { initializeApp, type FirebaseOptions } from 'firebase/app';
 import { initializeAuth, type Persistence } from 'firebase/auth';
-import { getFirestore } from 'firebase/firestore/lite';
+import { getFirestore, setLogLevel } from 'firebase/firestore/lite';
 import { getFunctions } from 'firebase/functions';
 
 import type { Backend, FirebaseClients } from '@/types/services';
@@ -22,6 +22,8 @@ export function createBackend(settings: BackendSettings): Backend {
     siteUrl: settings.siteUrl,
     getClients() {
       if (clients) return clients;
+      // The lite client logs an error for each request made offline, and also rejects with it.
+      setLogLevel('silent');
       const app = initializeApp(settings.options, settings.appName);
       clients = {
         auth: initializeAuth(app, { persistence: settings.persistence }),

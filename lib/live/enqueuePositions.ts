@@ -39,7 +39,7 @@ function insertEventRide(
       startedAt,
       state: 'starting',
       resumeDistanceM,
-      notifiedDistanceM: resumeDistanceM ?? 0,
+      notifiedDistanceM: 0,
     })
     .returning()
     .get();

@@ -48,12 +48,7 @@ export const createRevokeStep = (
     });
     return async (tx) => {
       await saveServerEntry(tx, entry);
-      await updateEntry(
-        tx,
-        entryId,
-        { pendingRevokeId: null },
-        eq(eventEntries.pendingRevokeId, requestId),
-      );
+      await updateEntry(tx, entryId, { pendingRevokeId: null });
     };
   },
 });

@@ -187,10 +187,11 @@ export function createEventService(
         });
       }),
 
+    /** A pending revoke keeps its id: under another, a late copy of it would end the new link too. */
     revokeShareKey: (entryId: string) =>
-      changeEntry(entryId, (tx, { entry }) =>
+      changeEntry(entryId, (tx, { entry, pendingRevokeId }) =>
         updateEntry(tx, entryId, {
-          pendingRevokeId: createId(),
+          pendingRevokeId: pendingRevokeId ?? createId(),
           sharedLink: describeLink(entry),
         }),
       ),

@@ -17,8 +17,13 @@ export const findStopsAhead = (
 /** The notifications that are due for a ride, and its `notifiedDistanceM` after them. */
 export function findMilestones(
   event: EventDetails,
-  { notifiedDistanceM, lastPosition, endReason }: EventRideRow,
+  ride: EventRideRow,
 ): { messages: string[]; notifiedDistanceM: number } {
+  const { lastPosition, endReason } = ride;
+  const notifiedDistanceM = Math.max(
+    ride.notifiedDistanceM,
+    ride.resumeDistanceM ?? 0,
+  );
   const reachedDistanceM = Math.max(
     notifiedDistanceM,
     lastPosition?.courseDistanceM ?? 0,

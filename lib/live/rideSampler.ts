@@ -40,6 +40,8 @@ export function createRideSampler() {
     if (!tracker) {
       tracker = createCourseTracker(await selectCourse(tx, event), {
         courseDistanceM,
+        // A continued ride may start from home too.
+        hasReachedCourse: false,
       });
       for (const fix of fixes.splice(0, checkpoint.nextFixIdx))
         tracker.addFix(fix);

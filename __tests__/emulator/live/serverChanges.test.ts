@@ -1,0 +1,132 @@
+import { expectRefusal } from '@/__tests__/helpers/emulatorEvent';
+import {
+  createLiveEvent,
+  createStraightCourse,
+  interceptRiderRequests,
+  joinEvent,
+  startLiveRide,
+  toElapsedS,
+} from '@/__tests__/helpers/livePhone';
+import {
+  deleteEvent,
+  getRoster,
+  releaseBib,
+  updateEvent,
+} from '@/lib/contracts/organiserCalls';
+
+const network = interceptRiderRequests();
+
+it('finds an event by a code as it is typed, and explains a refused claim', async () => {
+  const { event } = await createLiveEvent();
+  const phone = await joinEvent(event);
+  expect(await phone.events.lookUpEvent(` ${event.code.toLowerCase()} `)).toBe(
+    event.code,
+  );
+  await expectRefusal(phone.events.lookUpEvent('000000'), 'event_not_found');
+  await expectRefusal(joinEvent(event, { bib: phone.bib }), 'bib_taken');
+  await expectRefusal(joinEvent(event, { bib: 501 }), 'bib_out_of_range');
+  network.condition = 'offline';
+  await expectRefusal(phone.events.lookUpEvent('000000'), 'unreachable');
+});
+
+it('adopts the entry that the user already has', async () => {
+  const { event } = await createLiveEvent();
+  const { backend, bib, entryId } = await joinEvent(event);
+  const phone = await joinEvent(event, { backend, bib: 499 });
+  expect(await phone.getStatus()).toMatchObject({ id: entryId, bib });
+});
+
+it('counts viewers, and withholds a count that is old', async () => {
+  const { event } = await createLiveEvent();
+  const phone = await startLiveRide(event);
+  await phone.watch();
+  await phone.ride(21, 60);
+  expect((await phone.getStatus()).viewerCount).toBe(1);
+  network.condition = 'offline';
+  await phone.ride(61, 160);
+  expect((await phone.getStatus()).viewerCount).toBeNull();
+});
+
+it('follows a course that the organiser changes during the ride', async () => {
+  const { event, call } = await createLiveEvent();
+  const phone = await startLiveRide(event);
+  await call(updateEvent, { ...event, course: createStraightCourse(10, 400) });
+  await phone.ride(21, 60);
+  await phone.ride(61, 80);
+
+  const { position } = (await phone.watch()).feed;
+  expect(position.courseDistanceM).toBeCloseTo(
+    (toElapsedS(position) - 10) * 8,
+    -1,
+  );
+  expect((await phone.events.getEvent(event.code)).courseVersion).toBe(
+    event.courseVersion + 1,
+  );
+});
+
+it.each([
+  [
+    'a released bib',
+    async (_phone, { call }) =>
+      call(releaseBib, (await call(getRoster)).claims[0]),
+    { state: 'released' },
+  ],
+  [
+    'a deleted event',
+    (_phone, { call }) => call(deleteEvent),
+    { state: 'eventDeleted' },
+  ],
+  [
+    'a lost user',
+    (phone) => phone.backend.getClients().auth.signOut(),
+    { state: 'accessLost' },
+  ],
+  [
+    'a start on another phone',
+    async (phone, { event }) => {
+      const otherPhone = await joinEvent(event, phone);
+      await otherPhone.startEventRide();
+      await otherPhone.flush();
+    },
+    { state: 'active', rides: [{ state: 'superseded' }] },
+  ],
+])(
+  'reports %s, stops uploading and goes on recording',
+  async (_name, changeServer, expectedStatus) => {
+    const testEvent = await createLiveEvent();
+    const phone = await startLiveRide(testEvent.event);
+    await changeServer(phone, testEvent);
+    await phone.ride(21, 40);
+    expect(await phone.getStatus()).toMatchObject(expectedStatus);
+
+    network.requests = [];
+    await phone.ride(41, 99);
+    expect(network.requests).toEqual([]);
+    expect(await phone.countQueued()).toBe(0);
+    expect(await phone.finishAndLoadFixes()).toHaveLength(100);
+  },
+);
+
+it('continues another phone’s progress without repeating its rest stops', async () => {
+  const { event } = await createLiveEvent();
+  const firstPhone = await startLiveRide(event, 115);
+  const phone = await joinEvent(event, firstPhone);
+  phone.setElapsed(120);
+  await phone.startEventRide();
+  await phone.flush();
+  await phone.ride(120, 145);
+
+  const { positions } = await phone.watch();
+  expect(positions).toHaveLength(15);
+  expect(phone.notifier.messages).toHaveLength(1);
+});
+
+it('only records a ride that starts after the event is over', async () => {
+  const testEvent = await createLiveEvent();
+  const phone = await joinEvent(testEvent.event);
+  await testEvent.call(updateEvent, { ...testEvent.event, date: '2020-01-01' });
+  await phone.startEventRide();
+  await phone.ride(0, 30);
+  expect((await phone.getStatus()).rides[0].state).toBe('eventOver');
+  expect((await phone.watch()).positions).toEqual([]);
+});

@@ -1,0 +1,217 @@
+import { pairs, range } from 'd3-array';
+
+import {
+  createLiveEvent,
+  interceptRiderRequests,
+  joinEvent,
+  startLiveRide,
+  toElapsedS,
+  waitUntil,
+} from '@/__tests__/helpers/livePhone';
+import {
+  createFix,
+  createLocation,
+  createTestPhone,
+} from '@/__tests__/helpers/testPhone';
+
+const network = interceptRiderRequests();
+let event;
+
+beforeAll(async () => {
+  ({ event } = await createLiveEvent());
+});
+
+describe('the upload queue', () => {
+  it('sends a position every 10 s, as one history write and one feed write', async () => {
+    const phone = await startLiveRide(event, 25);
+    network.requests = [];
+    await phone.ride(26, 35);
+    expect(network.getWrites()).toEqual(['history', 'feed']);
+
+    const { positions, feed } = await phone.watch();
+    expect(pairs(positions, (a, b) => b.t - a.t)).toEqual([
+      10_000, 10_000, 10_000,
+    ]);
+    expect(feed).toMatchObject({
+      liveState: 'live',
+      positionCount: 4,
+      position: positions[3],
+    });
+    expect(feed.position.lat).toBe(createFix(toElapsedS(feed.position)).lat);
+  });
+
+  it('sends the newest position first after an outage and a kill, then backfills', async () => {
+    const phone = await startLiveRide(event, 25);
+    network.condition = 'offline';
+    await phone.ride(26, 85);
+    phone.launchApp(85);
+    await phone.ride(86, 145);
+    expect((await phone.getStatus()).rides[0].unsentCount).toBe(12);
+
+    Object.assign(network, { condition: 'online', requests: [] });
+    phone.network.setConnected(false);
+    phone.network.setConnected(true);
+    await waitUntil(() => network.getWrites().length === 3);
+    await phone.flush();
+
+    expect(network.getWrites()).toEqual(['feed', 'history', 'feed']);
+    const { positions } = await phone.watch();
+    expect(pairs(positions, (a, b) => b.t - a.t)).toEqual(
+      Array(14).fill(10_000),
+    );
+  });
+
+  it('uploads from a new background process that only receives fixes', async () => {
+    const phone = await startLiveRide(event, 25);
+    phone.launchApp(25);
+    await phone.deliverBatch(
+      45,
+      range(26, 46).map((elapsedS) => createLocation(elapsedS)),
+    );
+    await waitUntil(async () => (await phone.watch()).feed.positionCount === 5);
+    expect(await phone.countQueued()).toBe(0);
+  });
+
+  it('stores fixes while a request hangs, and abandons it when a fix arrives after the timeout', async () => {
+    const phone = await startLiveRide(event, 25);
+    network.condition = 'hung';
+    await phone.deliverEach(range(26, 36));
+    await waitUntil(() => network.hungRequests.length === 1);
+    Object.assign(network, { condition: 'online', requests: [] });
+    await phone.deliverEach(range(36, 56));
+    expect(await phone.queryValue('SELECT count(*) FROM activeFixes')).toBe(56);
+    expect(network.requests).toEqual([]);
+
+    await phone.deliverEach(range(56, 76));
+    await waitUntil(async () => (await phone.countQueued()) === 0);
+    await network.releaseRequests();
+    await phone.flush();
+    expect((await phone.watch()).positions.map(({ index }) => index)).toEqual(
+      range(8),
+    );
+  });
+
+  it('uploads a ride that started and ended with no signal', async () => {
+    const phone = await joinEvent(event);
+    network.condition = 'offline';
+    await phone.startEventRide();
+    await phone.ride(0, 57);
+    const rideId = await phone.recorder.finishRide();
+    phone.launchApp(600);
+    network.condition = 'online';
+    await phone.flush();
+
+    const { feed, positions } = await phone.watch();
+    expect(feed.liveState).toBe('finished');
+    expect(toElapsedS(feed.position)).toBe(57);
+    expect(positions).toHaveLength(7);
+    const { ride } = await phone.rides.getRideWithReport(rideId);
+    expect(ride).toMatchObject({
+      name: event.name,
+      eventEntryId: phone.entryId,
+      fixCount: 58,
+    });
+  });
+
+  it('continues the track and the progress in a second ride', async () => {
+    const phone = await startLiveRide(event, 115);
+    await phone.recorder.finishRide();
+    phone.setElapsed(116);
+    await phone.startEventRide();
+    await phone.ride(116, 140);
+
+    const { feed, positions } = await phone.watch();
+    expect(feed.liveState).toBe('live');
+    expect(positions.map(({ index }) => index)).toEqual(range(16));
+    expect(feed.position.courseDistanceM).toBeCloseTo(
+      toElapsedS(feed.position) * 8,
+      -1,
+    );
+    expect(
+      phone.notifier.messages.filter(({ message }) => message.includes('Mill')),
+    ).toHaveLength(1);
+  });
+});
+
+describe('what is never uploaded', () => {
+  it('a training ride, even along the course of a joined event', async () => {
+    const phone = await joinEvent(event);
+    network.requests = [];
+    await phone.recorder.startRide();
+    await phone.ride(0, 40);
+    await phone.recorder.finishRide();
+    await phone.flush();
+    expect(network.requests).toEqual([]);
+    expect(await phone.countQueued()).toBe(0);
+  });
+
+  it('anything at all, until an event is looked up', async () => {
+    const backend = { siteUrl: 'https://example.com', getClients: jest.fn() };
+    const phone = await createTestPhone({ backend });
+    await phone.recorder.startRide();
+    await phone.deliverEach(range(40));
+    await phone.uploader.flushUploadQueue();
+    await phone.events.listJoinedEvents();
+    expect(backend.getClients).not.toHaveBeenCalled();
+  });
+
+  it('coordinates of a continued ride that has not returned to the course', async () => {
+    const phone = await startLiveRide(event, 45);
+    await phone.recorder.finishRide();
+    phone.setElapsed(100);
+    await phone.startEventRide();
+    // About 800 m east of the course.
+    await phone.ride(100, 130, { longitude: 6.01 });
+
+    const { positions } = await phone.watch();
+    const laterPositions = positions.filter(
+      (position) => toElapsedS(position) >= 100,
+    );
+    expect(new Set(laterPositions.map(({ lat }) => lat))).toEqual(
+      new Set([null]),
+    );
+  });
+
+  it('coordinates during a pause', async () => {
+    const phone = await startLiveRide(event, 25);
+    await phone.recorder.pauseRide();
+    await phone.ride(26, 60);
+    await phone.recorder.resumeRide();
+    await phone.ride(61, 70);
+
+    const { positions } = await phone.watch();
+    const paused = positions.filter(
+      (position) => toElapsedS(position) >= 25 && toElapsedS(position) <= 60,
+    );
+    expect(paused).toEqual(
+      Array(4).fill(
+        expect.objectContaining({ isPaused: true, lat: null, lon: null }),
+      ),
+    );
+    expect(positions.at(-1).lat).not.toBeNull();
+  });
+
+  it('the ride home after the finish, also in a new process', async () => {
+    const phone = await startLiveRide(event, 420);
+    expect(phone.notifier.messages).toEqual(
+      [/has started/, /Mill/, /Café/, /You finished/].map((pattern) => ({
+        entryId: phone.entryId,
+        message: expect.stringMatching(pattern),
+      })),
+    );
+    network.requests = [];
+    phone.launchApp(420);
+    await phone.ride(421, 480);
+    await phone.recorder.finishRide();
+    await phone.flush();
+
+    expect(network.requests).toEqual([]);
+    expect(phone.notifier.messages).toEqual([]);
+    const { feed, positions } = await phone.watch();
+    expect(feed).toMatchObject({
+      liveState: 'finished',
+      position: { courseDistanceM: event.lengthM },
+    });
+    expect(toElapsedS(positions.at(-1))).toBeLessThanOrEqual(402);
+  });
+});
