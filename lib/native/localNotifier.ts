@@ -7,6 +7,9 @@ const CHANNEL_ID = 'event-rides';
 
 const logFailure = (error: unknown) => console.warn('Notifier:', error);
 
+/** Android allows a second prompt, which would otherwise interrupt the ride at a rest stop. */
+let hasPrompted = false;
+
 async function ensurePermission(): Promise<boolean> {
   // Android shows its prompt only to an app that has a channel.
   if (Platform.OS === 'android') {
@@ -17,8 +20,10 @@ async function ensurePermission(): Promise<boolean> {
   }
   // Android reports "denied" before it has ever asked, so `status` cannot decide.
   const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-  if (granted || !canAskAgain || AppState.currentState !== 'active')
-    return granted;
+  const canPrompt =
+    canAskAgain && !hasPrompted && AppState.currentState === 'active';
+  if (granted || !canPrompt) return granted;
+  hasPrompted = true;
   return (await Notifications.requestPermissionsAsync()).granted;
 }
 
