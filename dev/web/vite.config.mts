@@ -6,5 +6,6 @@ const root = import.meta.dirname;
 
 export default {
   ...createViteConfig(path.join(root, '../..'), root),
-  envDir: false,
+  // No production setting reaches the dev pages, so they request no map tile.
+  envPrefix: [],
 };

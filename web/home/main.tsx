@@ -5,7 +5,7 @@ import { mountPage } from '@/web/shared/mountPage';
 import { Page } from '@/web/shared/Page';
 
 mountPage(
-  <Page subtitle="Record your rides. Share your events live.">
+  <Page subtitle="Cycling events, followed live">
     <Card icon={mdiMapMarkerRadius} tone="distance" title="Following a rider?">
       <p>
         Open the link that they sent you. There is nothing to install, and no

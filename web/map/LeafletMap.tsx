@@ -23,7 +23,7 @@ export const MapContext = createContext<MapHandle | null>(null);
 
 /** The map draws panes from the lowest z-index up. Leaflet's marker pane is at 600. */
 const PANE_Z_INDEXES = { casing: 410, course: 420, track: 430 };
-export const MAX_ZOOM = 18;
+export const MAX_ZOOM = 19;
 
 export function createMap(container: HTMLElement): L.Map {
   const map = L.map(container, {
@@ -31,6 +31,8 @@ export function createMap(container: HTMLElement): L.Map {
     zoomControl: false,
     // The wheel scrolls the page.
     scrollWheelZoom: false,
+    // Leaflet throws if a map is removed during a zoom animation, as a revoke can cause.
+    zoomAnimation: false,
     zoomSnap: 0,
     maxZoom: MAX_ZOOM,
     bounceAtZoomLimits: false,
@@ -40,7 +42,10 @@ export function createMap(container: HTMLElement): L.Map {
     map.createPane(name).style.zIndex = String(zIndex);
   const tileUrl = import.meta.env.MAP_TILE_URL;
   // Tile services identify a site by its origin, which holds no part of a link.
-  if (tileUrl) L.tileLayer(tileUrl, { referrerPolicy: 'origin' }).addTo(map);
+  if (tileUrl)
+    L.tileLayer(tileUrl, { referrerPolicy: 'origin', maxZoom: MAX_ZOOM }).addTo(
+      map,
+    );
   return map;
 }
 

@@ -1,5 +1,11 @@
 import * as L from 'leaflet';
-import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import * as z from 'zod/mini';
 
 import type { Size } from '@/lib/drawing/geometry';
@@ -51,6 +57,8 @@ export function useMapView(
 ): void {
   const { lat, lon } = center;
   const moveSource = useRef<'props' | 'gesture' | null>(null);
+  // Each gesture ends by applying the options again, even if it did not change them.
+  const [gestureCount, setGestureCount] = useState(0);
 
   useLayoutEffect(() => {
     // A position that arrives during a drag must not pull the map away.
@@ -65,7 +73,16 @@ export function useMapView(
     if (zoomOffset > 0) map.dragging.enable();
     else map.dragging.disable();
     moveSource.current = null;
-  }, [map, toLatLng, size, wholeCourseZoom, zoomOffset, lat, lon]);
+  }, [
+    map,
+    toLatLng,
+    size,
+    wholeCourseZoom,
+    zoomOffset,
+    lat,
+    lon,
+    gestureCount,
+  ]);
 
   const endGesture = useEffectEvent(() => {
     if (moveSource.current !== 'gesture') return;
@@ -75,6 +92,7 @@ export function useMapView(
       center: toLatLon(map.getCenter()),
     });
     onViewChange(view);
+    setGestureCount(gestureCount + 1);
   });
 
   useEffect(() => {

@@ -83,6 +83,7 @@ input[type='file'] {
   bottom: var(--space-sm);
   padding: var(--space-sm) var(--space-sm) var(--space-sm) var(--space-lg);
   border-radius: var(--radius-tabBar);
+  border: 2px solid transparent;
   background: var(--color-tabBar);
   box-shadow: 0 2px 12px rgb(0 0 0 / 35%);
 
@@ -93,7 +94,10 @@ input[type='file'] {
   }
 
   &[data-invalid='true'] {
-    background: var(--color-stop);
+    --focus-color: var(--color-accent);
+    border-color: currentColor;
+    background: var(--color-card);
+    color: var(--color-error);
   }
 
   /* An open keyboard leaves no room for it. */

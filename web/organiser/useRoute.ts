@@ -10,7 +10,10 @@ function subscribeToHash(onChange: () => void) {
 
 const getRequestedRoute = () => location.hash.slice(1);
 
-/** The route is the URL fragment: one of the constants above, or an event code. While `isBlocked`, leaving needs a confirmation. */
+/**
+ * The route is the URL fragment: one of the constants above, or an event code.
+ * While `isBlocked`, leaving needs a confirmation.
+ */
 export function useRoute(isBlocked: boolean) {
   const requestedRoute = useSyncExternalStore(
     subscribeToHash,

@@ -17,6 +17,11 @@ export interface LiveRide extends Pick<SpectatorAccess, 'event' | 'rider'> {
   isConnected: boolean;
 }
 
+export interface Viewer {
+  viewerId: string;
+  isVisible(): boolean;
+}
+
 interface Listener {
   onChange(ride: LiveRide): void;
   /** The feed closed, so the viewer may have lost access. */
@@ -39,7 +44,7 @@ export class FeedFollower {
   constructor(
     private readonly gateway: SpectatorGateway,
     private readonly access: SpectatorAccess,
-    private readonly viewer: { viewerId: string; isVisible: () => boolean },
+    private readonly viewer: Viewer,
     private readonly listener: Listener,
   ) {
     const { event, rider, feed, feedId, positions, serverNow } = access;
@@ -134,7 +139,12 @@ export class FeedFollower {
         isWatching,
       });
       if (heartbeatId !== this.heartbeatId || !isWatching) return;
-      if (!this.ride.isConnected) void this.gateway.reconnectFeed();
+      const { isConnected, feed } = this.ride;
+      // A silent feed is a rider with no signal, or a stream that died with no error.
+      const isSilent =
+        feed.liveState === 'live' &&
+        serverNow - feed.updatedAt > HEARTBEAT_INTERVAL_MS;
+      if (!isConnected || isSilent) void this.gateway.reconnectFeed();
       this.updateRide({
         clockOffsetMs: serverNow - Date.now(),
         isConnected: true,

@@ -1,6 +1,10 @@
 import { CallError } from '@/lib/contracts/failures';
 import type { ShareLink } from '@/lib/contracts/shareLink';
-import { FeedFollower, type LiveRide } from '@/web/spectator/FeedFollower';
+import {
+  FeedFollower,
+  type LiveRide,
+  type Viewer,
+} from '@/web/spectator/FeedFollower';
 import type { SpectatorGateway } from '@/web/spectator/gateway';
 import {
   clearLinkStorage,
@@ -36,7 +40,7 @@ export class SpectatorSession {
 
   constructor(
     private readonly gateway: SpectatorGateway,
-    private readonly viewer: { viewerId: string; isVisible: () => boolean },
+    private readonly viewer: Viewer,
   ) {}
 
   getState = () => this.state;

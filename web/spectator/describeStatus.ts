@@ -13,7 +13,7 @@ export function describeStatus(
     case 'notStarted':
       return {
         title: 'Rider has not started',
-        detail: 'This page updates by itself when they set off.',
+        detail: 'This page updates when they set off.',
       };
     case 'awaitingPosition':
       return { title: 'Started', detail: 'Waiting for the first position.' };

@@ -28,11 +28,12 @@ export function createEventClock(timeZone: string, locale?: string) {
 
 /** "in 25 min". A time in the past occurs when no newer position has arrived. */
 export function formatCountdown(arrivalTime: number, now: number): string {
-  const remainingS = (arrivalTime - now) / 1000;
-  if (remainingS >= 60) return `in ${formatMinutes(remainingS)}`;
-  return remainingS > -60
-    ? 'in under 1 min'
-    : `due ${formatMinutes(-remainingS)} ago`;
+  if (Math.abs(arrivalTime - now) < 60_000) return 'in under 1 min';
+  // Counted between clock minutes, so that it agrees with the time beside it.
+  const minuteCount =
+    Math.floor(arrivalTime / 60_000) - Math.floor(now / 60_000);
+  const duration = formatMinutes(Math.abs(minuteCount) * 60);
+  return minuteCount > 0 ? `in ${duration}` : `due ${duration} ago`;
 }
 
 /** Elapsed time is rounded down: 119 s is "1 min". */

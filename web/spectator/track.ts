@@ -1,7 +1,9 @@
+import { COURSE_RADIUS_M } from '@/lib/analysis/course/course';
 import type { LivePosition } from '@/lib/contracts/feed';
 import type { LatLon } from '@/types/track';
 
 export const MAX_LINE_POINT_COUNT = 120;
+const MAX_POSITION_GAP_MS = 120_000;
 const MIN_MOVING_SPEED_MPS = 1;
 /** Faster progress than this is a shortcut, so the stops in between were never passed. */
 const MAX_PROGRESS_SPEED_MPS = 40;
@@ -33,6 +35,15 @@ export function isStationary({ speedMps, isPaused }: LivePosition): boolean {
   return isPaused || (speedMps !== null && speedMps < MIN_MOVING_SPEED_MPS);
 }
 
+/** False if the rider's way between the two positions is unknown. */
+function areContinuous(from: LivePosition, to: LivePosition): boolean {
+  return (
+    to.index === from.index + 1 &&
+    (to.t - from.t <= MAX_POSITION_GAP_MS ||
+      Math.abs(to.courseDistanceM - from.courseDistanceM) <= COURSE_RADIUS_M)
+  );
+}
+
 function findPassTime(from: LivePosition, to: LivePosition, distanceM: number) {
   const progressM = to.courseDistanceM - from.courseDistanceM;
   const intervalMs = to.t - from.t;
@@ -56,15 +67,15 @@ export function appendPosition(
 
   let { closedLines, openLine, stopPassTimes } = track;
   const point = getCoordinates(position);
-  const isConsecutive = position.index - 1 === previous?.index;
-  const isJoined = isConsecutive && point !== null;
+  const isContinuous = previous !== null && areContinuous(previous, position);
+  const isJoined = isContinuous && point !== null;
   if (!isJoined || openLine.length >= MAX_LINE_POINT_COUNT) {
     if (openLine.length > 0) closedLines = [...closedLines, openLine];
     openLine = isJoined ? openLine.slice(-1) : [];
   }
 
   for (const { distanceM } of restStops) {
-    const passTime = isConsecutive
+    const passTime = isContinuous
       ? findPassTime(previous, position, distanceM)
       : null;
     if (passTime !== null)
@@ -76,7 +87,7 @@ export function appendPosition(
     openLine: point ? [...openLine, point] : openLine,
     lastPosition: position,
     stationarySince: isStationary(position)
-      ? (track.stationarySince ?? position.t)
+      ? ((isContinuous ? track.stationarySince : null) ?? position.t)
       : null,
     stopPassTimes,
   };
