@@ -75,11 +75,7 @@ export function adjustNoiseForDrift(
   );
   for (let start = 0; start < rows.length; start += blockLength) {
     const block = rows.slice(start, start + blockLength + 1);
-    const maxNoiseM =
-      computeCorrelation(block, grade, motion.speedMps) <
-      MAX_TERRAIN_CORRELATION
-        ? MAX_TERRAIN_NOISE_M
-        : Infinity;
+    let isTerrain: boolean | undefined;
     // Only a phone reports an accuracy.
     const driftNoiseM =
       motion.fixes[block[0]].accuracyM === null
@@ -88,10 +84,12 @@ export function adjustNoiseForDrift(
     for (let row = block[0]; row <= block[block.length - 1]; row++) {
       const floorM =
         MIN_NOISE_PER_ACCURACY * (motion.fixes[row].accuracyM ?? 0);
-      noiseM[row] = Math.min(
-        maxNoiseM,
-        Math.max(noiseM[row], driftNoiseM, floorM),
-      );
+      noiseM[row] = Math.max(noiseM[row], driftNoiseM, floorM);
+      if (noiseM[row] <= MAX_TERRAIN_NOISE_M) continue;
+      isTerrain ??=
+        computeCorrelation(block, grade, motion.speedMps) <
+        MAX_TERRAIN_CORRELATION;
+      if (isTerrain) noiseM[row] = MAX_TERRAIN_NOISE_M;
     }
   }
 }

@@ -86,7 +86,9 @@ function dropStaleRows(
     start = end;
     previousDirection = direction;
   }
-  return rows.filter((_, index) => !isStale[index]);
+  return isStale.includes(1)
+    ? rows.filter((_, index) => !isStale[index])
+    : rows;
 }
 
 /** Drops the first `SETTLING_S` of `rows` if altitude changes faster there than riding explains. */
