@@ -1,6 +1,8 @@
 import { mdiChevronRight, mdiFlagCheckered, mdiPlus } from '@mdi/js';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import type { EventSummary } from '@/lib/contracts/organiserCalls';
+import { formatDay } from '@/lib/text/days';
 import { formatCount } from '@/lib/text/quantities';
 import { organiserApi } from '@/web/organiser/api';
 import { QueryFallback } from '@/web/organiser/QueryFallback';
@@ -12,12 +14,6 @@ import { Icon } from '@/web/shared/Icon';
 import { Page } from '@/web/shared/Page';
 import { useUnits } from '@/web/shared/UnitsSwitch';
 
-const DATE_FORMAT = new Intl.DateTimeFormat(undefined, {
-  dateStyle: 'medium',
-  timeZone: 'UTC',
-});
-const formatEventDate = (date: string) => DATE_FORMAT.format(new Date(date));
-
 function EventLink({ event }: { event: EventSummary }) {
   const [units] = useUnits();
   return (
@@ -26,7 +22,7 @@ function EventLink({ event }: { event: EventSummary }) {
         <h2>{event.name}</h2>
         <p>
           <span className="code">{event.code}</span> ·{' '}
-          {formatEventDate(event.date)}
+          {formatDay(Date.parse(event.date) / millisecondsInDay)}
         </p>
         <p className="hint">
           {formatCourseDistance(event.lengthM, units)} ·{' '}
