@@ -59,17 +59,8 @@ async function setPositionAge(link: string, ageS: number) {
     .update({ updatedAt: Timestamp.fromMillis(updatedAt) });
 }
 
-/** The app's timeouts run on the simulated clock, so the first and slowest calls are made at 1×. */
-async function startLiveRide({ phone, simulator }) {
-  await simulator.setPlaybackRate(1);
-  await startEventRide(phone);
-  await expect(getSharingBanner(phone)).toHaveAccessibleName(/Sharing live/);
-  await simulator.setPlaybackRate(10);
-}
-
 test('acceptance 8: a public link shows a moving dot, progress and ETA', async ({
   phone,
-  simulator,
   event,
   supporter,
 }) => {
@@ -81,7 +72,7 @@ test('acceptance 8: a public link shows a moving dot, progress and ETA', async (
   );
   await expect(getStatus(supporter)).toHaveText('Rider has not started');
 
-  await startLiveRide({ phone, simulator });
+  await startEventRide(phone);
   await expect(getStatus(supporter)).toHaveText('Riding');
   const firstBox = await getDot(supporter).boundingBox();
   const firstPercent = await readPercent(supporter);
@@ -108,7 +99,6 @@ test('acceptance 8: a public link shows a moving dot, progress and ETA', async (
 
 test('acceptance 9: revoking the key ends an open page within 15 s', async ({
   phone,
-  simulator,
   event,
   supporter,
   browserErrors,
@@ -116,7 +106,7 @@ test('acceptance 9: revoking the key ends an open page within 15 s', async ({
   await joinEvent(phone, event.code);
   await expect(phone.getByRole('radio', { name: 'Invite only' })).toBeChecked();
   await supporter.goto(await readShareLink(phone));
-  await startLiveRide({ phone, simulator });
+  await startEventRide(phone);
   await expect(getStatus(supporter)).toHaveText('Riding');
 
   for (const call of [authorizeSpectator, getMissedPositions, sendHeartbeat]) {
@@ -144,7 +134,7 @@ test('acceptance 10: the last update ages during 2 min offline, then the track b
   await joinEvent(phone, event.code);
   const link = await readShareLink(phone);
   await supporter.goto(link);
-  await startLiveRide({ phone, simulator });
+  await startEventRide(phone);
   await expect(getStatus(supporter)).toHaveText('Riding');
 
   await simulator.setNetwork(false);
@@ -191,15 +181,16 @@ test("rides an organiser's course to the finish across a kill and a lock", async
   const event = await seedEvent(organiser, {
     course: encodeCourse([
       { lat: 52, lon: -8, altM: null },
-      { lat: 52.008, lon: -8, altM: null },
-      { lat: 52.008, lon: -8.012, altM: null },
+      { lat: 52.005, lon: -8, altM: null },
+      { lat: 52.005, lon: -8.007, altM: null },
     ]),
-    restStops: [{ name: 'Corner Shop', distanceM: 900 }],
+    restStops: [{ name: 'Corner Shop', distanceM: 550 }],
   });
   await joinEvent(phone, event.code);
   await supporter.goto(await readShareLink(phone));
-  await startLiveRide({ phone, simulator });
+  await startEventRide(phone);
 
+  await expect(getStatus(supporter)).toHaveText('Riding');
   await simulator.killApp();
   await expect(getButton(phone, 'Hold to stop')).toBeVisible();
   await simulator.lockScreen();

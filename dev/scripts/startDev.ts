@@ -1,6 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
+import { setLogLevel } from 'firebase/firestore/lite';
+
 import {
   DEFAULT_APP_PORT,
   EMULATOR_NAMES,
@@ -72,6 +74,8 @@ async function startBackend(): Promise<void> {
   startups.push(emulatorStartup);
   await Promise.all([emulatorStartup, serveSiteSource(getSitePort(appPort))]);
   shutdown.signal.throwIfAborted();
+  // The upload queue reports a failed write, and the SDK would add the whole request.
+  setLogLevel('error');
   const teamCodes = await seedDevData();
   const shareLink = await startSimulatedRider(
     DEV_EVENT_CODE,

@@ -21,6 +21,7 @@ export interface PlaybackStatus {
 export class Playback {
   /** The course of the active event ride, once it is loaded. */
   private courseSchedule: Schedule | null = null;
+  private pendingRequestCount = 0;
 
   constructor(
     private readonly world: World,
@@ -47,7 +48,7 @@ export class Playback {
     });
   }
 
-  private get schedule(): Schedule {
+  get schedule(): Schedule {
     return this.courseSchedule ?? this.routeSchedule;
   }
 
@@ -61,6 +62,13 @@ export class Playback {
       positionMs: this.world.state.nowMs - progress.startedAt,
       durationMs,
     };
+  }
+
+  /** An event ride plays at 1× until `response` settles, or the rate would shorten the app's timeouts. */
+  async trackRequest(response: Promise<unknown>): Promise<void> {
+    this.pendingRequestCount++;
+    await Promise.allSettled([response]);
+    this.pendingRequestCount--;
   }
 
   /** Resolves once the app has handled everything that became due. Calls must not overlap. */
@@ -78,8 +86,10 @@ export class Playback {
     const { steps } = this.schedule;
     let { stepIndex } = progress;
     if (stepIndex >= steps.length) return;
+    const maxEventRate =
+      this.pendingRequestCount > 0 ? 1 : MAX_EVENT_PLAYBACK_RATE;
     const rate = eventEntryId
-      ? Math.min(playbackRate, MAX_EVENT_PLAYBACK_RATE)
+      ? Math.min(playbackRate, maxEventRate)
       : playbackRate;
     let positionMs = nowMs - startedAt + realElapsedMs * rate;
     if (steps[stepIndex].offsetMs - positionMs > MAX_WAIT_MS) {

@@ -7,6 +7,7 @@ import { EMULATOR_ORIGINS } from '@/dev/firebase/emulatorSettings';
 export function limitNetwork(
   fetch: typeof globalThis.fetch,
   isOnline: () => boolean,
+  onRequest?: (response: Promise<Response>) => void,
 ): typeof globalThis.fetch {
   function assertOnline(): void {
     if (!isOnline()) throw new TypeError('Network request failed');
@@ -18,7 +19,9 @@ export function limitNetwork(
       return fetch(input, init);
     }
     assertOnline();
-    const response = await fetch(input, init);
+    const response = fetch(input, init);
+    onRequest?.(response);
+    await response;
     assertOnline();
     return response;
   };

@@ -19,6 +19,7 @@ import {
   readFileSchedule,
 } from '@/dev/simulator/loadSchedule';
 import { Playback } from '@/dev/simulator/Playback';
+import { RESTING_STATE, simulateBodyState } from '@/dev/simulator/riderBody';
 import { runPlayback } from '@/dev/simulator/runPlayback';
 import type { Schedule } from '@/dev/simulator/schedule';
 import type { World } from '@/dev/simulator/World';
@@ -68,8 +69,7 @@ export async function startSimulator() {
   if (!world.state.progress) {
     world.update({ nowMs: Math.max(world.state.nowMs, Date.now()) });
   }
-  window.fetch = limitNetwork(window.fetch, () => world.state.isOnline);
-  const { services, location } = createDevice(world, {
+  const { services, location, rider } = createDevice(world, {
     openConnection: openExpoConnection,
     createId: randomUUID,
     RouteMap: SvgRouteMap,
@@ -77,6 +77,17 @@ export async function startSimulator() {
   });
   const schedule = await restoreSchedule(world);
   const playback = new Playback(world, location, services, schedule);
+  rider.getBodyState = (epochMs) => {
+    const { progress } = world.state;
+    return progress
+      ? simulateBodyState(playback.schedule, epochMs - progress.startedAt)
+      : RESTING_STATE;
+  };
+  window.fetch = limitNetwork(
+    window.fetch,
+    () => world.state.isOnline,
+    (response) => playback.trackRequest(response),
+  );
   emitForegroundOnAccessChange(world);
   void runPlayback(playback, () => !abortController.signal.aborted);
 

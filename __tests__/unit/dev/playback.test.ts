@@ -223,6 +223,21 @@ describe('an event ride', () => {
     expect(world.state.nowMs).toBe(SIMULATED_START + 30_000);
   });
 
+  test('plays at 1× until a pending request settles', async () => {
+    const { world, playback } = await startEventRide();
+    let rejectResponse;
+    const tracking = playback.trackRequest(
+      new Promise((_, reject) => (rejectResponse = reject)),
+    );
+    await playback.advanceTime(1000);
+    expect(world.state.nowMs).toBe(SIMULATED_START + 31_000);
+
+    rejectResponse(new TypeError());
+    await tracking;
+    await playback.advanceTime(1000);
+    expect(world.state.nowMs).toBe(SIMULATED_START + 41_000);
+  });
+
   test('follows the course to its finish across a kill, then restores the selected route', async () => {
     const { world, connection } = await startEventRide();
     const app = launchApp(events, world.state, connection);
