@@ -19,7 +19,7 @@ function serveAppBuild(appDirectory: string): void {
       'export',
       '--platform',
       'web',
-      // Minifying is about a third of a cold build's CPU time.
+      // Minifying adds CPU time to a cold build, and no test depends on it.
       '--no-minify',
       '--output-dir',
       appDirectory,
