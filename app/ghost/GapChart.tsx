@@ -25,8 +25,8 @@ export function GapChart(chartProps: GapChartProps) {
     if (cursorDistanceM === null)
       return 'Seconds to the ghost. Below zero you were ahead.';
     const gapS = getSeriesValueAt(series, cursorDistanceM);
-    const gap = gapS === null ? null : describeGap(gapS);
-    return `${gap ? `${gap.value} ${gap.position}` : 'Routes differ'} at ${formatQuantity('distance', cursorDistanceM, units)}`;
+    const gapText = gapS === null ? 'Routes differ' : describeGap(gapS).text;
+    return `${gapText} at ${formatQuantity('distance', cursorDistanceM, units)}`;
   }
 
   const readout = describeCursor();

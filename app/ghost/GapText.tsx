@@ -1,12 +1,6 @@
 import { AppText, type TextVariant } from '@/components/ui/AppText';
 import { describeGap } from '@/lib/text/ghostGap';
 
-const POSITION_COLORS = {
-  ahead: 'success',
-  behind: 'error',
-  level: 'text',
-} as const;
-
 export function GapText({
   gapS,
   variant,
@@ -14,10 +8,10 @@ export function GapText({
   gapS: number;
   variant: TextVariant;
 }) {
-  const { value, position } = describeGap(gapS);
+  const { text, color } = describeGap(gapS);
   return (
-    <AppText variant={variant} color={POSITION_COLORS[position]}>
-      {value} {position}
+    <AppText variant={variant} color={color}>
+      {text}
     </AppText>
   );
 }

@@ -40,7 +40,7 @@ export function RaceReplay({ report, gapSeries, timeline }: RaceReplayProps) {
         accessibilityLabel="Map with you and the ghost"
         markers={(['ghost', 'rider'] as const).map((id) => ({
           id,
-          ...COMPETITORS[id],
+          color: COMPETITORS[id].color,
           ...timeline[id][index],
         }))}
       />

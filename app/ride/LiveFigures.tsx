@@ -18,6 +18,7 @@ import type { LiveStats } from '@/types/report';
 
 /** Below this width, "10:00:00" does not fit half the screen at the display size. */
 const MIN_DISPLAY_WIDTH = 430;
+/** On a shorter screen the unit follows the number, so that every figure stays in view. */
 const MIN_TALL_HEIGHT = 800;
 
 interface FigureProps {
@@ -31,8 +32,16 @@ interface FigureProps {
 function Figure({ label, metric, value, unit = '', isPrimary }: FigureProps) {
   const { width, height } = useSafeAreaFrame();
   const maxDisplayLength = Math.floor((8 * width) / MIN_DISPLAY_WIDTH);
+  const isTall = height >= MIN_TALL_HEIGHT;
+  const unitText = (
+    <AppText
+      variant={isTall ? 'strong' : 'caption'}
+      color="textMuted"
+      style={styles.unit}
+    >{` ${unit}`}</AppText>
+  );
   const secondaryVariant: TextVariant =
-    value.length > maxDisplayLength ? 'metric' : 'display';
+    isTall && value.length <= maxDisplayLength ? 'display' : 'metric';
   return (
     <Card
       accessible
@@ -45,13 +54,12 @@ function Figure({ label, metric, value, unit = '', isPrimary }: FigureProps) {
         variant={isPrimary ? 'hero' : secondaryVariant}
         numberOfLines={1}
         adjustsFontSizeToFit
-        style={isPrimary && height >= MIN_TALL_HEIGHT && styles.tallValue}
+        style={isPrimary && isTall && styles.tallValue}
       >
         {value}
+        {!isTall && unitText}
       </AppText>
-      <AppText variant="strong" color="textMuted">
-        {unit || ' '}
-      </AppText>
+      {isTall && unitText}
     </Card>
   );
 }
@@ -65,11 +73,15 @@ function PauseCard({ title }: { title: string }) {
       style={[
         styles.figure,
         styles.primary,
-        { backgroundColor: colors.companion },
+        {
+          backgroundColor: colors.screen,
+          borderColor: colors.companion,
+          borderWidth: 4,
+        },
       ]}
     >
-      <Icon name="pause-circle" color={colors.onCompanion} size={56} />
-      <AppText variant="metric" color="onCompanion">
+      <Icon name="pause-circle" color={colors.companion} size={48} />
+      <AppText variant="metric" color="companion">
         {title}
       </AppText>
     </Card>
@@ -156,5 +168,6 @@ const styles = StyleSheet.create({
   },
   primary: { flexGrow: 2 },
   secondary: { flex: 1 },
+  unit: { letterSpacing: 0 },
   tallValue: { fontSize: 104 },
 });

@@ -18,6 +18,7 @@ const ROUTE_OPTIONS = Object.entries(BUILT_IN_ROUTES).map(
 export function RouteSection({ simulator }: { simulator: Simulator }) {
   const { world, playback } = simulator;
   const routeId = useWorldField(world, 'routeId').value;
+  const speedFactor = useWorldField(world, 'speedFactor').value;
   const fileName = useWorldField(world, 'fileName').value;
   const playbackRate = useWorldField(world, 'playbackRate');
   const isEventRide = useSyncExternalStore(world.subscribe, () =>
@@ -62,9 +63,22 @@ export function RouteSection({ simulator }: { simulator: Simulator }) {
         isDisabled={isRouteFixed}
         onChange={(selectedId) => {
           setFileError(null);
-          if (selectedId) simulator.selectRoute(selectedId);
+          if (selectedId) simulator.selectRoute(selectedId, speedFactor);
         }}
       />
+      {!customRouteName && (
+        <Select<number>
+          label="Pace"
+          value={speedFactor}
+          options={[
+            [0.95, '5 % slower'],
+            [1, 'Normal'],
+            [1.05, '5 % faster'],
+          ]}
+          isDisabled={isRouteFixed}
+          onChange={(factor) => simulator.selectRoute(routeId, factor)}
+        />
+      )}
       <label className="button">
         Load a GPX, TCX, FIT or trace file
         <input

@@ -17,6 +17,8 @@ export interface WorldState extends LocationAccess, BluetoothEnvironment {
   /** Simulated time, in epoch milliseconds. */
   nowMs: number;
   routeId: BuiltInRouteId;
+  /** Scales the speed on a built-in route, so that there is a ghost to beat. */
+  speedFactor: number;
   /** A loaded file, which is played in place of routeId. */
   fileName: string | null;
   /** Null while the rider waits at the start. */
@@ -41,6 +43,7 @@ export interface WorldState extends LocationAccess, BluetoothEnvironment {
 
 const DEFAULT_STATE: Omit<WorldState, 'nowMs'> = {
   routeId: 'hilly-loop',
+  speedFactor: 1,
   fileName: null,
   progress: null,
   interruptedProgress: null,

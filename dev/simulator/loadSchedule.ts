@@ -27,8 +27,16 @@ function createLocationSchedule(locations: RawLocation[]): Schedule {
   );
 }
 
-export function createRouteSchedule(routeId: BuiltInRouteId): Schedule {
-  return createLocationSchedule(generateBuiltInRoute(routeId, 0));
+export function createRouteSchedule(
+  routeId: BuiltInRouteId,
+  speedFactor = 1,
+): Schedule {
+  return createLocationSchedule(
+    generateBuiltInRoute(routeId, 0).map(({ timestamp, coords }) => ({
+      timestamp: Math.round(timestamp / speedFactor),
+      coords: { ...coords, speed: coords.speed && coords.speed * speedFactor },
+    })),
+  );
 }
 
 export function createCourseSchedule(course: Course): Schedule {

@@ -37,7 +37,7 @@ function createBrowserBackend(): Backend | null {
 }
 
 async function restoreSchedule(world: World): Promise<Schedule> {
-  const { fileName, routeId } = world.state;
+  const { fileName, routeId, speedFactor } = world.state;
   const bytes = fileName && (await readSavedRouteFile());
   try {
     if (bytes) return readFileSchedule(fileName, bytes);
@@ -46,7 +46,7 @@ async function restoreSchedule(world: World): Promise<Schedule> {
     console.warn(`Saved file ${fileName} is no longer readable:`, error);
   }
   world.update({ fileName: null });
-  return createRouteSchedule(routeId);
+  return createRouteSchedule(routeId, speedFactor);
 }
 
 /** A rider changes location access in the system settings, and the app then returns to the foreground. */
@@ -101,9 +101,9 @@ export async function startSimulator() {
     services,
     playback,
     killApp,
-    selectRoute(routeId: BuiltInRouteId): void {
-      playback.routeSchedule = createRouteSchedule(routeId);
-      world.update({ routeId, fileName: null });
+    selectRoute(routeId: BuiltInRouteId, speedFactor: number): void {
+      playback.routeSchedule = createRouteSchedule(routeId, speedFactor);
+      world.update({ routeId, speedFactor, fileName: null });
     },
     async loadFile(file: File): Promise<void> {
       assertFileSize(file.size);

@@ -54,13 +54,10 @@ export function createSensorService(
   return {
     async pairSensor(kind, { id, name }) {
       await runTransaction((tx) =>
-        tx
-          .insert(pairedSensors)
-          .values({ kind, id, name })
-          .onConflictDoUpdate({
-            target: pairedSensors.kind,
-            set: { id, name },
-          }),
+        tx.insert(pairedSensors).values({ kind, id, name }).onConflictDoUpdate({
+          target: pairedSensors.kind,
+          set: { id, name },
+        }),
       );
       replaceLink(kind, { id, name });
       updateConnections();

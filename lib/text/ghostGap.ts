@@ -7,13 +7,10 @@ export function formatGapSize(gapS: number): string {
 }
 
 /** A negative `gapS` is ahead of the ghost. */
-export function describeGap(gapS: number): {
-  value: string;
-  position: 'ahead' | 'behind' | 'level';
-} {
+export function describeGap(gapS: number) {
+  if (Math.abs(gapS) < 0.5) return { text: 'Level', color: 'text' } as const;
   const size = formatGapSize(gapS);
-  if (Math.abs(gapS) < 0.5) return { value: size, position: 'level' };
   return gapS < 0
-    ? { value: `−${size}`, position: 'ahead' }
-    : { value: `+${size}`, position: 'behind' };
+    ? ({ text: `−${size} ahead`, color: 'success' } as const)
+    : ({ text: `+${size} behind`, color: 'error' } as const);
 }

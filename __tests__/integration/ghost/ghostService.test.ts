@@ -104,9 +104,9 @@ test('listCandidates pages through nearby starts first, each group newest first'
 });
 
 test.each([
-  [-12.4, '−12 s', 'ahead'],
-  [-0.4, '0 s', 'level'],
-  [59.6, '+1:00', 'behind'],
-])('describeGap(%p) is %s %s', (gapS, value, position) => {
-  expect(describeGap(gapS)).toEqual({ value, position });
+  [-12.4, '−12 s ahead'],
+  [-0.4, 'Level'],
+  [59.6, '+1:00 behind'],
+])('describeGap(%p) is %p', (gapS, expected) => {
+  expect(describeGap(gapS).text).toBe(expected);
 });
