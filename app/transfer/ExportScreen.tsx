@@ -17,7 +17,10 @@ export function ExportScreen({ navigation }: StackScreenProps<'Export'>) {
   const { data: rideCount } = useCountRidesQuery();
   const [exportRides] = useExportRidesMutation();
   const isRunning = progress?.status === 'running';
-  const isCompleted = progress?.status === 'completed';
+  // An export that lacks newer rides, or holds deleted ones, is no longer offered.
+  const isCompleted =
+    progress?.status === 'completed' &&
+    progress.exportedCount + progress.unreadableRideNames.length === rideCount;
 
   function renderContent() {
     if (isRunning) {

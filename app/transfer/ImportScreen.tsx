@@ -1,4 +1,5 @@
-import { useSelector } from 'react-redux';
+import { useEffect } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { ImportCounts, ImportResult } from '@/app/transfer/ImportResult';
 import { ProgressCard } from '@/app/transfer/ProgressCard';
@@ -8,7 +9,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useImportFilesMutation } from '@/lib/store/transferEndpoints';
-import { selectImportProgress } from '@/lib/store/transferSlice';
+import { resetTransfer, selectImportProgress } from '@/lib/store/transferSlice';
 import { describeFailure } from '@/lib/text/failures';
 import type { StackScreenProps } from '@/types/navigation';
 
@@ -25,13 +26,13 @@ function ImportGuide() {
         icon="folder-zip-outline"
         tone="accent"
         title="From Strava"
-        message="Request your archive in the account settings of Strava’s website. Choose the ZIP file as it is."
+        message="Request it in your account settings on Strava’s website. No need to unzip it."
       />
       <Notice
         icon="folder-zip-outline"
         tone="accent"
         title="From Garmin"
-        message="Request a data export in your Garmin account on the web. Choose the ZIP file as it is."
+        message="Request a data export in your Garmin account on the web. No need to unzip it."
       />
     </>
   );
@@ -41,6 +42,9 @@ export function ImportScreen({ navigation }: StackScreenProps<'Import'>) {
   const progress = useSelector(selectImportProgress);
   const [importFiles, { isLoading, error }] = useImportFilesMutation();
   const isRunning = progress?.status === 'running';
+  const dispatch = useDispatch();
+  // A result that has been seen gives way to the guide.
+  useEffect(() => () => void dispatch(resetTransfer('import')), [dispatch]);
   return (
     <Screen
       title="Import rides"

@@ -1,7 +1,7 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { formatPercentage } from '@/app/transfer/describeTransfer';
 import { AppText } from '@/components/ui/AppText';
@@ -9,7 +9,12 @@ import { Button } from '@/components/ui/Button';
 import { TitledCard } from '@/components/ui/Card';
 import { RADIUS } from '@/constants/design';
 import { useTheme } from '@/hooks/useTheme';
-import { cancelTransfer, type TransferKind } from '@/lib/store/transferSlice';
+import {
+  cancelTransfer,
+  selectIsCancelled,
+  type TransferKind,
+  type TransferRootState,
+} from '@/lib/store/transferSlice';
 import type { TransferProgress } from '@/types/files';
 
 const HEADERS = {
@@ -26,6 +31,9 @@ interface ProgressCardProps {
 export function ProgressCard({ kind, progress, children }: ProgressCardProps) {
   const { colors } = useTheme();
   const dispatch = useDispatch();
+  const isCancelled = useSelector((state: TransferRootState) =>
+    selectIsCancelled(state, kind),
+  );
   // The system suspends the job when the screen locks.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const percentage = progress.completedFraction * 100;
@@ -55,6 +63,7 @@ export function ProgressCard({ kind, progress, children }: ProgressCardProps) {
       </AppText>
       <Button
         label="Cancel"
+        isBusy={isCancelled}
         variant="secondary"
         onPress={() => dispatch(cancelTransfer(kind))}
       />

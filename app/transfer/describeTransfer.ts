@@ -3,7 +3,7 @@ import { formatCount, formatNumber } from '@/lib/text/quantities';
 import type { ImportProgress, TransferProgress } from '@/types/files';
 
 export const formatPercentage = ({ completedFraction }: TransferProgress) =>
-  `${Math.floor(completedFraction * 100)}%`;
+  `${Math.floor(completedFraction * 100)} %`;
 
 export const formatFileSize = (byteCount: number) =>
   byteCount < 999_000

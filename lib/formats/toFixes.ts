@@ -11,7 +11,7 @@ const CHANNELS = [
   'powerW',
 ] as const;
 
-const MAX_CHANNEL_MAGNITUDE = 100_000;
+const MAX_CHANNEL_VALUE = 100_000;
 
 const isFix = (point: FilePoint): point is Fix =>
   point.t !== null && hasPosition(point);
@@ -22,17 +22,19 @@ function fillChannels(target: FilePoint, source: FilePoint): void {
 }
 
 /** Writers mark an unknown value with -1, or with their largest float. */
-function clearPlaceholders(fixes: Fix[]): void {
-  for (const fix of fixes) {
-    for (const channel of CHANNELS) {
-      if (Math.abs(fix[channel] ?? 0) > MAX_CHANNEL_MAGNITUDE)
-        fix[channel] = null;
-    }
-    if ((fix.speedMps ?? 0) < 0) fix.speedMps = null;
-    if ((fix.cadence ?? 0) < 0) fix.cadence = null;
-    if ((fix.powerW ?? 0) < 0) fix.powerW = null;
-    if ((fix.hr ?? 0) <= 0) fix.hr = null;
-  }
+const keepKnownValue = (value: number | null, minValue: number) =>
+  value !== null && value >= minValue && value <= MAX_CHANNEL_VALUE
+    ? value
+    : null;
+
+function clearPlaceholders(fix: Fix): Fix {
+  fix.altM = keepKnownValue(fix.altM, -MAX_CHANNEL_VALUE);
+  fix.speedMps = keepKnownValue(fix.speedMps, 0);
+  fix.accuracyM = keepKnownValue(fix.accuracyM, 0);
+  fix.hr = keepKnownValue(fix.hr, 1);
+  fix.cadence = keepKnownValue(fix.cadence, 0);
+  fix.powerW = keepKnownValue(fix.powerW, 0);
+  return fix;
 }
 
 /** Some writers fill the channel of an absent sensor with zeros. */
@@ -64,7 +66,5 @@ export function toFixes(points: FilePoint[]): Fix[] {
     }
   }
 
-  const fixes = located.map(roundFix);
-  clearPlaceholders(fixes);
-  return fixes;
+  return located.map((fix) => clearPlaceholders(roundFix(fix)));
 }

@@ -5,14 +5,13 @@ import { api, createQueryFn } from '@/lib/store/api';
 import {
   type ProgressByKind,
   resetTransfer,
+  selectIsCancelled,
   setTransferProgress,
   type TransferKind,
-  transferSlice,
+  type TransferRootState,
 } from '@/lib/store/transferSlice';
 import type { RideExportRequest } from '@/lib/transfer/exportRide';
 import type { JobControls } from '@/lib/transfer/TransferJob';
-
-type TransferRootState = Parameters<typeof transferSlice.selectSlice>[0];
 
 /** Connects a job to `transferSlice`. `createControls` discards the previous result. */
 function createJobQueryFn<Kind extends TransferKind>(
@@ -28,7 +27,7 @@ function createJobQueryFn<Kind extends TransferKind>(
       dispatch(resetTransfer(kind));
       return {
         isCancelled: () =>
-          (getState() as TransferRootState).transfer.isCancelled[kind] === true,
+          selectIsCancelled(getState() as TransferRootState, kind),
         onProgress: (progress) =>
           dispatch(setTransferProgress({ [kind]: progress })),
       };
@@ -65,6 +64,8 @@ export const {
           await transfer.exportRides(createControls());
         },
       ),
+      // The ride count is outdated if an import is running.
+      invalidatesTags: ['Rides'],
     }),
     shareArchive: build.mutation<void, string>({
       queryFn: createQueryFn(({ transfer }, key) => transfer.shareArchive(key)),

@@ -29,11 +29,14 @@ export const transferSlice = createSlice({
       state.isCancelled[kind] = true;
     },
     resetTransfer(state, { payload: kind }: PayloadAction<TransferKind>) {
+      if (state.progress[kind]?.status === 'running') return;
       delete state.progress[kind];
       delete state.isCancelled[kind];
     },
   },
   selectors: {
+    selectIsCancelled: (state, kind: TransferKind) =>
+      state.isCancelled[kind] === true,
     selectImportProgress: (state) => state.progress.import,
     selectExportProgress: (state) => state.progress.export,
   },
@@ -41,5 +44,7 @@ export const transferSlice = createSlice({
 
 export const { setTransferProgress, cancelTransfer, resetTransfer } =
   transferSlice.actions;
-export const { selectImportProgress, selectExportProgress } =
+export type TransferRootState = { transfer: typeof initialState };
+
+export const { selectIsCancelled, selectImportProgress, selectExportProgress } =
   transferSlice.selectors;

@@ -38,7 +38,7 @@ export class TransferJob<Progress extends TransferProgress> {
       this.updateProgress({ status: 'completed', completedFraction: 1 });
     } catch (error) {
       this.updateProgress(
-        error instanceof CancellationError
+        this.controls.isCancelled?.()
           ? { status: 'cancelled' }
           : { status: 'failed', failureMessage: describeFailure(error) },
       );
