@@ -34,7 +34,10 @@ export function EventForm({ event, units, onDirtyChange, onCreated }: Props) {
   const [createEvent] = organiserApi.useCreateEventMutation();
   const [updateEvent] = organiserApi.useUpdateEventMutation();
   const [defaultValues] = useState(() => createFormValues(event));
-  const form = useForm({ resolver: resolveEventForm, defaultValues });
+  const form = useForm<EventFormValues, unknown, EventInput>({
+    resolver: resolveEventForm,
+    defaultValues,
+  });
   const { isDirty, isSubmitting, errors } = form.formState;
 
   useEffect(() => {
