@@ -88,7 +88,7 @@ test('opens and starts a joined event with no signal, and shows a revoke as pend
   await expect(banner).toHaveAccessibleName(/Revoke is pending/);
 
   await simulator.setNetwork(true);
-  await expect(banner).toHaveAccessibleName(/Your old link has ended/);
+  await expect(banner).toHaveAccessibleName(/Old link has ended/);
   await banner.click();
   expect(await readShareLink(phone)).not.toBe(oldLink);
   await getButton(phone, 'Done').click();

@@ -82,7 +82,7 @@ export function EventBanner(ids: EventRideIds) {
             </AppText>
           </View>
         )}
-        <Icon name="chevron-right" color={colors.textMuted} />
+        <Icon name="chevron-right" color={colors.textMuted} size={16} />
       </Card>
     </Touchable>
   );

@@ -9,6 +9,7 @@ import { RadioGroup, type Options } from '@/components/ui/RadioGroup';
 import { useAction } from '@/hooks/useAction';
 import type { ShareMode } from '@/lib/contracts/entry';
 import {
+  useListJoinedEventsQuery,
   useRevokeShareKeyMutation,
   useSetShareModeMutation,
   useShareLinkMutation,
@@ -26,12 +27,15 @@ export function SharingControls({ event, entry }: JoinedEvent) {
   const [setShareMode] = useSetShareModeMutation();
   const [shareLink] = useShareLinkMutation();
   const [revokeShareKey] = useRevokeShareKeyMutation();
+  const { refetch } = useListJoinedEventsQuery();
   const { runAction, failureMessage } = useAction();
   const status = describeSharing(entry);
 
   const applyChange = (change: () => Promise<unknown>) =>
     runAction(async () => {
       await change();
+      // Otherwise the controls would return before they show the change.
+      await refetch();
       setQuestion(null);
     });
 

@@ -99,7 +99,7 @@ export const RIDE_TEXTS = {
   paused: {
     icon: 'eye-off-outline',
     tone: 'textMuted',
-    title: 'Hidden while paused',
+    title: 'Position hidden',
     message: 'Supporters see that you’ve paused, but not where you are.',
   },
   hidden: {
@@ -152,7 +152,7 @@ export function describeSharing(entry: EntryStatus): StatusText | null {
     return {
       icon: 'link-variant-off',
       tone: 'accent',
-      title: 'Your old link has ended',
+      title: 'Old link has ended',
       message: 'Share the new one with the people who may still watch.',
     };
   return null;

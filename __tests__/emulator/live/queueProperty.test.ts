@@ -1,5 +1,5 @@
 import { range } from 'd3-array';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { expectRefusal } from '@/__tests__/helpers/emulatorEvent';
 import {
