@@ -19,6 +19,7 @@ const VARIANTS = {
   primary: { background: 'accent', foreground: 'onAccent' },
   secondary: { background: 'raised', foreground: 'text' },
   destructive: { background: 'error', foreground: 'onError' },
+  monochrome: { background: 'text', foreground: 'card' },
 } as const satisfies Record<string, Record<string, keyof ThemeColors>>;
 
 export type ButtonVariant = keyof typeof VARIANTS;
