@@ -1,13 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { PagedList } from '@/app/log/PagedList';
+import { SegmentList } from '@/app/log/SegmentList';
 import { ThumbnailCard } from '@/app/log/ThumbnailCard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useProfile } from '@/hooks/useProfile';
-import {
-  useListSegmentsInfiniteQuery,
-  useUpdateLogQuery,
-} from '@/lib/store/logEndpoints';
 import { formatCount, MISSING_VALUE } from '@/lib/text/quantities';
 import {
   describeClimbRule,
@@ -19,12 +15,9 @@ import { formatStopwatch } from '@/lib/text/time';
 export function ClimbsTab() {
   const navigation = useNavigation();
   const { units } = useProfile();
-  const query = useListSegmentsInfiniteQuery({ kind: 'climb' });
-  const isUpToDate = useUpdateLogQuery().data?.pendingTaskCount === 0;
   return (
-    <PagedList
-      query={query}
-      getKey={(climb) => climb.id}
+    <SegmentList
+      filter={{ kind: 'climb' }}
       renderItem={(climb) => (
         <ThumbnailCard
           thumbnail={climb.thumbnail}
@@ -48,15 +41,12 @@ export function ClimbsTab() {
           onPress={() => navigation.navigate('Climb', { climbId: climb.id })}
         />
       )}
-      errorTitle="Your climbs couldn’t be loaded"
       emptyState={
-        isUpToDate ? (
-          <EmptyState
-            icon="slope-uphill"
-            title="No climbs yet"
-            message={`Each hill you ride is added here, with your times. ${describeClimbRule(units)}`}
-          />
-        ) : null
+        <EmptyState
+          icon="slope-uphill"
+          title="No climbs yet"
+          message={`Each hill you ride is added here, with your times. ${describeClimbRule(units)}`}
+        />
       }
     />
   );

@@ -11,6 +11,7 @@ interface PagedListProps<Item> {
     data?: { pages: Item[][] };
     isError: boolean;
     hasNextPage: boolean;
+    isFetchingNextPage: boolean;
     fetchNextPage(): unknown;
     refetch(): unknown;
   };
@@ -37,7 +38,9 @@ export function PagedList<Item>({
   function renderFooter() {
     if (query.isError)
       return <LoadErrorState title={errorTitle} onRetry={query.refetch} />;
-    if (!items || query.hasNextPage) return <Skeleton heights={[92, 92]} />;
+    // Not for every list with more pages: a skeleton animates even while it is off screen.
+    if (!items || query.isFetchingNextPage)
+      return <Skeleton heights={[92, 92]} />;
     return items.length === 0 ? emptyState : null;
   }
 

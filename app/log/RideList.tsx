@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { PagedList } from '@/app/log/PagedList';
 import { RideListItem } from '@/app/log/RideListItem';
+import { useIsLogUpToDate } from '@/app/log/useIsLogUpToDate';
 import { useListRidesInfiniteQuery } from '@/lib/store/logEndpoints';
 import type { RideFilter } from '@/types/log';
 
@@ -13,11 +14,17 @@ interface RideListProps {
 
 export function RideList({ filter, ...listProps }: RideListProps) {
   const query = useListRidesInfiniteQuery(filter);
+  // The cache keeps the old PB flags until every loaded page has been fetched again.
+  const isUpToDate = useIsLogUpToDate();
   return (
     <PagedList
       query={query}
       getKey={(ride) => ride.id}
-      renderItem={(ride) => <RideListItem ride={ride} />}
+      renderItem={(ride) => (
+        <RideListItem
+          ride={isUpToDate ? ride : { ...ride, pbDurationsS: [] }}
+        />
+      )}
       errorTitle="Your rides couldn’t be loaded"
       {...listProps}
     />

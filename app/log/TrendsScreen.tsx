@@ -1,13 +1,12 @@
 import { ScrollView } from 'react-native';
 
 import { LogTabs } from '@/app/log/LogTabs';
-import { PagedList } from '@/app/log/PagedList';
+import { SegmentList } from '@/app/log/SegmentList';
 import { TrendCard } from '@/app/log/TrendCard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenFrame, useScreenContentStyle } from '@/components/ui/Screen';
 import { useProfile } from '@/hooks/useProfile';
 import { BEST_EFFORT_DURATIONS_S } from '@/lib/analysis/bestEfforts';
-import { useListSegmentsInfiniteQuery } from '@/lib/store/logEndpoints';
 import { formatSegmentName, formatSegmentSize } from '@/lib/text/segments';
 import { formatMinutes } from '@/lib/text/time';
 import type { SegmentKind } from '@/types/log';
@@ -15,11 +14,9 @@ import type { StackScreenProps } from '@/types/navigation';
 
 function SegmentTrends({ kind }: { kind: SegmentKind }) {
   const { units } = useProfile();
-  const query = useListSegmentsInfiniteQuery({ kind, minAttemptCount: 2 });
   return (
-    <PagedList
-      query={query}
-      getKey={(segment) => segment.id}
+    <SegmentList
+      filter={{ kind, minAttemptCount: 2 }}
       renderItem={(segment) => (
         <TrendCard
           title={formatSegmentName(segment, units)}
@@ -27,7 +24,6 @@ function SegmentTrends({ kind }: { kind: SegmentKind }) {
           subject={{ segmentId: segment.id }}
         />
       )}
-      errorTitle="Your trends couldn’t be loaded"
       emptyState={
         <EmptyState
           icon="chart-line"

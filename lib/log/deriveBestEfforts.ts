@@ -1,17 +1,17 @@
-import { eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 import { BEST_EFFORT_DURATIONS_S } from '@/lib/analysis/bestEfforts';
 import type { Transaction } from '@/lib/database/database';
 import { loadCurrentReport } from '@/lib/database/finishedRides';
 import { bestEfforts, logState, type RideRow } from '@/lib/database/schema';
 
+/** Whatever queued the task has already deleted the ride's previous rows. */
 export async function deriveBestEfforts(
   tx: Transaction,
   row: RideRow,
 ): Promise<void> {
   const { report } = await loadCurrentReport(tx, row);
   const { id: rideId, startedAt, utcOffsetMinutes } = row;
-  await tx.delete(bestEfforts).where(eq(bestEfforts.rideId, rideId));
   if (row.isExcluded || report.bestEfforts.length === 0) return;
   await tx.insert(bestEfforts).values(
     report.bestEfforts.map((effort) => ({

@@ -1,4 +1,4 @@
-import { and, desc, eq, gte, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, sql, type SQL } from 'drizzle-orm';
 
 import type { Transaction } from '@/lib/database/database';
 import { attempts, rides, segments, segmentViews } from '@/lib/database/schema';
@@ -6,7 +6,6 @@ import { selectSegmentView } from '@/lib/log/segmentStore';
 import { selectFreshness } from '@/lib/log/taskQueue';
 import type {
   Attempt,
-  NamedClimb,
   RideClimbAttempt,
   SegmentDetail,
   SegmentFilter,
@@ -69,19 +68,6 @@ export async function selectClimb(
   return climb
     ? { ...climb, view: await selectSegmentView(tx, climbId) }
     : null;
-}
-
-export function selectNamedClimbs(tx: Transaction): Promise<NamedClimb[]> {
-  return tx
-    .select({
-      id: segments.id,
-      name: sql<string>`${segments.name}`,
-      geometry: segments.geometry,
-      view: segmentViews.view,
-    })
-    .from(segments)
-    .innerJoin(segmentViews, eq(segmentViews.segmentId, segments.id))
-    .where(isNotNull(segments.name));
 }
 
 async function createAttemptColumns(tx: Transaction) {

@@ -13,7 +13,6 @@ import {
 import {
   selectAttempts,
   selectClimb,
-  selectNamedClimbs,
   selectRideClimbAttempts,
   selectSegments,
 } from '@/lib/log/segmentQueries';
@@ -67,8 +66,5 @@ export function createTrainingLog(
         name: climbNameSchema.parse(name),
       });
     }),
-    /** With the rides, these are all that another phone needs to derive the same log. */
-    listNamedClimbs: bindTransaction(selectNamedClimbs),
-    saveNamedClimb: bindTransaction(upsertNamedClimb),
   };
 }

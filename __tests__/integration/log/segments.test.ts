@@ -14,6 +14,8 @@ import {
   START_T,
 } from '@/__tests__/helpers/trackBuilder';
 import { MAX_TREND_POINTS } from '@/lib/analysis/log/trend';
+import { createDatabase } from '@/lib/database/database';
+import { upsertNamedClimb } from '@/lib/log/segmentStore';
 
 let phone;
 
@@ -164,6 +166,20 @@ describe('climb catalogue', () => {
     await phone.addRide(buildHillRide(0, { noise: NOISE.poor }));
     expect(await listClimbs()).toMatchObject([
       { id, name: 'Col d’Èze', attemptCount: 1 },
+    ]);
+  });
+
+  it('replaces a derived climb with a named one from another phone', async () => {
+    await phone.addRide(buildHillRide(5, { noise: NOISE.poor }));
+    const climb = await phone.log.getClimb((await listClimbs())[0].id);
+    phone = await createLogPhone();
+    for (const day of range(2)) await phone.addRide(buildHillRide(day));
+    await phone.log.updateLog();
+    await createDatabase(async () => phone.connection).runTransaction((tx) =>
+      upsertNamedClimb(tx, { ...climb, name: 'Wall' }),
+    );
+    expect(await listClimbs()).toMatchObject([
+      { id: climb.id, name: 'Wall', attemptCount: 2 },
     ]);
   });
 
