@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import * as SplashScreen from 'expo-splash-screen';
 import { createElement } from 'react';
+import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '@/app/App';
@@ -9,6 +10,8 @@ import { openExpoConnection } from '@/lib/database/openExpoConnection';
 import { bluetoothService } from '@/lib/native/bluetoothService';
 import { createNativeBackend } from '@/lib/native/createNativeBackend';
 import { filePicker } from '@/lib/native/filePicker';
+import { healthConnectStore } from '@/lib/native/healthConnectStore';
+import { healthKitStore } from '@/lib/native/healthKitStore';
 import { localNotifier } from '@/lib/native/localNotifier';
 import { locationService } from '@/lib/native/locationService';
 import { defineLocationTask } from '@/lib/native/locationTask';
@@ -20,10 +23,12 @@ import {
 import { NativeRouteMap } from '@/lib/native/NativeRouteMap';
 import { networkService } from '@/lib/native/networkService';
 import { shareService } from '@/lib/native/shareService';
+import { createSignInProviders } from '@/lib/native/signInProviders';
 import { systemClock } from '@/lib/native/systemClock';
 import { defineUploadTask } from '@/lib/native/uploadTask';
 import { createServices } from '@/lib/services';
 
+const backend = createNativeBackend();
 const services = createServices({
   clock: systemClock,
   location: locationService,
@@ -37,7 +42,9 @@ const services = createServices({
   notifier: localNotifier,
   share: shareService,
   network: networkService,
-  backend: createNativeBackend(),
+  healthStore: Platform.OS === 'ios' ? healthKitStore : healthConnectStore,
+  backend,
+  signInProviders: createSignInProviders(backend),
 });
 
 // The system can start this bundle for a task alone, with no React tree.

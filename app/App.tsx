@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
 
 import { AppRoot } from '@/app/AppRoot';
+import { useAutoBackup } from '@/hooks/useAutoBackup';
 import { useForegroundUploads } from '@/hooks/useForegroundUploads';
 import { ServicesContext } from '@/hooks/useServices';
 import type { Services } from '@/lib/services';
@@ -22,6 +23,7 @@ export function App({ services, onReady }: AppProps) {
 
   useEffect(() => connectStore(store, services), [store, services]);
   useForegroundUploads(services.uploader);
+  useAutoBackup(services.backup);
   useEffect(
     () =>
       setupListeners(store.dispatch, (dispatch, { onFocus, onFocusLost }) => {

@@ -1,3 +1,9 @@
+import {
+  createAccountService,
+  type AccountService,
+} from '@/lib/account/accountService';
+import { createBackupService } from '@/lib/backup/backupService';
+import { observeTransactions } from '@/lib/backup/observeTransactions';
 import { createDatabase } from '@/lib/database/database';
 import {
   createProfileRepository,
@@ -11,6 +17,10 @@ import {
   createGhostService,
   type GhostService,
 } from '@/lib/ghost/ghostService';
+import {
+  createHealthService,
+  type HealthService,
+} from '@/lib/health/healthService';
 import { createEventService, type EventService } from '@/lib/live/eventService';
 import { createUploader, type Uploader } from '@/lib/live/uploader';
 import { createTrainingLog, type TrainingLog } from '@/lib/log/trainingLog';
@@ -24,6 +34,7 @@ import {
   createTransferService,
   type TransferService,
 } from '@/lib/transfer/transferService';
+import type { BackupService } from '@/types/backup';
 import type { Adapters } from '@/types/services';
 
 export type Services = Adapters & {
@@ -36,14 +47,23 @@ export type Services = Adapters & {
   ghosts: GhostService;
   uploader: Uploader;
   events: EventService;
+  health: HealthService;
+  backup: BackupService;
+  account: AccountService;
 };
 
 /** Does no I/O, so an entry point can call it at module scope. */
 export function createServices(adapters: Adapters): Services {
-  const database = createDatabase(adapters.openConnection);
+  const unobservedDatabase = createDatabase(adapters.openConnection);
+  const backup = createBackupService(unobservedDatabase, adapters);
+  const database = observeTransactions(
+    unobservedDatabase,
+    backup.scheduleChangeCheck,
+  );
   const sensors = createSensorService(database, adapters);
   const recorder = createRecorder(database, sensors, adapters);
   const uploader = createUploader(database, recorder, adapters);
+  const transfer = createTransferService(database, adapters);
   notifyOnWriteFailure(recorder, adapters.notifier);
   return {
     ...adapters,
@@ -54,7 +74,14 @@ export function createServices(adapters: Adapters): Services {
     events: createEventService(database, uploader, adapters),
     rides: createRideRepository(database, adapters),
     profile: createProfileRepository(database, adapters),
-    transfer: createTransferService(database, adapters),
+    transfer,
+    backup,
+    health: createHealthService(database, adapters),
+    account: createAccountService(
+      database,
+      { backup, uploader, sensors, transfer },
+      adapters,
+    ),
     log: createTrainingLog(database, adapters),
   };
 }

@@ -3,7 +3,9 @@ import type { Firestore } from 'firebase/firestore/lite';
 import type { Functions } from 'firebase/functions';
 import type { ComponentType } from 'react';
 
+import type { SignInProviders } from '@/types/account';
 import type { FileAdapters } from '@/types/files';
+import type { HealthStore } from '@/types/health';
 import type { LocationService } from '@/types/location';
 import type { RouteMapProps } from '@/types/map';
 import type { BluetoothService } from '@/types/sensors';
@@ -68,6 +70,8 @@ export interface Adapters extends FileAdapters {
   notifier: Notifier;
   share: ShareService;
   network: NetworkService;
+  healthStore: HealthStore;
+  signInProviders: SignInProviders;
   /** Null in a build without Firebase settings. */
   backend: Backend | null;
 }

@@ -3,11 +3,13 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSelector } from 'react-redux';
 
+import { AccountMonitor } from '@/app/account/AccountMonitor';
 import { EventDetailScreen } from '@/app/events/EventDetailScreen';
 import { EventsScreen } from '@/app/events/EventsScreen';
 import { ComparePickerScreen } from '@/app/ghost/ComparePickerScreen';
 import { GhostCompareScreen } from '@/app/ghost/GhostCompareScreen';
 import { GhostPickerScreen } from '@/app/ghost/GhostPickerScreen';
+import { HealthMonitor } from '@/app/health/HealthMonitor';
 import { ClimbScreen } from '@/app/log/ClimbScreen';
 import { LogScreen } from '@/app/log/LogScreen';
 import { RideSearchScreen } from '@/app/log/RideSearchScreen';
@@ -54,6 +56,8 @@ export function RootNavigator() {
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <DialogHost>
+        <AccountMonitor />
+        <HealthMonitor hasActiveRide={hasActiveRide} />
         <Stack.Navigator
           initialRouteName={hasActiveRide ? 'LiveRide' : 'Tabs'}
           screenOptions={{ headerShown: false }}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { SaveToHealthRow } from '@/app/health/SaveToHealthRow';
 import { ExportRideRow } from '@/app/transfer/ExportRideRow';
 import { ActionDialog } from '@/components/ui/ActionDialog';
 import { Button } from '@/components/ui/Button';
@@ -105,6 +106,7 @@ export function RideActions({ ride }: { ride: Ride }) {
           }).unwrap()
         }
       />
+      <SaveToHealthRow rideId={ride.id} />
       <ExportRideRow ride={ride} />
       <Row
         icon="trash-can-outline"

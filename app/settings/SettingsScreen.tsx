@@ -1,4 +1,8 @@
+import { AccountGroup } from '@/app/account/AccountGroup';
+import { DeleteGroup } from '@/app/account/DeleteGroup';
+import { HealthGroup } from '@/app/health/HealthGroup';
 import { SensorsGroup } from '@/app/sensors/SensorsGroup';
+import { AboutGroup } from '@/app/settings/AboutGroup';
 import { APPEARANCE_OPTIONS, UNITS_OPTIONS } from '@/app/settings/options';
 import { RiderSetupGroup } from '@/app/settings/RiderSetupGroup';
 import { FilesGroup } from '@/app/transfer/FilesGroup';
@@ -19,8 +23,10 @@ export function SettingsScreen() {
   const [setAppearance] = useSetAppearanceMutation();
   return (
     <Screen title="Settings">
+      <AccountGroup />
       <RiderSetupGroup />
       <SensorsGroup />
+      <HealthGroup />
       <RowGroup title="Display">
         <ChoiceRow
           icon="ruler"
@@ -38,6 +44,8 @@ export function SettingsScreen() {
         />
       </RowGroup>
       <FilesGroup />
+      <DeleteGroup />
+      <AboutGroup />
     </Screen>
   );
 }

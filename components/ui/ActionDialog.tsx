@@ -14,7 +14,8 @@ export interface DialogAction {
 
 interface ActionDialogProps extends DialogProps {
   actions: DialogAction[];
-  cancelLabel?: string;
+  /** Null leaves the button out. */
+  cancelLabel?: string | null;
 }
 
 /** A question with buttons. It closes when the chosen action succeeds, and shows the failure otherwise. */
@@ -47,12 +48,14 @@ export function ActionDialog({
           onPress={() => selectAction(action)}
         />
       ))}
-      <Button
-        label={cancelLabel}
-        variant="secondary"
-        isDisabled={isBusy}
-        onPress={closeDialog}
-      />
+      {cancelLabel && (
+        <Button
+          label={cancelLabel}
+          variant="secondary"
+          isDisabled={isBusy}
+          onPress={closeDialog}
+        />
+      )}
     </Dialog>
   );
 }

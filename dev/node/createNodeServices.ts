@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import { createFakeSignInProviders } from '@/dev/fakes/createFakeSignInProviders';
 import { createNodeFileAdapters } from '@/dev/fakes/createNodeFileAdapters';
 import { FakeBluetoothService } from '@/dev/fakes/FakeBluetoothService';
+import { FakeHealthStore } from '@/dev/fakes/FakeHealthStore';
 import { FakeLocationService } from '@/dev/fakes/FakeLocationService';
 import { FakeNetworkService } from '@/dev/fakes/FakeNetworkService';
 import { FakeShareService } from '@/dev/fakes/FakeShareService';
@@ -29,6 +31,8 @@ export function createNodeServices({
     clock: new SimulatedClock(Date.now()),
     location: new FakeLocationService(),
     bluetooth: new FakeBluetoothService(),
+    signInProviders: createFakeSignInProviders(),
+    healthStore: new FakeHealthStore(),
     notifier: new InMemoryNotifier(),
     share: new FakeShareService(),
     network: new FakeNetworkService(),

@@ -8,12 +8,14 @@ import { App } from '@/app/App';
 import { THEMES } from '@/constants/themes';
 import { DeviceSection } from '@/dev/panel/DeviceSection';
 import { FilesSection } from '@/dev/panel/FilesSection';
+import { HealthSection } from '@/dev/panel/HealthSection';
 import { HistorySection } from '@/dev/panel/HistorySection';
 import { LocationSection } from '@/dev/panel/LocationSection';
 import { NotificationSection } from '@/dev/panel/NotificationSection';
 import { PhoneFrame } from '@/dev/panel/PhoneFrame';
 import { RouteSection } from '@/dev/panel/RouteSection';
 import { SensorSection } from '@/dev/panel/SensorSection';
+import { SignInSection } from '@/dev/panel/SignInSection';
 import type { Simulator } from '@/dev/simulator/startSimulator';
 
 import './panel.css';
@@ -65,6 +67,8 @@ export function SimulatorPage({ simulator }: { simulator: Simulator }) {
         <NotificationSection world={simulator.world} />
         <LocationSection world={simulator.world} />
         <SensorSection world={simulator.world} />
+        <HealthSection world={simulator.world} />
+        <SignInSection world={simulator.world} />
         <HistorySection services={simulator.services} />
         <FilesSection />
         <DeviceSection simulator={simulator} />

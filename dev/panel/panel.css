@@ -108,7 +108,7 @@
   color: var(--textMuted);
 }
 
-.panel select {
+.panel :is(select, input[type='text']) {
   width: 58%;
   height: 36px;
   padding: 0 8px;

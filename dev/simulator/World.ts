@@ -1,4 +1,12 @@
+import {
+  DEFAULT_SIGN_IN_ENVIRONMENT,
+  type SignInEnvironment,
+} from '@/dev/fakes/createFakeSignInProviders';
 import type { BluetoothEnvironment } from '@/dev/fakes/FakeBluetoothService';
+import {
+  DEFAULT_HEALTH_ENVIRONMENT,
+  type HealthEnvironment,
+} from '@/dev/fakes/FakeHealthStore';
 import type { SharedLink } from '@/dev/fakes/FakeShareService';
 import type { BuiltInRouteId } from '@/dev/routes/builtInRoutes';
 import type { GpsQuality } from '@/dev/simulator/gpsQuality';
@@ -13,7 +21,12 @@ interface RideProgress {
 }
 
 /** Everything outside the app. It is JSON-safe, and survives when the app is killed. */
-export interface WorldState extends LocationAccess, BluetoothEnvironment {
+export interface WorldState
+  extends
+    LocationAccess,
+    BluetoothEnvironment,
+    SignInEnvironment,
+    HealthEnvironment {
   /** Simulated time, in epoch milliseconds. */
   nowMs: number;
   routeId: BuiltInRouteId;
@@ -42,6 +55,8 @@ export interface WorldState extends LocationAccess, BluetoothEnvironment {
 }
 
 const DEFAULT_STATE: Omit<WorldState, 'nowMs'> = {
+  ...DEFAULT_SIGN_IN_ENVIRONMENT,
+  ...DEFAULT_HEALTH_ENVIRONMENT,
   routeId: 'hilly-loop',
   speedFactor: 1,
   fileName: null,

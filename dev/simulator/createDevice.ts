@@ -1,5 +1,7 @@
 import { browserFileAdapters } from '@/dev/fakes/browserFiles';
+import { createFakeSignInProviders } from '@/dev/fakes/createFakeSignInProviders';
 import { FakeBluetoothService } from '@/dev/fakes/FakeBluetoothService';
+import { FakeHealthStore } from '@/dev/fakes/FakeHealthStore';
 import { FakeLocationService } from '@/dev/fakes/FakeLocationService';
 import { FakeNetworkService } from '@/dev/fakes/FakeNetworkService';
 import { FakeShareService } from '@/dev/fakes/FakeShareService';
@@ -68,6 +70,8 @@ export function createDevice(
     location,
     network,
     bluetooth,
+    healthStore: new FakeHealthStore(world, onOpenSettings),
+    signInProviders: createFakeSignInProviders(() => world.state),
     share: new FakeShareService((sharedLink) => world.update({ sharedLink })),
     notifier: new InMemoryNotifier((message) => {
       const { notifications, nowMs } = world.state;

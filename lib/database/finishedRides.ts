@@ -24,7 +24,7 @@ interface NewRide extends RideOptions {
   isExcluded?: boolean;
 }
 
-function assertTrimRange(
+export function assertTrimRange(
   { trimStartIdx, trimEndIdx }: TrimRange,
   fixCount: number,
 ) {

@@ -22,14 +22,21 @@ export async function insertFixBatches(
   }
 }
 
-export async function selectFixes(
+export async function selectFixBatches(
   tx: Transaction,
   rideId: string,
-): Promise<Fix[]> {
+): Promise<Uint8Array[]> {
   const batches = await tx
     .select({ data: fixBatches.data })
     .from(fixBatches)
     .where(eq(fixBatches.rideId, rideId))
     .orderBy(fixBatches.batchIndex);
-  return batches.flatMap(({ data }) => decodeFixBatch(data));
+  return batches.map(({ data }) => data);
+}
+
+export async function selectFixes(
+  tx: Transaction,
+  rideId: string,
+): Promise<Fix[]> {
+  return (await selectFixBatches(tx, rideId)).flatMap(decodeFixBatch);
 }

@@ -42,7 +42,7 @@ const parseSetupChanges = (
 });
 
 /** One statement changes the setup and invalidates the figures, which are recomputed when next read. */
-async function updateRideSetups(
+export async function updateRideSetups(
   tx: Transaction,
   changes: Partial<RiderSetup>,
   condition: SQL,

@@ -37,6 +37,13 @@ export function createQueryFn<Result, Argument = void>(
 /** The cache between the screens and the services. Each feature injects its own endpoints. */
 export const api = createApi({
   baseQuery: fakeBaseQuery<ServiceFailure>(),
-  tagTypes: ['Profile', 'Rides', 'LocationAccess', 'Appearance', 'Events'],
+  tagTypes: [
+    'Profile',
+    'Rides',
+    'LocationAccess',
+    'Appearance',
+    'Health',
+    'Events',
+  ],
   endpoints: () => ({}),
 });

@@ -23,16 +23,21 @@ export type AppStore = ReturnType<typeof createAppStore>;
 /** Keeps `store` up to date with the services, until the returned function is called. */
 export function connectStore(
   store: AppStore,
-  { recorder, uploader }: Services,
+  { backup, recorder, uploader, health }: Services,
 ): () => void {
   store.dispatch(setActiveRide(recorder.getActiveRide()));
   const subscriptions = [
     recorder.subscribe((activeRide) =>
       store.dispatch(setActiveRide(activeRide)),
     ),
+    backup.subscribe(({ hasChangedLocalData }) => {
+      if (hasChangedLocalData)
+        store.dispatch(api.util.invalidateTags(['Rides', 'Profile']));
+    }),
     uploader.subscribe(() =>
       store.dispatch(api.util.invalidateTags(['Events'])),
     ),
+    health.subscribe(() => store.dispatch(api.util.invalidateTags(['Health']))),
   ];
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }

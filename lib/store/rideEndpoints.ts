@@ -40,9 +40,10 @@ export const {
       invalidatesTags: ['Rides'],
     }),
     trimRide: build.mutation<void, { rideId: string; range: TrimRange }>({
-      queryFn: createQueryFn(({ rides }, { rideId, range }) =>
-        rides.trimRide(rideId, range),
-      ),
+      queryFn: createQueryFn(async ({ rides, health }, { rideId, range }) => {
+        await rides.trimRide(rideId, range);
+        void health.flushSaveQueue();
+      }),
       invalidatesTags: ['Rides'],
     }),
     setRideExcluded: build.mutation<

@@ -1,3 +1,4 @@
+import { isTable } from 'drizzle-orm';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -25,7 +26,7 @@ const formatRows = (rows) => rows.map(String).sort();
 describe('migrations', () => {
   it('create the tables of the Drizzle schema', async () => {
     await migrateDatabase(connection);
-    const tables = Object.values(schema).map(getTableConfig);
+    const tables = Object.values(schema).filter(isTable).map(getTableConfig);
     expect(
       await queryRows("SELECT name FROM sqlite_schema WHERE type = 'table'"),
     ).toEqual(formatRows(tables.map(({ name }) => name)));

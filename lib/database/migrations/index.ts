@@ -3,6 +3,9 @@ import { CREATE_EVENTS } from '@/lib/database/migrations/002-events';
 import { CREATE_LOG } from '@/lib/database/migrations/003-log';
 import { CREATE_GHOSTS } from '@/lib/database/migrations/004-ghosts';
 import { CREATE_SENSORS } from '@/lib/database/migrations/005-sensors';
+import { CREATE_BACKUP } from '@/lib/database/migrations/006-backup';
+import { CREATE_ACCOUNT } from '@/lib/database/migrations/007-account';
+import { CREATE_HEALTH } from '@/lib/database/migrations/008-health';
 import { runInTransaction } from '@/lib/database/transaction';
 import type { SqlConnection } from '@/types/services';
 
@@ -13,6 +16,9 @@ export const MIGRATIONS: readonly string[] = [
   CREATE_LOG,
   CREATE_GHOSTS,
   CREATE_SENSORS,
+  CREATE_BACKUP,
+  CREATE_ACCOUNT,
+  CREATE_HEALTH,
 ];
 
 /** Applies each pending migration, with its `user_version`, in a transaction of its own. */

@@ -3,3 +3,6 @@ export * from '@/lib/database/schema/rides';
 export * from '@/lib/database/schema/events';
 export * from '@/lib/database/schema/ghosts';
 export * from '@/lib/database/schema/sensors';
+export * from '@/lib/database/schema/backup';
+export * from '@/lib/database/schema/account';
+export * from '@/lib/database/schema/health';

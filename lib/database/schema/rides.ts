@@ -1,3 +1,4 @@
+import { isNull } from 'drizzle-orm';
 import {
   index,
   integer,
@@ -53,7 +54,13 @@ export const rides = sqliteTable(
     isExcluded: integer({ mode: 'boolean' }).notNull().default(false),
     ghostRideId: text(),
   },
-  (table) => [index('ridesByStart').on(table.startedAt, table.id)],
+  (table) => [
+    index('ridesByStart').on(table.startedAt, table.id),
+    index('ridesByName').on(table.name),
+    index('ridesWithoutWeight')
+      .on(table.riderWeightKg)
+      .where(isNull(table.riderWeightKg)),
+  ],
 );
 
 export const rideReports = sqliteTable('rideReports', {
