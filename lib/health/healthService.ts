@@ -1,0 +1,132 @@
+import { Mutex } from 'async-mutex';
+
+import type { Database } from '@/lib/database/database';
+import { createWorkout } from '@/lib/health/createWorkout';
+import {
+  beginAttempt,
+  completeAttempt,
+  selectQueuedRideIds,
+  selectSettings,
+  selectStatus,
+  updateSettings,
+} from '@/lib/health/healthQueries';
+import { ExplainedError } from '@/lib/text/failures';
+import type {
+  HealthAccess,
+  HealthSettings,
+  WorkoutStatus,
+} from '@/types/health';
+import type { Adapters } from '@/types/services';
+
+/** Missing access rejects no call: it disables automatic saving and sets `accessProblem`. */
+export interface HealthService {
+  getSettings(): Promise<HealthSettings>;
+  /** Enabling asks for access. */
+  setAutoSave(isEnabled: boolean): Promise<void>;
+  /** Never rejects. */
+  dismissAccessProblem(): Promise<void>;
+  getWorkoutStatus(rideId: string): Promise<WorkoutStatus>;
+  /** Asks for access, then saves or replaces the ride's workout. */
+  saveRide(rideId: string): Promise<void>;
+  /** Saves the rides that a finish or a trim has queued. It never prompts and never rejects. */
+  flushSaveQueue(): Promise<void>;
+  /** `listener` runs when the settings or a status may have changed. */
+  subscribe(listener: () => void): () => void;
+}
+
+const logFailure = (error: unknown) => console.warn('Health store:', error);
+
+export function createHealthService(
+  { runTransaction }: Database,
+  { clock, healthStore }: Pick<Adapters, 'clock' | 'healthStore'>,
+): HealthService {
+  const mutex = new Mutex();
+  const listeners = new Set<() => void>();
+  let savingRideId: string | null = null;
+
+  const notifyListeners = () => listeners.forEach((listener) => listener());
+  const getSettings = () => runTransaction(selectSettings);
+
+  async function changeSettings(changes: Partial<HealthSettings>) {
+    await runTransaction((tx) => updateSettings(tx, changes));
+    notifyListeners();
+  }
+
+  async function confirmAccess(access: HealthAccess): Promise<boolean> {
+    if (access === 'granted') return true;
+    await changeSettings({ isAutoSaveEnabled: false, accessProblem: access });
+    return false;
+  }
+
+  /** Resolves with false if there is nothing to save. */
+  async function writeWorkout(rideId: string): Promise<boolean> {
+    savingRideId = rideId;
+    notifyListeners();
+    try {
+      const attempt = await runTransaction((tx) =>
+        beginAttempt(tx, rideId, clock.now()),
+      );
+      if (!attempt) return false;
+      const { ride, version, fixes } = attempt;
+      const workout = createWorkout(
+        { rideId, name: ride.name, version },
+        fixes,
+      );
+      if (workout) await healthStore.saveWorkout(workout);
+      const isSaved = workout !== null;
+      await runTransaction((tx) => completeAttempt(tx, ride, { isSaved }));
+      return isSaved;
+    } finally {
+      savingRideId = null;
+      notifyListeners();
+    }
+  }
+
+  async function writeQueuedWorkouts() {
+    if (!(await getSettings()).isAutoSaveEnabled) return;
+    // A store that cannot answer has not refused. The writes then fail, and are retried.
+    const access = await healthStore.getAccess().catch(logFailure);
+    if (access && !(await confirmAccess(access))) return;
+    for (const rideId of await runTransaction(selectQueuedRideIds)) {
+      if (!(await getSettings()).isAutoSaveEnabled) return;
+      await writeWorkout(rideId).catch(logFailure);
+    }
+  }
+
+  return {
+    getSettings,
+
+    async setAutoSave(isEnabled) {
+      if (
+        !isEnabled ||
+        (await confirmAccess(await healthStore.requestAccess()))
+      )
+        await changeSettings({ isAutoSaveEnabled: isEnabled });
+    },
+
+    dismissAccessProblem: () =>
+      changeSettings({ accessProblem: null }).catch(logFailure),
+
+    getWorkoutStatus: (rideId) =>
+      runTransaction(async (tx) =>
+        rideId === savingRideId ? 'saving' : selectStatus(tx, rideId),
+      ),
+
+    async saveRide(rideId) {
+      if (!(await confirmAccess(await healthStore.requestAccess()))) return;
+      if (await mutex.runExclusive(() => writeWorkout(rideId))) return;
+      throw new ExplainedError(
+        `Ride ${rideId} has no distance in its trimmed range`,
+        'This ride covers no distance, so there is no workout to save.',
+      );
+    },
+
+    flushSaveQueue: () =>
+      mutex.runExclusive(writeQueuedWorkouts).catch(logFailure),
+
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+}
