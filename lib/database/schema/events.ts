@@ -27,10 +27,7 @@ export const events = sqliteTable('events', {
 
 export const eventEntries = sqliteTable('eventEntries', {
   id: text().primaryKey(),
-  eventCode: text()
-    .notNull()
-    .unique()
-    .references(() => events.code, { onDelete: 'cascade' }),
+  eventCode: text().notNull().unique(),
   /** As the server last reported it. */
   entry: text({ mode: 'json' }).$type<EventEntry>().notNull(),
   state: text().$type<EntryState>().notNull(),
@@ -51,9 +48,7 @@ export const eventRides = sqliteTable('eventRides', {
   /** The order of starting, whatever the clock said. */
   sequence: integer().primaryKey(),
   rideId: text().notNull().unique(),
-  entryId: text()
-    .notNull()
-    .references(() => eventEntries.id, { onDelete: 'cascade' }),
+  entryId: text().notNull(),
   startedAt: integer().notNull(),
   state: text().$type<EventRideState>().notNull(),
   /** Progress of the track that this ride continues. */
@@ -76,9 +71,7 @@ export const eventRides = sqliteTable('eventRides', {
 export const queuedPositions = sqliteTable(
   'queuedPositions',
   {
-    rideId: text()
-      .notNull()
-      .references(() => eventRides.rideId, { onDelete: 'cascade' }),
+    rideId: text().notNull(),
     positionIndex: integer().notNull(),
     position: text({ mode: 'json' }).$type<LivePosition>().notNull(),
   },

@@ -12,8 +12,6 @@ import type { SegmentGeometry, SegmentKind } from '@/types/log';
 import type { BestEffortDurationS } from '@/types/report';
 import type { LatLon } from '@/types/track';
 
-// Foreign keys, indexes and triggers are declared in the migration.
-
 /** The ride's start is copied, so that a trend is one index scan. */
 const createTrendColumns = () => ({
   rideId: text().notNull(),

@@ -1,6 +1,4 @@
-import { isNull } from 'drizzle-orm';
 import {
-  index,
   integer,
   primaryKey,
   real,
@@ -20,11 +18,6 @@ const createSetupColumns = () => ({
   bikeType: text().$type<BikeType>().notNull(),
 });
 
-export const createRideIdColumn = () =>
-  text()
-    .notNull()
-    .references(() => rides.id, { onDelete: 'cascade' });
-
 /** At most one row. */
 export const profiles = sqliteTable('profiles', {
   id: text().primaryKey(),
@@ -34,44 +27,34 @@ export const profiles = sqliteTable('profiles', {
   ...createSetupColumns(),
 });
 
-export const rides = sqliteTable(
-  'rides',
-  {
-    id: text().primaryKey(),
-    name: text().notNull(),
-    startedAt: integer().notNull(),
-    endedAt: integer().notNull(),
-    utcOffsetMinutes: integer().notNull(),
-    fixCount: integer().notNull(),
-    trimStartIdx: integer().notNull(),
-    trimEndIdx: integer().notNull(),
-    ...createSetupColumns(),
-    /** The version that computed summary, thumbnail and report. Null when their inputs have changed since. */
-    analysisVersion: integer(),
-    summary: text({ mode: 'json' }).$type<RideSummary>().notNull(),
-    thumbnail: text({ mode: 'json' }).$type<LatLon[][]>().notNull(),
-    eventEntryId: text(),
-    isExcluded: integer({ mode: 'boolean' }).notNull().default(false),
-    ghostRideId: text(),
-  },
-  (table) => [
-    index('ridesByStart').on(table.startedAt, table.id),
-    index('ridesByName').on(table.name),
-    index('ridesWithoutWeight')
-      .on(table.riderWeightKg)
-      .where(isNull(table.riderWeightKg)),
-  ],
-);
+export const rides = sqliteTable('rides', {
+  id: text().primaryKey(),
+  name: text().notNull(),
+  startedAt: integer().notNull(),
+  endedAt: integer().notNull(),
+  utcOffsetMinutes: integer().notNull(),
+  fixCount: integer().notNull(),
+  trimStartIdx: integer().notNull(),
+  trimEndIdx: integer().notNull(),
+  ...createSetupColumns(),
+  /** The version that computed summary, thumbnail and report. Null when their inputs have changed since. */
+  analysisVersion: integer(),
+  summary: text({ mode: 'json' }).$type<RideSummary>().notNull(),
+  thumbnail: text({ mode: 'json' }).$type<LatLon[][]>().notNull(),
+  eventEntryId: text(),
+  isExcluded: integer({ mode: 'boolean' }).notNull().default(false),
+  ghostRideId: text(),
+});
 
 export const rideReports = sqliteTable('rideReports', {
-  rideId: createRideIdColumn().primaryKey(),
+  rideId: text().primaryKey(),
   report: deflatedJson().$type<RideReport>().notNull(),
 });
 
 export const fixBatches = sqliteTable(
   'fixBatches',
   {
-    rideId: createRideIdColumn(),
+    rideId: text().notNull(),
     batchIndex: integer().notNull(),
     data: bytes().notNull(),
   },
