@@ -64,7 +64,9 @@ test('acceptance 2: power and W/kg appear once a weight is entered', async ({
   );
   await expect(power).not.toContainText('Enter your weight');
   await expect(
-    getCard(phone, 'Best efforts').getByRole('row', { name: /^5 min \d+ W/ }),
+    getCard(phone, 'Best efforts').getByRole('row', {
+      name: /^5 min PB \d+ W/,
+    }),
   ).toBeVisible();
 });
 
