@@ -23,8 +23,13 @@ function createPosition(
   progress: CourseProgress,
   fields: Pick<LivePosition, 'index' | 't' | 'isPaused'>,
 ): LivePosition {
+  // After a pause or a signal gap, the fix that completes the course can be at the rider's home.
+  const isPastFinish = progress.isComplete && progress.isOffCourse;
   const isVisible =
-    progress.hasReachedCourse && !progress.isFarFromCourse && !fields.isPaused;
+    progress.hasReachedCourse &&
+    !progress.isFarFromCourse &&
+    !isPastFinish &&
+    !fields.isPaused;
   return {
     ...fields,
     lat: isVisible ? progress.lat : null,

@@ -119,6 +119,18 @@ test.each([
     expected: { 240: 0, 300: 500 },
   },
   {
+    name: 'meets the course and rides against it to the start',
+    course: STRAIGHT,
+    ride: '1500,500 1500,0 0,0,30 1000,0',
+    expected: { 50: 0, 100: 0, 160: 0, 280: 500 },
+  },
+  {
+    name: 'joins the middle from a side road',
+    course: STRAIGHT,
+    ride: '3000,500 3000,0 4000,0',
+    expected: { 50: 0, 80: 3300 },
+  },
+  {
     name: 'rides from the finish to the start',
     course: STRAIGHT,
     ride: '6000,0,30 0,0,30 1000,0',
@@ -128,7 +140,7 @@ test.each([
     name: 'crosses the course on the way to the start',
     course: LOOP,
     ride: '0,2000 0,0,30 1000,0',
-    expected: { 0: 0, 150: 0, 220: 0, 280: 500 },
+    expected: { 0: 0, 95: 0, 105: 0, 150: 0, 220: 0, 280: 500 },
   },
   {
     name: 'uses a middle part on the way to the start',
@@ -242,6 +254,28 @@ test.each([
     });
   },
 );
+
+describe('a finish line just before the end of the course', () => {
+  test.each([
+    ['stops there', '0,0 2940,0,60'],
+    ['turns off', '0,0 2940,0 2940,300'],
+    ['turns back', '0,0 2940,0 2700,0'],
+  ])('completes the course for a rider who %s', (_, ride) => {
+    expect(trackFixes('0,0 3000,0', buildRide(ride)).at(-1).isComplete).toBe(
+      true,
+    );
+  });
+
+  test('completes the course for a rider who pauses there and resumes elsewhere', () => {
+    const fixes = insertPause(buildRide('0,0 2940,0 2940,1500'), 294, 430);
+    expect(trackFixes('0,0 3000,0', fixes).at(-1).isComplete).toBe(true);
+  });
+
+  test('a stop 150 m before the end is no finish', () => {
+    const fixes = buildRide('0,0 2850,0,300', { noise: NOISE.poor });
+    expect(trackFixes('0,0 3000,0', fixes).at(-1).isComplete).toBe(false);
+  });
+});
 
 describe('signal gaps', () => {
   test.each([

@@ -5,6 +5,7 @@ import {
   buildPathTrack,
   parsePath,
 } from '@/__tests__/helpers/pathBuilder';
+import { insertPause } from '@/__tests__/helpers/trackBuilder';
 import { createCourse } from '@/lib/analysis/course/course';
 import { createCourseTracker } from '@/lib/analysis/course/courseTracker';
 import { samplePositions } from '@/lib/live/samplePositions';
@@ -52,6 +53,14 @@ it('ends at the finish, whatever else is in the delivery', () => {
   const { positions } = sampleFixes(fixes, { rideStatus: 'finished' });
   expect(positions.at(-1).courseDistanceM).toBe(course.lengthM);
   expect(positions.at(-1).t).toBeLessThanOrEqual(fixes[502].t);
+});
+
+it('has no coordinates for a rider who pauses at the finish and resumes near home', () => {
+  const fixes = insertPause(buildFixes('0,0 4940,0 4940,1500'), 494, 630);
+  expect(sampleFixes(fixes).positions.at(-1)).toMatchObject({
+    courseDistanceM: course.lengthM,
+    lat: null,
+  });
 });
 
 it('times positions on the phone’s clock', () => {

@@ -6,6 +6,7 @@ import {
   INITIAL_PACE_STATE,
   type PaceState,
 } from '@/lib/analysis/course/pace';
+import { START_AREA_M } from '@/lib/analysis/matching/hypothesis';
 import {
   createFollowerState,
   createLineFollower,
@@ -21,6 +22,7 @@ const FAR_RADIUS_M = 2000;
 /** An advance beyond this multiple of the distance ridden, plus the tolerance, is a skip and shows no effort. */
 const MAX_ADVANCE_FACTOR = 2;
 const ADVANCE_TOLERANCE_M = 20;
+const JOIN_CONFIRMATION_M = 2 * COURSE_RADIUS_M;
 
 /** JSON-safe. `courseDistanceM` alone is enough to continue, with a pace that starts afresh. */
 export interface CourseTrackerState {
@@ -40,6 +42,16 @@ export interface CourseTracker {
   getState(): CourseTrackerState;
 }
 
+/** The rider met the course far from its start and has not followed it, as at a crossing on the way to the start. */
+function isJoinUnconfirmed({ match }: FollowerState): boolean {
+  const best = match.hypotheses.at(0);
+  return (
+    !!best &&
+    best.joinDistanceM > START_AREA_M &&
+    best.coveredM < JOIN_CONFIRMATION_M
+  );
+}
+
 export function createCourseTracker(
   course: Course,
   savedState: CourseTrackerState = { courseDistanceM: 0 },
@@ -49,6 +61,7 @@ export function createCourseTracker(
     savedState.follower && savedState.courseLengthM === Math.round(lengthM)
       ? savedState.follower
       : createFollowerState(savedState.courseDistanceM);
+  let { courseDistanceM } = savedState;
   let pace = savedState.pace ?? INITIAL_PACE_STATE;
   let hasReachedCourse =
     savedState.hasReachedCourse ?? savedState.courseDistanceM > 0;
@@ -89,6 +102,13 @@ export function createCourseTracker(
       if (lastPoint) updatePace(lastPoint, point, next);
       // A copy, since the odometer revises its points when it confirms a departure.
       lastPoint = { ...point };
+      // A recording that begins on the course is a late start, and needs no confirmation.
+      const isAwaitingJoin =
+        courseDistanceM === 0 &&
+        follower.lastFix !== null &&
+        point.link !== 'restart';
+      if (!isAwaitingJoin || !isJoinUnconfirmed(next))
+        courseDistanceM = getCourseDistanceM(next);
       follower = next;
       const { fix } = point;
       const isOffCourse = !next.match.isNearLine;
@@ -101,7 +121,7 @@ export function createCourseTracker(
         lat: fix.lat,
         lon: fix.lon,
         speedMps: point.isUnderway ? point.speedMps : 0,
-        courseDistanceM: getCourseDistanceM(next),
+        courseDistanceM,
         isOffCourse,
         isFarFromCourse: isOffCourse && !hasPass(course, fix, FAR_RADIUS_M),
         hasReachedCourse,
@@ -109,6 +129,8 @@ export function createCourseTracker(
         pace: getPace(pace),
       };
     },
+    // The real finish line is seldom exactly where the organiser's file ends.
+    COURSE_RADIUS_M,
   );
 
   return {
@@ -118,7 +140,7 @@ export function createCourseTracker(
     },
     getProgress: () => progress,
     getState: () => ({
-      courseDistanceM: getCourseDistanceM(follower),
+      courseDistanceM,
       courseLengthM: Math.round(lengthM),
       follower,
       pace,

@@ -23,6 +23,8 @@ const END_APPROACH_M = 300;
 /** The end counts only after this much of the line, so that a visit to the finish area does not. */
 const MIN_COVERED_SHARE = 1 / 4;
 const MIN_COVERED_LIMIT_M = 2000;
+/** The end zone is this much longer for a rider inside it, so that noise is no exit. */
+const END_ZONE_HYSTERESIS_M = 50;
 const SPEED_SMOOTHING_FACTOR = 0.05;
 
 /** Immutable and JSON-safe. */
@@ -31,6 +33,7 @@ export interface FollowerState {
   lastFix: (LatLon & { t: number }) | null;
   /** Smoothed moving speed, for dead reckoning across a signal gap. */
   speedMps: number;
+  isInEndZone: boolean;
   /** Stays true. */
   hasReachedEnd: boolean;
 }
@@ -40,6 +43,7 @@ export function createFollowerState(distanceM = 0): FollowerState {
     match: createMatchState(distanceM),
     lastFix: null,
     speedMps: 0,
+    isInEndZone: false,
     hasReachedEnd: false,
   };
 }
@@ -69,12 +73,16 @@ function smoothSpeed(speedMps: number, point: TrackPoint): number {
   return speedMps + weight * (point.speedMps - speedMps);
 }
 
-/** Cleans fixes as the report does, and calls `onPoint` with the match of each accepted one. */
+/**
+ * Cleans fixes as the report does, and calls `onPoint` with the match of each accepted one.
+ * A rider who stops or turns away within the last `endZoneM` of the line has also reached its end.
+ */
 export function createLineFollower(
   line: Polyline,
   radiusM: number,
   initialState: FollowerState,
   onPoint: (point: TrackPoint, state: FollowerState) => void,
+  endZoneM = 0,
 ) {
   const lengthM = getTotal(line.distanceM);
   const minCoveredM = Math.min(
@@ -103,14 +111,24 @@ export function createLineFollower(
     const match = matchPosition(state.match, fix, estimateStep(state, fix));
     const chordM = getDistanceM(state.lastFix ?? fix, fix);
     // Only continuous movement shows that the position is not a spike or a cached one.
+    const hasMoved = point.distanceM > segmentStartM;
+    const isInEndZone =
+      hasMoved &&
+      point.isUnderway &&
+      isNearEnd(
+        match,
+        endZoneM + (state.isInEndZone ? END_ZONE_HYSTERESIS_M : 0),
+      );
     const isAtEnd =
-      point.distanceM > segmentStartM &&
-      (isNearEnd(match, END_TOLERANCE_M) ||
-        isNearEnd(state.match, Math.min(chordM, END_APPROACH_M)));
+      (state.isInEndZone && !isInEndZone) ||
+      (hasMoved &&
+        (isNearEnd(match, END_TOLERANCE_M) ||
+          isNearEnd(state.match, Math.min(chordM, END_APPROACH_M))));
     state = {
       match,
       lastFix: { t: fix.t, lat: fix.lat, lon: fix.lon },
       speedMps: smoothSpeed(state.speedMps, point),
+      isInEndZone,
       hasReachedEnd: state.hasReachedEnd || isAtEnd,
     };
     if (isAtEnd) segmentStartState = state;
