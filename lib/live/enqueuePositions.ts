@@ -79,11 +79,11 @@ async function enqueueRidePositions(
 
   const lastPosition = positions.at(-1) ?? ride.lastPosition;
   const endReason = isComplete ? 'completed' : isStopped ? 'stopped' : null;
-  const { messages, notifiedDistanceM } = findMilestones(event, {
-    ...ride,
-    lastPosition,
-    endReason,
-  });
+  const { messages, notifiedDistanceM } = findMilestones(
+    event,
+    { ...ride, endReason },
+    positions,
+  );
   await updateEventRide(tx, rideId, {
     checkpoint,
     lastPosition,

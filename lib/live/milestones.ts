@@ -1,8 +1,11 @@
+import type { LivePosition } from '@/lib/contracts/feed';
 import type { EventRideRow } from '@/lib/database/schema';
 import type { EventDetails } from '@/types/live';
 
 /** A rider who halts this far short of a stop's mark has arrived. */
 const ARRIVAL_MARGIN_M = 50;
+/** A rider who is first seen further than this past a stop has skipped it. One who is this far back may reach it again. */
+const STOP_RANGE_M = 1000;
 /** The value of `notifiedDistanceM` once the end of the ride has been announced. */
 const END_DISTANCE_M = Number.MAX_SAFE_INTEGER;
 
@@ -14,29 +17,35 @@ export const findStopsAhead = (
     ({ distanceM }) => distanceM - ARRIVAL_MARGIN_M > courseDistanceM,
   );
 
-/** The notifications that are due for a ride, and its `notifiedDistanceM` after them. */
+/** The notifications that are due for a ride's new `positions`, and its `notifiedDistanceM` after them. */
 export function findMilestones(
   event: EventDetails,
   ride: EventRideRow,
+  positions: LivePosition[],
 ): { messages: string[]; notifiedDistanceM: number } {
-  const { lastPosition, endReason } = ride;
-  const notifiedDistanceM = Math.max(
-    ride.notifiedDistanceM,
-    ride.resumeDistanceM ?? 0,
-  );
-  const reachedDistanceM = Math.max(
-    notifiedDistanceM,
-    lastPosition?.courseDistanceM ?? 0,
-  );
-  const stopsAhead = findStopsAhead(event, reachedDistanceM);
-  const messages = findStopsAhead(event, notifiedDistanceM)
-    .filter((stop) => !stopsAhead.includes(stop))
-    .map(({ name }) => `You’ve reached ${name}.`);
-  if (!endReason || notifiedDistanceM === END_DISTANCE_M)
-    return { messages, notifiedDistanceM: reachedDistanceM };
+  const messages: string[] = [];
+  let { notifiedDistanceM } = ride;
+  if (notifiedDistanceM === END_DISTANCE_M)
+    return { messages, notifiedDistanceM };
+
+  for (const { index, courseDistanceM } of positions) {
+    if (index === 0) notifiedDistanceM = ride.resumeDistanceM ?? 0;
+    for (const { name, distanceM } of findStopsAhead(
+      event,
+      notifiedDistanceM,
+    )) {
+      const overshootM = courseDistanceM - distanceM;
+      if (overshootM >= -ARRIVAL_MARGIN_M && overshootM <= STOP_RANGE_M)
+        messages.push(`You’ve reached ${name}.`);
+    }
+    const advanceM = courseDistanceM - notifiedDistanceM;
+    if (advanceM > 0 || advanceM < -STOP_RANGE_M)
+      notifiedDistanceM = courseDistanceM;
+  }
+  if (!ride.endReason) return { messages, notifiedDistanceM };
 
   const summary =
-    endReason === 'completed'
+    ride.endReason === 'completed'
       ? `You finished ${event.name}!`
       : `Your ride in ${event.name} has ended.`;
   return {
