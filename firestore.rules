@@ -1,7 +1,7 @@
 rules_version = '2';
 
 // A path that is not matched here is for the Cloud Functions alone.
-// The limits repeat those of lib/contracts/feed.ts and history.ts.
+// The limits repeat those of lib/contracts/feed.ts, history.ts and backup.ts.
 service cloud.firestore {
   match /databases/{database}/documents {
     function getEntry(entryId) {
@@ -97,6 +97,159 @@ service cloud.firestore {
       allow update: if resource.data.isOpen
         && canWriteRide(getEntry(resource.data.entryId), request.resource.data.rideId)
         && isFeedUpdate(resource.data, request.resource.data);
+    }
+
+    // Only a function creates a profile, and each write below needs one. So the
+    // token of a deleted user, which stays valid for an hour, can write nothing.
+    match /profiles/{uid} {
+      function isOwner() {
+        return request.auth != null && request.auth.uid == uid
+          && request.auth.token.firebase.sign_in_provider != 'anonymous';
+      }
+
+      // The same request advances the profile's revision.
+      function isCommit() {
+        return isOwner()
+          && getAfter(/databases/$(database)/documents/profiles/$(uid)).data.syncedAt == request.time;
+      }
+
+      function changesOnly(fields) {
+        return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
+      }
+
+      function isText(value, maxSize) {
+        return value is string && isInRange(value.size(), 1, maxSize);
+      }
+
+      // 120 characters, each of which may be a surrogate pair.
+      function isName(value) {
+        return isText(value, 240);
+      }
+
+      function isSetup(setup) {
+        return isNullOrInRange(setup.riderWeightKg, 15, 300)
+          && isInRange(setup.bikeWeightKg, 2, 150)
+          && setup.bikeType in ['road', 'gravel', 'mountain', 'timeTrial'];
+      }
+
+      function isSettings(settings) {
+        return settings.keys().hasOnly(['riderWeightKg', 'bikeWeightKg', 'bikeType', 'units'])
+          && isSetup(settings)
+          && settings.units in [null, 'metric', 'imperial'];
+      }
+
+      // Commits form one sequence with increasing times, so a cursor on the time skips none.
+      function isNextCommit(before, after) {
+        return changesOnly(['revision', 'recentCommitIds', 'syncedAt', 'settings'])
+          && after.revision is int && after.revision == before.revision + 1
+          && after.syncedAt == request.time && after.syncedAt > before.syncedAt
+          && after.recentCommitIds.join(' ').split(' ') == after.recentCommitIds
+          && isText(after.recentCommitIds.join(' '), 2000)
+          && (after.settings == before.settings || isSettings(after.settings));
+      }
+
+      allow get: if isOwner();
+      allow update: if isOwner() && isNextCommit(resource.data, request.resource.data);
+
+      match /rides/{rideId} {
+        function getRideAfter() {
+          return getAfter(/databases/$(database)/documents/profiles/$(uid)/rides/$(rideId)).data;
+        }
+
+        function getLastBatchIndex(ride) {
+          return int(math.floor((ride.fixCount - 1) / 8192.0));
+        }
+
+        function hasBatchAfter(index) {
+          return existsAfter(/databases/$(database)/documents/profiles/$(uid)/rides/$(rideId)/fixBatches/$(string(index)));
+        }
+
+        // A request may read only 20 documents, and a 100-hour ride has 44 batches.
+        function hasEndBatchesAfter(ride, expected) {
+          return ride.fixCount == 0
+            || hasBatchAfter(0) == expected && hasBatchAfter(getLastBatchIndex(ride)) == expected;
+        }
+
+        function hasValidEdits(ride) {
+          return ride.syncedAt == request.time
+            && isName(ride.name)
+            && isSetup(ride)
+            && ride.isExcluded is bool
+            && (ride.ghostRideId == null || isText(ride.ghostRideId, 64))
+            && ride.trimStartIdx is int && ride.trimStartIdx >= 0
+            && ride.trimEndIdx is int && ride.trimEndIdx < ride.fixCount
+            && (ride.trimEndIdx - ride.trimStartIdx >= 10
+              || ride.trimEndIdx - ride.trimStartIdx == ride.fixCount - 1);
+        }
+
+        function isNewRide(ride) {
+          return ride.keys().hasOnly(['name', 'riderWeightKg', 'bikeWeightKg', 'bikeType',
+              'isExcluded', 'ghostRideId', 'trimStartIdx', 'trimEndIdx', 'syncedAt',
+              'startedAt', 'endedAt', 'utcOffsetMinutes', 'fixCount', 'eventEntryId'])
+            && isRiderTime(ride.startedAt) && isRiderTime(ride.endedAt)
+            && isInRange(ride.utcOffsetMinutes, -1440, 1440)
+            && ride.fixCount is int && isInRange(ride.fixCount, 0, 10000000)
+            && (ride.eventEntryId == null || isText(ride.eventEntryId, 64))
+            && hasValidEdits(ride)
+            && hasEndBatchesAfter(ride, true);
+        }
+
+        function isEdit(ride) {
+          return changesOnly(['name', 'riderWeightKg', 'bikeWeightKg', 'bikeType',
+              'isExcluded', 'ghostRideId', 'trimStartIdx', 'trimEndIdx', 'syncedAt'])
+            && hasValidEdits(ride);
+        }
+
+        function isDeletion(ride) {
+          return ride == {'deletedAt': request.time};
+        }
+
+        allow read: if isOwner();
+        allow create: if isCommit()
+          && (isDeletion(request.resource.data) || isNewRide(request.resource.data));
+        allow update: if isCommit()
+          && !('deletedAt' in resource.data)
+          && (isDeletion(request.resource.data)
+            ? hasEndBatchesAfter(resource.data, false)
+            : isEdit(request.resource.data));
+
+        match /fixBatches/{batchId} {
+          function isBatchOf(ride, batch) {
+            return ride.syncedAt == request.time
+              && batchId == string(int(batchId))
+              && isInRange(int(batchId), 0, getLastBatchIndex(ride))
+              && batch.keys().hasOnly(['data'])
+              && batch.data is bytes;
+          }
+
+          allow read: if isOwner();
+          allow create: if isCommit() && isBatchOf(getRideAfter(), request.resource.data);
+          allow delete: if isCommit() && isDeletion(getRideAfter());
+        }
+      }
+
+      match /climbs/{climbId} {
+        function isLatLon(point) {
+          return point.keys().hasOnly(['lat', 'lon'])
+            && isInRange(point.lat, -90, 90) && isInRange(point.lon, -180, 180);
+        }
+
+        function isClimb(climb) {
+          return climb.keys().hasOnly(['name', 'geometry', 'view', 'syncedAt'])
+            && climb.syncedAt == request.time
+            && isName(climb.name)
+            && isText(climb.view, 500000)
+            && climb.geometry.keys().hasOnly(['start', 'end', 'lengthM', 'gainM'])
+            && isLatLon(climb.geometry.start) && isLatLon(climb.geometry.end)
+            && isInRange(climb.geometry.lengthM, 1, 10000000)
+            && climb.geometry.gainM is number;
+        }
+
+        allow read: if isOwner();
+        allow create: if isCommit() && isClimb(request.resource.data);
+        allow update: if isCommit() && isClimb(request.resource.data)
+          && changesOnly(['name', 'syncedAt']);
+      }
     }
   }
 }

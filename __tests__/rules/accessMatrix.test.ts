@@ -45,6 +45,12 @@ const COLLECTIONS = [
   ],
   ['feeds', ['get', 'update'], ['get']],
   ['feeds/{id}/viewers', [], []],
+  // A backup is written only in commits, which backupWrites.test.ts covers.
+  ['profiles', ['get'], []],
+  ['profiles/owner/rides', ['get', 'list', 'listOwn'], []],
+  ['profiles/owner/rides/{id}/fixBatches', ['get', 'list', 'listOwn'], []],
+  ['profiles/owner/climbs', ['get', 'list', 'listOwn'], []],
+  ['profiles/owner/unknownCollection', [], []],
   ['rateLimits', [], []],
   ['unknownCollection', [], []],
 ];
@@ -85,6 +91,7 @@ describe.each(CALLERS)('%s', (_, uid, claims) => {
           created: { ...chunk, chunkIndex: 1 },
           update: chunk,
         },
+        profiles: { storedId: 'owner' },
         riders: { storedId: 'owner', newId: 'other' },
       }[name] ?? {};
       await seedDocuments({
@@ -109,8 +116,11 @@ describe.each(CALLERS)('%s', (_, uid, claims) => {
       for (const [operation, send] of Object.entries(operations))
         if (await isAllowed(send())) allowedOperations.push(operation);
 
+      const isOwner =
+        uid === 'owner' &&
+        !(claims === ANONYMOUS && path.startsWith('profiles'));
       expect(allowedOperations).toEqual(
-        uid === 'owner' ? ownerOperations : otherOperations,
+        isOwner ? ownerOperations : otherOperations,
       );
     },
   );

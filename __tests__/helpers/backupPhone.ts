@@ -1,0 +1,151 @@
+import { randomUUID } from 'node:crypto';
+
+import { range } from 'd3-array';
+import { signInWithCustomToken } from 'firebase/auth';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+
+import { createFix, createTestPhone } from '@/__tests__/helpers/testPhone';
+import { adminApp } from '@/dev/firebase/accounts';
+import { createEmulatorBackend } from '@/dev/firebase/createEmulatorBackend';
+import { getProfilePath } from '@/lib/contracts/backup';
+
+const phonesById = new Map();
+
+export const getProfileRef = (uid) =>
+  getFirestore(adminApp).doc(getProfilePath(uid));
+
+export const getRideRef = (uid, id) =>
+  getProfileRef(uid).collection('rides').doc(id);
+
+export const listServerIds = async (uid, collectionName = 'rides') =>
+  (await getProfileRef(uid).collection(collectionName).listDocuments())
+    .map(({ id }) => id)
+    .sort();
+
+export const createRideFixes = (day, fixCount = 40) =>
+  range(fixCount).map((elapsedS) => {
+    const fix = createFix(elapsedS);
+    return { ...fix, t: fix.t + day * 86_400_000 };
+  });
+
+/** Each phone's ID token names it. */
+function findSender(init) {
+  const payload = new Headers(init?.headers)
+    .get('authorization')
+    ?.split('.')[1];
+  return (
+    payload &&
+    phonesById.get(JSON.parse(Buffer.from(payload, 'base64url')).phoneId)
+  );
+}
+
+/** Applies each phone's `condition` to its requests, for each test of the calling file. */
+export function interceptBackupRequests() {
+  const realFetch = globalThis.fetch;
+
+  async function fetchWithFaults(input, init) {
+    const phone = findSender(init);
+    if (!phone) return realFetch(input, init);
+    const name = String(input).match(/(\w+)(\?.*)?$/)[1];
+    await phone.onRequest(name);
+    const { condition } = phone;
+    const sendRequest = () => {
+      phone.requests.push(name);
+      return realFetch(input, init);
+    };
+    if (condition === 'online') return sendRequest();
+    if (condition !== 'offline' && name !== 'commit') return sendRequest();
+    if (condition === 'replyLost') await sendRequest();
+    if (condition === 'commitDelayed') phone.delayedCommits.push(sendRequest);
+    throw new TypeError('Network request failed');
+  }
+
+  beforeEach(() => {
+    jest.spyOn(globalThis, 'fetch').mockImplementation(fetchWithFaults);
+    jest.spyOn(console, 'warn').mockImplementation(() => {});
+  });
+  afterEach(() => {
+    for (const phone of phonesById.values()) phone.backup.stopSync();
+    phonesById.clear();
+    jest.restoreAllMocks();
+  });
+}
+
+/** A guest's phone, or with `uid`, one that has signed in and synced. */
+export async function createBackupPhone(uid?) {
+  const phoneId = randomUUID();
+  const backend = createEmulatorBackend();
+  const phone = await createTestPhone({ backend });
+  phonesById.set(phoneId, phone);
+
+  Object.assign(phone, {
+    /** 'online', 'offline', or for commits alone: 'replyLost', or 'commitDelayed' until `releaseCommits`. */
+    condition: 'online',
+    /** The requests that reached the server: 'batchGet', 'runQuery', 'commit' or a function's name. */
+    requests: [],
+    delayedCommits: [],
+    /** Awaited before each request. */
+    onRequest: (_name) => {},
+
+    async releaseCommits() {
+      for (const sendCommit of phone.delayedCommits.splice(0))
+        await sendCommit();
+    },
+
+    async signIn(accountUid) {
+      const token = await getAuth(adminApp).createCustomToken(accountUid, {
+        phoneId,
+      });
+      await signInWithCustomToken(backend.getClients().auth, token);
+      await phone.backup.bindAccount(accountUid);
+      return phone.sync();
+    },
+
+    /** Resolves with the status. */
+    async sync() {
+      await phone.backup.syncNow();
+      return phone.backup.getStatus();
+    },
+
+    addRide: (day, fixes = createRideFixes(day)) =>
+      phone.rides.insertRide({
+        name: `Day ${day}`,
+        utcOffsetMinutes: 120,
+        fixes,
+      }),
+    getRide: async (id) => (await phone.rides.getRideWithReport(id))?.ride,
+    listRides: () => phone.rides.listRides({ limit: 1000 }),
+    listRideIds: async () => (await phone.listRides()).map(({ id }) => id),
+    getSettings: async () => {
+      const { id, createdAt, ...settings } =
+        await phone.profile.getProfile('metric');
+      return settings;
+    },
+  });
+  if (uid) await phone.signIn(uid);
+  return phone;
+}
+
+/** Two phones of a new account, which both have one ride. */
+export async function createPhonePair() {
+  const uid = randomUUID();
+  const first = await createBackupPhone();
+  const rideId = await first.addRide(0);
+  await first.signIn(uid);
+  return { uid, rideId, first, second: await createBackupPhone(uid) };
+}
+
+export async function syncInOrder(...phones) {
+  for (const phone of phones) await phone.sync();
+}
+
+/** The part of a status that says that nothing is left to do. */
+export const SYNCED = {
+  state: 'idle',
+  waitingRideCount: 0,
+  refusedRideCount: 0,
+  otherChangeCount: 0,
+  unreadableCount: 0,
+  restoreProgress: null,
+};

@@ -1,0 +1,77 @@
+import { createAutoSync } from '@/lib/backup/autoSync';
+import {
+  bindAccount,
+  eraseLocalData,
+  unbindAccount,
+} from '@/lib/backup/binding';
+import { selectStatus } from '@/lib/backup/selectStatus';
+import { createSyncRunner } from '@/lib/backup/syncRunner';
+import type { Database, Transaction } from '@/lib/database/database';
+import type { BackupListener, BackupService } from '@/types/backup';
+import type { Adapters } from '@/types/services';
+
+export function createBackupService(
+  database: Database,
+  adapters: Adapters,
+): BackupService {
+  const listeners = new Set<BackupListener>();
+  const notifyListeners: BackupListener = (event) =>
+    listeners.forEach((listener) => listener(event));
+  const runner = createSyncRunner(database, adapters, notifyListeners);
+  const syncNow = () => runner.requestSync({ shouldRetryFailures: true });
+  let autoSync: ReturnType<typeof createAutoSync> | undefined;
+  let stopCount = 0;
+
+  function stopSync() {
+    stopCount++;
+    runner.setActiveUid(null);
+  }
+
+  async function stopAndWrite(operation: (tx: Transaction) => Promise<void>) {
+    stopSync();
+    await database.runTransaction(operation);
+    notifyListeners({ hasChangedLocalData: true });
+  }
+
+  return {
+    syncNow,
+    stopSync,
+    getState: runner.getState,
+
+    async bindAccount(uid) {
+      stopSync();
+      const ownStopCount = stopCount;
+      await database.runTransaction((tx) => bindAccount(tx, uid));
+      if (stopCount !== ownStopCount) return;
+      runner.setActiveUid(uid);
+      void syncNow();
+    },
+
+    unbindAccount: (options) =>
+      stopAndWrite((tx) => unbindAccount(tx, options)),
+
+    eraseLocalData: () => stopAndWrite(eraseLocalData),
+
+    startAutoSync() {
+      autoSync ??= createAutoSync(database, runner, adapters.network);
+      return () => {
+        autoSync?.stop();
+        autoSync = undefined;
+      };
+    },
+
+    scheduleChangeCheck() {
+      if (runner.getState() !== 'stopped') autoSync?.scheduleChangeCheck();
+    },
+
+    getStatus: async () => ({
+      ...(await database.runTransaction(selectStatus)),
+      state: runner.getState(),
+    }),
+
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+}

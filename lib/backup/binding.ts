@@ -1,0 +1,115 @@
+import { and, eq, inArray, isNotNull, isNull, not, sql } from 'drizzle-orm';
+
+import {
+  hasChange,
+  isDeletion,
+  PROFILE_RECORD_ID,
+  selectBoundAccount,
+  selectOwnedIds,
+  selectRecord,
+  updateBoundAccount,
+} from '@/lib/backup/records';
+import type { Transaction } from '@/lib/database/database';
+import {
+  backupAccounts,
+  backupChanges,
+  backupRecords,
+  deletedRides,
+  events,
+  healthSettings,
+  profiles,
+  rides,
+  segments,
+} from '@/lib/database/schema';
+
+/** Forgets the profile's owner and unsent edits. */
+async function resetProfileRecord(tx: Transaction) {
+  await tx.delete(backupRecords).where(eq(backupRecords.id, PROFILE_RECORD_ID));
+  await tx
+    .insert(backupRecords)
+    .values({ id: PROFILE_RECORD_ID, kind: 'profile' });
+}
+
+export async function bindAccount(tx: Transaction, uid: string): Promise<void> {
+  if ((await selectBoundAccount(tx))?.uid === uid) return;
+  await unbindAccount(tx, { shouldKeepRides: true });
+  await tx
+    .insert(backupAccounts)
+    .values({ uid, isBound: true, cursors: {} })
+    .onConflictDoUpdate({ target: backupAccounts.uid, set: { isBound: true } });
+
+  const profileRecord = await selectRecord(tx, PROFILE_RECORD_ID);
+  if ((profileRecord?.ownerUid ?? uid) !== uid) await resetProfileRecord(tx);
+  await tx
+    .update(backupRecords)
+    .set({ ownerUid: uid })
+    .where(isNull(backupRecords.ownerUid));
+}
+
+/** Deletions that were not sent stay queued, or the next sign-in would restore those rides. */
+async function eraseAccountData(tx: Transaction, uid: string) {
+  const ownedIds = selectOwnedIds(tx, uid);
+  await tx.delete(rides).where(inArray(rides.id, ownedIds));
+  await tx.delete(segments).where(inArray(segments.id, ownedIds));
+  await tx
+    .delete(backupRecords)
+    .where(and(eq(backupRecords.ownerUid, uid), not(hasChange(isDeletion))));
+  await tx.delete(profiles);
+  await resetProfileRecord(tx);
+}
+
+/** Nothing is backed up any more. If the deletion stopped short of the Auth user, a new sign-in uploads it all. */
+export async function markAccountDeleted(
+  tx: Transaction,
+  uid: string,
+): Promise<void> {
+  await updateBoundAccount(tx, { isDeleted: true, lastSyncedAt: null });
+  const isOwned = eq(backupRecords.ownerUid, uid);
+  await tx
+    .delete(backupRecords)
+    .where(
+      and(
+        isOwned,
+        isNotNull(backupRecords.downloadState),
+        sql`${backupRecords.id} NOT IN (SELECT id FROM ${rides} UNION SELECT id FROM ${segments})`,
+      ),
+    );
+  await tx
+    .update(backupRecords)
+    .set({ isOnServer: false, downloadState: null })
+    .where(isOwned);
+  await tx.run(
+    sql`INSERT OR REPLACE INTO ${backupChanges} (recordId, field) SELECT id, 'id' FROM ${backupRecords} WHERE ${isOwned}`,
+  );
+}
+
+export async function unbindAccount(
+  tx: Transaction,
+  { shouldKeepRides }: { shouldKeepRides: boolean },
+): Promise<void> {
+  const account = await selectBoundAccount(tx);
+  if (!account) return;
+  const { uid, isDeleted } = account;
+  if (shouldKeepRides && !isDeleted)
+    return updateBoundAccount(tx, { isBound: false });
+
+  if (!shouldKeepRides) await eraseAccountData(tx, uid);
+  await tx.delete(backupAccounts).where(eq(backupAccounts.uid, uid));
+}
+
+export async function eraseLocalData(tx: Transaction): Promise<void> {
+  const tables = [
+    rides,
+    segments,
+    deletedRides,
+    events,
+    profiles,
+    backupRecords,
+    backupAccounts,
+  ];
+  for (const table of tables) await tx.delete(table);
+  await tx
+    .update(healthSettings)
+    .set({ isAutoSaveEnabled: false, accessProblem: null });
+  await resetProfileRecord(tx);
+}

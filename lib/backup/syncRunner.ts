@@ -1,0 +1,139 @@
+import { Mutex } from 'async-mutex';
+
+import { createBackupClient } from '@/lib/backup/backupClient';
+import { downloadNext, pullChanges } from '@/lib/backup/pull';
+import { pushNext } from '@/lib/backup/push';
+import { clearFailures, updateBoundAccount } from '@/lib/backup/records';
+import { selectStatus } from '@/lib/backup/selectStatus';
+import type { SyncContext } from '@/lib/backup/syncContext';
+import { SyncError } from '@/lib/backup/SyncError';
+import type { Database } from '@/lib/database/database';
+import type { BackupListener, BackupState } from '@/types/backup';
+import type { Adapters } from '@/types/services';
+
+/** During a restore, the screens reload their rides at most this often. */
+const RELOAD_INTERVAL_MS = 2000;
+
+export type SyncRunner = ReturnType<typeof createSyncRunner>;
+
+/** Uploads go first, also in mid-restore: until then, the phone has the only copy. */
+async function exchangeChanges(context: SyncContext) {
+  let hasTransferred;
+  do {
+    hasTransferred = false;
+    await pullChanges(context);
+    while ((await pushNext(context)) || (await downloadNext(context)))
+      hasTransferred = true;
+  } while (hasTransferred);
+}
+
+/** Runs the syncs of the active account, one at a time. */
+export function createSyncRunner(
+  database: Database,
+  { backend, clock, createId }: Adapters,
+  notifyListeners: BackupListener,
+) {
+  const mutex = new Mutex();
+  const outcomeListeners = new Set<(isComplete: boolean) => void>();
+  let activeUid: string | null = null;
+  let state: BackupState = 'stopped';
+  let controller = new AbortController();
+  let queuedSync: Promise<void> | undefined;
+  let shouldClearFailures = false;
+  let hasUnpublishedData = false;
+  let dataPublishedAt = -Infinity;
+
+  function reportProgress(hasWrittenData: boolean) {
+    hasUnpublishedData ||= hasWrittenData;
+    const isDue = performance.now() - dataPublishedAt >= RELOAD_INTERVAL_MS;
+    const hasChangedLocalData =
+      hasUnpublishedData && (isDue || state !== 'syncing');
+    if (hasChangedLocalData) {
+      hasUnpublishedData = false;
+      dataPublishedAt = performance.now();
+    }
+    notifyListeners({ hasChangedLocalData });
+  }
+
+  function setState(nextState: BackupState) {
+    state = nextState;
+    reportProgress(false);
+  }
+
+  function createContext(uid: string, signal: AbortSignal): SyncContext {
+    if (!backend) throw new Error('Backup needs a backend, which is null');
+    return {
+      uid,
+      createId,
+      reportProgress,
+      client: createBackupClient(backend.getClients(), uid, signal),
+      runTransaction: (operation) =>
+        database.runTransaction((tx) => {
+          // Checked in the queue, so that nothing is stored after a sign-out or an erasure.
+          if (signal.aborted) throw new SyncError('stopped');
+          return operation(tx);
+        }),
+    };
+  }
+
+  /** Resolves with whether nothing was left refused or unreadable. */
+  async function syncAccount(context: SyncContext) {
+    if (shouldClearFailures) {
+      shouldClearFailures = false;
+      await context.runTransaction(clearFailures);
+    }
+    await exchangeChanges(context);
+    return context.runTransaction(async (tx) => {
+      const { refusedRideCount, otherChangeCount, unreadableCount } =
+        await selectStatus(tx);
+      if (refusedRideCount + otherChangeCount + unreadableCount > 0)
+        return false;
+      await updateBoundAccount(tx, { lastSyncedAt: clock.now() });
+      return true;
+    });
+  }
+
+  async function runSync() {
+    queuedSync = undefined;
+    if (activeUid === null) return;
+    const { signal } = (controller = new AbortController());
+    setState('syncing');
+    let endState: BackupState = 'idle';
+    let isComplete = false;
+    try {
+      isComplete = await syncAccount(createContext(activeUid, signal));
+    } catch (error) {
+      endState = error instanceof SyncError ? error.state : 'failed';
+      if (endState === 'failed') console.warn('Backup:', error);
+    }
+    if (signal.aborted) return;
+    setState(endState);
+    if (endState !== 'accountDeleted')
+      outcomeListeners.forEach((listener) => listener(isComplete));
+  }
+
+  return {
+    getState: () => state,
+
+    /** Null stops syncing. */
+    setActiveUid(uid: string | null) {
+      if (uid === activeUid) return;
+      controller.abort();
+      activeUid = uid;
+      setState(uid === null ? 'stopped' : 'syncing');
+    },
+
+    abortSync: () => controller.abort(),
+
+    /** Requests made during one sync share the next. */
+    requestSync({ shouldRetryFailures }: { shouldRetryFailures: boolean }) {
+      shouldClearFailures ||= shouldRetryFailures;
+      return (queuedSync ??= mutex.runExclusive(runSync));
+    },
+
+    subscribeToOutcomes(listener: (isComplete: boolean) => void) {
+      outcomeListeners.add(listener);
+      return () => void outcomeListeners.delete(listener);
+    },
+  };
+}
