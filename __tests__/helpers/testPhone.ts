@@ -23,9 +23,12 @@ export const createLocation = (elapsedS, coords = {}) => ({
 
 export const createFix = (elapsedS) => toFix(createLocation(elapsedS));
 
-/** A real in-memory SQLite database that outlives each app process launched over it. */
-export async function createTestPhone({ backend = null } = {}) {
-  const connection = await openNodeConnection();
+/** A real SQLite database that outlives each app process launched over it. */
+export async function createTestPhone({
+  backend = null,
+  databasePath = ':memory:',
+} = {}) {
+  const connection = await openNodeConnection(databasePath);
   let processId = 0;
 
   const phone = {
