@@ -37,7 +37,7 @@ async function trimRideEnd(phone) {
   await mouse.down();
   await mouse.move(x - 120, y + height / 2, { steps: 8 });
   await mouse.up();
-  await getButton(phone, /^Save( trim)?$/).click();
+  await getButton(phone, 'Save').click();
 }
 
 /** Expects one workout with the report's distance, and returns that distance. */

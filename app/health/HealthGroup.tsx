@@ -10,6 +10,9 @@ import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 import { useGetHealthSettingsQuery } from '@/lib/store/healthEndpoints';
 
+/** Android and react-native-web both default to teal, and each has its own prop. */
+const THUMB_COLORS = { thumbColor: 'white', activeThumbColor: 'white' };
+
 export function HealthGroup() {
   const { health, healthStore } = useServices();
   const { colors } = useTheme();
@@ -37,6 +40,7 @@ export function HealthGroup() {
         {/* The whole row is the control. */}
         <View aria-hidden style={styles.indicator}>
           <Switch
+            {...THUMB_COLORS}
             value={isEnabled}
             trackColor={{ false: colors.textMuted, true: colors.accent }}
           />

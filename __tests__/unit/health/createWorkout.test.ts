@@ -1,5 +1,5 @@
 import { max, pairs, sum } from 'd3-array';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import {
   buildTrack,

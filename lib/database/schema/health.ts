@@ -1,6 +1,5 @@
-import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { createRideIdColumn } from '@/lib/database/schema/rides';
 import type { HealthAccessProblem } from '@/types/health';
 
 /** Exactly one row. It is not backed up, because a permission belongs to one phone. */
@@ -12,18 +11,14 @@ export const healthSettings = sqliteTable('healthSettings', {
 });
 
 /** One row for each ride that was recorded on this phone, or saved on request. */
-export const healthWorkouts = sqliteTable(
-  'healthWorkouts',
-  {
-    rideId: createRideIdColumn().primaryKey(),
-    isRecorded: integer({ mode: 'boolean' }).notNull().default(false),
-    isQueued: integer({ mode: 'boolean' }).notNull().default(false),
-    /** Writes begun since the last one that completed. */
-    attemptCount: integer().notNull().default(0),
-    /** Of the latest write, or 0. */
-    version: integer().notNull().default(0),
-    savedStartIdx: integer(),
-    savedEndIdx: integer(),
-  },
-  (table) => [index('healthWorkoutsByQueueState').on(table.isQueued)],
-);
+export const healthWorkouts = sqliteTable('healthWorkouts', {
+  rideId: text().primaryKey(),
+  isRecorded: integer({ mode: 'boolean' }).notNull().default(false),
+  isQueued: integer({ mode: 'boolean' }).notNull().default(false),
+  /** Writes begun since the last one that completed. */
+  attemptCount: integer().notNull().default(0),
+  /** Of the latest write, or 0. */
+  version: integer().notNull().default(0),
+  savedStartIdx: integer(),
+  savedEndIdx: integer(),
+});
