@@ -9,6 +9,13 @@ export function requireUser({ auth }: CallableRequest): string {
   return auth.uid;
 }
 
+/** Refuses a guest. */
+export function requireAccount(request: CallableRequest): string {
+  if (request.auth?.token.firebase.sign_in_provider === 'anonymous')
+    throw new CallError('unauthenticated');
+  return requireUser(request);
+}
+
 export function requireOrganiser(request: CallableRequest): string {
   const uid = requireUser(request);
   if (request.auth?.token[ORGANISER_CLAIM] !== true)

@@ -45,8 +45,14 @@ export function defineCallable<
   identifyCaller: (request: CallableRequest) => string,
   handle: (input: z.output<Input>, caller: string) => Promise<z.input<Output>>,
 ) {
-  const { maxInputBytes = DEFAULT_MAX_INPUT_BYTES } = callable;
-  return onCall({ memory: '512MiB', maxInstances: 20 }, async (request) => {
+  const { maxInputBytes = DEFAULT_MAX_INPUT_BYTES, serverTimeoutS = 60 } =
+    callable;
+  const options = {
+    memory: '512MiB',
+    maxInstances: 20,
+    timeoutSeconds: serverTimeoutS,
+  } as const;
+  return onCall(options, async (request) => {
     try {
       const caller = identifyCaller(request);
       if (Buffer.byteLength(JSON.stringify(request.data)) > maxInputBytes)

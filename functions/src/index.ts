@@ -1,3 +1,5 @@
+export * from '@/functions/src/calls/accounts';
+export * from '@/functions/src/calls/backup';
 export * from '@/functions/src/calls/entries';
 export * from '@/functions/src/calls/events';
 export * from '@/functions/src/calls/rides';

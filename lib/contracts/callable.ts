@@ -10,6 +10,8 @@ export interface Callable<
   output: Output;
   /** Limit on the request's data as UTF-8 JSON. Defaults to DEFAULT_MAX_INPUT_BYTES. */
   maxInputBytes?: number;
+  /** Defaults to the 60 s of Cloud Functions. */
+  serverTimeoutS?: number;
 }
 
 export const DEFAULT_MAX_INPUT_BYTES = 2048;

@@ -8,6 +8,7 @@ const USER_MESSAGES = {
   invalid_input: 'Check what you entered and try again.',
   input_too_large: 'That is too large to send.',
   unauthenticated: 'Sign in again to do that.',
+  account_deleted: 'This account has been deleted.',
   not_organiser: 'This account can’t organise events.',
   event_not_found: 'Event not found',
   event_code_taken: 'That code has been used already. Choose another.',

@@ -1,4 +1,4 @@
-import { and, eq, inArray, ne, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, ne, or, type SQL } from 'drizzle-orm';
 
 import { createCourse } from '@/lib/analysis/course/course';
 import { decodeCourse } from '@/lib/contracts/courseCodec';
@@ -85,6 +85,34 @@ export async function saveEvent(
     .insert(events)
     .values({ code: details.code, details, course })
     .onConflictDoUpdate({ target: events.code, set: { details, course } });
+}
+
+/** Replaces the event's stored entry, unless that is the same one and still active. */
+export async function insertEntry(
+  tx: Transaction,
+  entry: EventEntry,
+  polledAt: number,
+) {
+  const { id, eventCode } = entry;
+  await tx
+    .delete(eventEntries)
+    .where(
+      and(
+        eq(eventEntries.eventCode, eventCode),
+        or(ne(eventEntries.id, id), ne(eventEntries.state, 'active')),
+      ),
+    );
+  await tx
+    .insert(eventEntries)
+    .values({
+      id,
+      eventCode,
+      entry,
+      state: 'active',
+      isTeamRefused: false,
+      polledAt,
+    })
+    .onConflictDoNothing();
 }
 
 export async function updateEntry(

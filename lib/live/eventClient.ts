@@ -6,6 +6,7 @@ import {
   getDocs,
   query,
   where,
+  type QueryConstraint,
 } from 'firebase/firestore/lite';
 import type * as z from 'zod/mini';
 
@@ -21,6 +22,7 @@ import {
   writeHistory,
   type RidingEntry,
 } from '@/lib/firebase/positionWrites';
+import { throwUnreachable } from '@/lib/firebase/requests';
 import type { Adapters } from '@/types/services';
 
 export type EventClient = ReturnType<typeof createEventClient>;
@@ -30,10 +32,6 @@ export const hasReason = (error: unknown, ...reasons: FailureReason[]) =>
 
 export const isPermissionDenied = (error: unknown) =>
   (error as { code?: string } | null)?.code === 'permission-denied';
-
-function throwUnreachable(cause: unknown): never {
-  throw new CallError('unreachable', { cause });
-}
 
 /** Every request that the app makes for an event. None is queued or retried here. */
 export function createEventClient({
@@ -51,8 +49,23 @@ export function createEventClient({
     return auth.currentUser;
   }
 
+  async function fetchOwnEntries(...filters: QueryConstraint[]) {
+    const user = await getUser();
+    if (!user) throw new CallError('unauthenticated');
+    const { docs } = await getDocs(
+      query(
+        collection(getClients().firestore, ENTRIES_PATH),
+        where('uid', '==', user.uid),
+        ...filters,
+      ),
+    ).catch(throwUnreachable);
+    return docs.map((snapshot) => entrySchema.parse(snapshot.data()));
+  }
+
   return {
+    getClients,
     getUser,
+    fetchOwnEntries,
 
     /** Creates an anonymous user unless there is a user. */
     async ensureUser() {
@@ -72,18 +85,9 @@ export function createEventClient({
       return snapshot.exists() ? eventSchema.parse(snapshot.data()) : null;
     },
 
-    async fetchOwnEntry(eventCode: string) {
-      const user = await getUser();
-      if (!user) throw new CallError('unauthenticated');
-      const { docs } = await getDocs(
-        query(
-          collection(getClients().firestore, ENTRIES_PATH),
-          where('uid', '==', user.uid),
-          where('eventCode', '==', eventCode),
-        ),
-      ).catch(throwUnreachable);
-      return docs.length > 0 ? entrySchema.parse(docs[0].data()) : null;
-    },
+    fetchOwnEntry: async (eventCode: string) =>
+      (await fetchOwnEntries(where('eventCode', '==', eventCode))).at(0) ??
+      null,
 
     writeFeed: (
       entry: RidingEntry,

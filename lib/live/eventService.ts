@@ -1,4 +1,4 @@
-import { and, eq, ne, notInArray, or } from 'drizzle-orm';
+import { eq, notInArray } from 'drizzle-orm';
 import type * as z from 'zod/mini';
 
 import type { EventEntry, ShareMode } from '@/lib/contracts/entry';
@@ -9,6 +9,7 @@ import { buildShareLink } from '@/lib/contracts/shareLink';
 import type { Database, Transaction } from '@/lib/database/database';
 import {
   closeEntry,
+  insertEntry,
   saveEvent,
   selectCourse,
   selectEntries,
@@ -17,6 +18,7 @@ import {
   type StoredEntry,
 } from '@/lib/database/eventQueries';
 import { eventEntries, events } from '@/lib/database/schema';
+import { limitRequestTime } from '@/lib/firebase/requests';
 import { getEntryStatus } from '@/lib/live/entryStatus';
 import { createEventClient, hasReason } from '@/lib/live/eventClient';
 import type { Uploader } from '@/lib/live/uploader';
@@ -24,7 +26,6 @@ import { ExplainedError } from '@/lib/text/failures';
 import type { JoinedEvent } from '@/types/live';
 import type { Adapters } from '@/types/services';
 
-const LOOKUP_TIMEOUT_MS = 30_000;
 const MAX_CANCELLED_REQUEST_COUNT = 10;
 
 export type EventService = ReturnType<typeof createEventService>;
@@ -38,17 +39,6 @@ async function requireEntry(tx: Transaction, entryId: string) {
   const entry = (await selectEntries(tx)).find(({ id }) => id === entryId);
   if (!entry) throw new CallError('entry_not_found');
   return entry;
-}
-
-/** For a request that the rider is watching, so timers run. The lite client has no timeout of its own. */
-function limitLookupTime<T>(request: Promise<T>): Promise<T> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () => reject(new CallError('unreachable')),
-      LOOKUP_TIMEOUT_MS,
-    );
-    request.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
 }
 
 /** The rider's actions. Only `lookUpEvent` and `claimBib` need a signal: a change resolves once it is stored. */
@@ -75,7 +65,7 @@ export function createEventService(
     /** Stores the event for `getEvent`, and resolves with its normalised code. */
     async lookUpEvent(typedCode: string) {
       const code = parseInput(eventCodeSchema, typedCode);
-      const event = await limitLookupTime(client.fetchEvent(code));
+      const event = await limitRequestTime(client.fetchEvent(code));
       if (!event) throw new CallError('event_not_found');
       await runTransaction(async (tx) => {
         const joinedCodes = tx
@@ -125,34 +115,11 @@ export function createEventService(
           // An earlier claim succeeded, but its reply was lost or went to another phone.
           const ownEntry =
             hasReason(error, 'already_entered') &&
-            (await limitLookupTime(client.fetchOwnEntry(eventCode)));
+            (await limitRequestTime(client.fetchOwnEntry(eventCode)));
           if (!ownEntry) throw error;
           return ownEntry;
         });
-      await runTransaction(async (tx) => {
-        await tx
-          .delete(eventEntries)
-          .where(
-            and(
-              eq(eventEntries.eventCode, eventCode),
-              or(
-                ne(eventEntries.id, entry.id),
-                ne(eventEntries.state, 'active'),
-              ),
-            ),
-          );
-        await tx
-          .insert(eventEntries)
-          .values({
-            id: entry.id,
-            eventCode,
-            entry,
-            state: 'active',
-            isTeamRefused: false,
-            polledAt: clock.now(),
-          })
-          .onConflictDoNothing();
-      });
+      await runTransaction((tx) => insertEntry(tx, entry, clock.now()));
       return entry.id;
     },
 

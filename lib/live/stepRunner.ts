@@ -1,5 +1,6 @@
 import { least } from 'd3-array';
 
+import { selectAccountState } from '@/lib/database/accountQueries';
 import type { Database, Transaction } from '@/lib/database/database';
 import { selectEntries } from '@/lib/database/eventQueries';
 import { recoverFromRefusal } from '@/lib/live/entrySteps';
@@ -32,8 +33,11 @@ export function createStepRunner(
 
   async function planNextStep(tx: Transaction) {
     const plans = [];
+    const { guestProof } = await selectAccountState(tx);
     for (const entry of await selectEntries(tx)) {
       if (failedEntryIds.has(entry.id)) continue;
+      // The server would refuse the account until the guest's entry has moved to it.
+      if (entry.entry.uid === guestProof?.uid) continue;
       const step = await planUploadStep(tx, entry, clock.now());
       if (step) plans.push({ entry, step });
     }

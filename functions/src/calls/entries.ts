@@ -5,6 +5,7 @@ import type * as z from 'zod/mini';
 import { requireUser } from '@/functions/src/callers';
 import { defineCallable } from '@/functions/src/defineCallable';
 import { generateToken } from '@/functions/src/secrets';
+import { requireActiveAccount } from '@/functions/src/store/accounts';
 import { db, refs, type StoredEntry } from '@/functions/src/store/documents';
 import {
   appendRecentIds,
@@ -38,6 +39,7 @@ async function createEntry(
   }: z.output<typeof calls.claimBib.input>,
   uid: string,
 ): Promise<StoredEntry> {
+  await requireActiveAccount(transaction, uid);
   const event = await readEventSummary(transaction, eventCode);
   const rider = (await transaction.get(refs.rider(eventCode, uid))).data();
   if (rider) {

@@ -4,10 +4,12 @@ import { isDeepStrictEqual } from 'node:util';
 import { requireOrganiser } from '@/functions/src/callers';
 import { defineCallable } from '@/functions/src/defineCallable';
 import { getStartDeadline } from '@/functions/src/startDeadline';
+import { requireActiveAccount } from '@/functions/src/store/accounts';
 import { db, type EventSecrets, refs } from '@/functions/src/store/documents';
-import { eraseEntry } from '@/functions/src/store/entries';
 import {
   createTeamSecret,
+  eraseEvent,
+  listEventCodes,
   readEventSummary,
   readOwnSecrets,
 } from '@/functions/src/store/events';
@@ -15,8 +17,6 @@ import type { CyclingEvent } from '@/lib/contracts/event';
 import { type EventInput, getCourseLengthM } from '@/lib/contracts/eventInput';
 import { CallError } from '@/lib/contracts/failures';
 import * as calls from '@/lib/contracts/organiserCalls';
-
-const ERASE_BATCH_SIZE = 100;
 
 /** Refuses an edit that would leave an entry with a bib or team that the event lacks. */
 async function checkClaims(transaction: Transaction, input: EventInput) {
@@ -79,6 +79,7 @@ export const createEvent = defineCallable(
   requireOrganiser,
   (input, uid) =>
     db.runTransaction(async (transaction) => {
+      await requireActiveAccount(transaction, uid);
       const secrets = await transaction.get(refs.eventSecrets.doc(input.code));
       if (!secrets.exists)
         return writeEvent(transaction, input, { organiserUid: uid, teams: [] });
@@ -98,20 +99,6 @@ export const updateEvent = defineCallable(
     db.runTransaction((transaction) => editEvent(transaction, input, uid)),
 );
 
-/** Deletes an event that has no entries. Otherwise returns the ids of some. */
-async function deleteEventIfEmpty(transaction: Transaction, code: string) {
-  // Locks out `claimBib`, which reads the event.
-  await transaction.get(refs.event(code));
-  const claims = await transaction.get(
-    refs.bibClaims(code).limit(ERASE_BATCH_SIZE),
-  );
-  if (claims.empty)
-    transaction
-      .delete(refs.event(code))
-      .set(refs.eventSecrets.doc(code), { organiserUid: null, teams: [] });
-  return claims.docs.map((claim) => claim.data().entryId);
-}
-
 export const deleteEvent = defineCallable(
   calls.deleteEvent,
   requireOrganiser,
@@ -119,15 +106,7 @@ export const deleteEvent = defineCallable(
     const secrets = (await refs.eventSecrets.doc(code).get()).data();
     if (secrets?.organiserUid === null) return {};
     if (secrets?.organiserUid !== uid) throw new CallError('event_not_found');
-
-    // The event goes last, so that it stays listed for a retry after an interruption.
-    let entryIds: string[];
-    do {
-      entryIds = await db.runTransaction((transaction) =>
-        deleteEventIfEmpty(transaction, code),
-      );
-      await Promise.all(entryIds.map(eraseEntry));
-    } while (entryIds.length > 0);
+    await eraseEvent(code);
     return {};
   },
 );
@@ -136,9 +115,8 @@ export const listOwnEvents = defineCallable(
   calls.listOwnEvents,
   requireOrganiser,
   async (_, uid) => {
-    const query = refs.eventSecrets.where('organiserUid', '==', uid).select();
     const events = await Promise.all(
-      (await query.get()).docs.map(({ id }) => readEventSummary(db, id)),
+      (await listEventCodes(uid)).map((code) => readEventSummary(db, code)),
     );
     return { events: events.sort((a, b) => b.date.localeCompare(a.date)) };
   },

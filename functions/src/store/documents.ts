@@ -53,6 +53,8 @@ const getCollection = <Data extends DocumentData>(path: string) =>
 
 /** Every path of the database, with its type. */
 export const refs = {
+  accountToken: (uid: string) =>
+    getDocument<{ token: string; isDeleting: boolean }>(`accountTokens/${uid}`),
   event: (code: string) => getDocument<CyclingEvent>(getEventPath(code)),
   eventSecrets: getCollection<EventSecrets>('eventSecrets'),
   /** By bib: makes a bib unique in an event. */

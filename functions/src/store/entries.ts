@@ -41,16 +41,28 @@ export function updateOwnEntry(
   );
 }
 
-/** Atomically deletes an entry and its positions, frees its bib and closes its feed. */
+export async function listEntryIds(uid: string): Promise<string[]> {
+  const { docs } = await refs.entries.where('uid', '==', uid).select().get();
+  return docs.map(({ id }) => id);
+}
+
+/** Deletes an entry and its positions, frees its bib and closes its feed. */
+export async function deleteEntry(
+  transaction: Transaction,
+  entry: StoredEntry,
+): Promise<void> {
+  deleteChunks(transaction, await readChunks(transaction, entry.id));
+  closeFeed(transaction, entry.feedId);
+  transaction
+    .delete(refs.entry(entry.id))
+    .delete(refs.bibClaim(entry.eventCode, entry.bib))
+    .delete(refs.rider(entry.eventCode, entry.uid));
+}
+
+/** Runs `deleteEntry` in a transaction of its own, unless the entry is gone. */
 export function eraseEntry(entryId: string): Promise<void> {
   return db.runTransaction(async (transaction) => {
-    const entry = (await transaction.get(refs.entry(entryId))).data();
-    if (!entry) return;
-    deleteChunks(transaction, await readChunks(transaction, entryId));
-    closeFeed(transaction, entry.feedId);
-    transaction
-      .delete(refs.entry(entryId))
-      .delete(refs.bibClaim(entry.eventCode, entry.bib))
-      .delete(refs.rider(entry.eventCode, entry.uid));
+    const entry = await readDocument(transaction, refs.entry(entryId));
+    if (entry) await deleteEntry(transaction, entry);
   });
 }

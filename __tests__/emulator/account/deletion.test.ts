@@ -1,0 +1,209 @@
+import { signOut } from 'firebase/auth';
+
+import {
+  createAccountPhone,
+  interceptRequests,
+} from '@/__tests__/helpers/accountPhone';
+import { expectRefusal } from '@/__tests__/helpers/emulatorEvent';
+import {
+  hasAuthUser,
+  searchDatabase,
+} from '@/__tests__/helpers/emulatorSearch';
+import {
+  createLiveEvent,
+  joinEvent,
+  waitUntil,
+} from '@/__tests__/helpers/livePhone';
+
+const network = interceptRequests();
+
+let event;
+beforeAll(async () => {
+  ({ event } = await createLiveEvent());
+});
+
+/** Has an entry with positions, and two rides that are backed up. */
+async function createSignedInPhone(providerId = 'google.com') {
+  const phone = await createAccountPhone({ event });
+  await phone.startEventRide();
+  await phone.ride(0, 20);
+  const rideIds = [await phone.recorder.finishRide(), await phone.recordRide()];
+  await phone.flush();
+  const uid = await phone.signIn(providerId);
+  return Object.assign(phone, { uid, ids: [uid, phone.entryId, ...rideIds] });
+}
+
+async function dumpLocalDatabase({ connection }) {
+  const tables = await connection.executeQuery(
+    "SELECT name FROM sqlite_master WHERE type = 'table'",
+    [],
+  );
+  return JSON.stringify(
+    await Promise.all(
+      tables.map(([name]) =>
+        connection.executeQuery(`SELECT * FROM ${name}`, []),
+      ),
+    ),
+  );
+}
+
+async function expectErased(phone) {
+  expect(await searchDatabase(...phone.ids)).toEqual([]);
+  expect(await hasAuthUser(phone.uid)).toBe(false);
+  expect(phone.getUser()).toBeNull();
+  const localDump = await dumpLocalDatabase(phone);
+  expect(phone.ids.filter((id) => localDump.includes(id))).toEqual([]);
+}
+
+async function expectNothingDeleted(phone, reason) {
+  await expect(phone.account.deleteAllData()).rejects.toMatchObject({
+    userMessage: expect.stringMatching(/^Nothing was deleted/),
+    cause: { reason },
+  });
+  network.restoreRequests();
+  await phone.restartApp();
+  await phone.backup.syncNow();
+  expect(await phone.backup.getStatus()).toMatchObject({
+    state: 'idle',
+    backedUpRideCount: 2,
+  });
+}
+
+test('erases the server and the phone, frees the bib and ends the link', async () => {
+  const phone = await createSignedInPhone();
+  await phone.sensors.pairSensor('cadence', { id: phone.uid, name: 'Crank' });
+  expect((await searchDatabase(...phone.ids)).join()).toMatch(
+    /livePositions.*fixBatches/,
+  );
+
+  await phone.account.deleteAllData();
+  await expectErased(phone);
+  await expectRefusal(phone.watch(), 'link_invalid');
+  await expect(joinEvent(event, { bib: phone.bib })).resolves.toBeDefined();
+});
+
+test('deletes nothing offline, then or later', async () => {
+  const phone = await createSignedInPhone();
+  network.failRequests(/./);
+  await expectNothingDeleted(phone, 'unreachable');
+});
+
+test.each([false, true])(
+  'completes after a kill during the call (isDelivered: %s)',
+  async (isDelivered) => {
+    const phone = await createSignedInPhone();
+    network.failRequests(/deleteAccount/, {
+      isDelivered,
+      onFailure: phone.killApp,
+    });
+    await expect(phone.account.deleteAllData()).rejects.toThrow('killed');
+
+    network.restoreRequests();
+    await phone.restartApp();
+    await expectErased(phone);
+  },
+);
+
+test('erases the phone without a reply, and spares rides recorded before the retry', async () => {
+  const phone = await createSignedInPhone();
+  network.failRequests(/deleteAccount/);
+  await phone.account.deleteAllData();
+  expect(await phone.countRides()).toBe(0);
+  expect((await phone.account.getStatus()).isDeletionPending).toBe(true);
+  await expectRefusal(phone.signIn(), 'unreachable');
+
+  await phone.recordRide();
+  network.restoreRequests();
+  await phone.account.resumeWork();
+  await expectErased(phone);
+  expect(await phone.countRides()).toBe(1);
+});
+
+test('revokes the Apple token, and only for the same Apple account', async () => {
+  const phone = await createSignedInPhone('apple.com');
+  const revokeTokens = jest.spyOn(
+    phone.signInProviders['apple.com'],
+    'revokeTokens',
+  );
+  const { testAccountName } = phone;
+  phone.signInOutcome = 'cancelled';
+  await expectNothingDeleted(phone, 'cancelled');
+  Object.assign(phone, {
+    signInOutcome: 'accepted',
+    testAccountName: `other-${testAccountName}`,
+  });
+  await expectNothingDeleted(phone, 'wrongAccount');
+  expect(revokeTokens).not.toHaveBeenCalled();
+
+  phone.testAccountName = testAccountName;
+  await phone.account.deleteAllData();
+  expect(revokeTokens).toHaveBeenCalledTimes(1);
+  await expectErased(phone);
+});
+
+test('signs out a second phone, which keeps its rides and writes nothing back', async () => {
+  const phone = await createSignedInPhone();
+  const secondPhone = await createAccountPhone({
+    testAccountName: phone.testAccountName,
+  });
+  await secondPhone.signIn();
+  await phone.account.deleteAllData();
+
+  phone.ids.push(await secondPhone.recordRide());
+  await secondPhone.backup.syncNow();
+  await secondPhone.account.resumeWork();
+  expect(await secondPhone.account.getStatus()).toMatchObject({
+    identity: null,
+    sessionEndCause: 'accountDeleted',
+  });
+  expect(secondPhone.getUser()).toBeNull();
+  expect(await secondPhone.countRides()).toBe(3);
+  await expectErased(phone);
+
+  await secondPhone.account.signOut({ shouldKeepRides: false });
+  expect(await secondPhone.countRides()).toBe(0);
+});
+
+test('keeps the rides when Firebase Auth drops the user', async () => {
+  const phone = await createSignedInPhone();
+  await signOut(phone.backend.getClients().auth);
+  await waitUntil(async () => !(await phone.account.getStatus()).identity);
+  expect((await phone.account.getStatus()).sessionEndCause).toBe(
+    'unauthenticated',
+  );
+
+  await phone.signIn();
+  expect((await phone.account.getStatus()).sessionEndCause).toBeNull();
+  expect((await phone.backup.getStatus()).backedUpRideCount).toBe(2);
+});
+
+test('erases a guest entry that is still in conflict', async () => {
+  const { testAccountName, uid, ids } = await createSignedInPhone();
+  const phone = await createAccountPhone({ event, testAccountName });
+  Object.assign(phone, {
+    uid,
+    ids: [...ids, phone.getUser().uid, phone.entryId],
+  });
+  await phone.signIn();
+  await phone.account.deleteAllData();
+  await expectErased(phone);
+});
+
+test('erases the entries of a guest from the server', async () => {
+  const phone = await createAccountPhone({ event });
+  const { uid } = phone.getUser();
+  Object.assign(phone, {
+    uid,
+    ids: [uid, phone.entryId, await phone.recordRide()],
+  });
+  await phone.account.deleteAllData();
+  await expectErased(phone);
+});
+
+test('sends no request for a guest who never joined an event', async () => {
+  const phone = await createAccountPhone();
+  await phone.recordRide();
+  await phone.account.deleteAllData();
+  expect(await phone.countRides()).toBe(0);
+  expect(network.urls).toEqual([]);
+});

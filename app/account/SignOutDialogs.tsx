@@ -1,0 +1,56 @@
+import { useDispatch } from 'react-redux';
+
+import { describeSignOut, SESSION_END_TEXTS } from '@/app/account/accountTexts';
+import { ActionDialog, type DialogAction } from '@/components/ui/ActionDialog';
+import { useServices } from '@/hooks/useServices';
+import { useGetBackupStatusQuery } from '@/lib/store/accountEndpoints';
+import { resetTransfer } from '@/lib/store/transferSlice';
+import type { SessionEndCause } from '@/types/account';
+import type { BackupStatus } from '@/types/backup';
+
+function useSignOutActions(hasUnsavedData: boolean): DialogAction[] {
+  const { account } = useServices();
+  const dispatch = useDispatch();
+  return [
+    {
+      label: 'Keep rides on this phone',
+      onPress: () => account.signOut({ shouldKeepRides: true }),
+    },
+    {
+      label: 'Remove from this phone',
+      variant: hasUnsavedData ? 'destructive' : 'secondary',
+      async onPress() {
+        await account.signOut({ shouldKeepRides: false });
+        dispatch(resetTransfer('export'));
+      },
+    },
+  ];
+}
+
+export function SignOutDialog({
+  initialStatus,
+}: {
+  initialStatus: BackupStatus;
+}) {
+  const { data: status = initialStatus } = useGetBackupStatusQuery();
+  const { hasUnsavedData, message } = describeSignOut(status);
+  return (
+    <ActionDialog
+      icon="logout"
+      tone={hasUnsavedData ? 'warning' : 'accent'}
+      title="Sign out?"
+      message={message}
+      actions={useSignOutActions(hasUnsavedData)}
+    />
+  );
+}
+
+export function SessionEndDialog({ cause }: { cause: SessionEndCause }) {
+  return (
+    <ActionDialog
+      {...SESSION_END_TEXTS[cause]}
+      actions={useSignOutActions(true)}
+      cancelLabel={null}
+    />
+  );
+}

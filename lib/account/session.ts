@@ -1,0 +1,130 @@
+import { isNotNull } from 'drizzle-orm';
+
+import {
+  type AccountContext,
+  logFailure,
+  SIGNED_OUT_STATE,
+} from '@/lib/account/accountContext';
+import { resumeDeletion } from '@/lib/account/deletion';
+import { SignInError } from '@/lib/account/SignInError';
+import { syncEntries } from '@/lib/account/syncEntries';
+import { selectEntries } from '@/lib/database/eventQueries';
+import { activeRides, events } from '@/lib/database/schema';
+import { limitRequestTime } from '@/lib/firebase/requests';
+import { hasUploadWork } from '@/lib/live/planUpload';
+import type { ProviderId } from '@/types/account';
+
+async function assertNoEventRide({ runTransaction }: AccountContext) {
+  const eventRideCount = await runTransaction(async (tx) =>
+    tx.$count(activeRides, isNotNull(activeRides.eventEntryId)),
+  );
+  if (eventRideCount > 0) throw new SignInError('eventRideActive');
+}
+
+/** A sign-out would drop a queued revoke, and leave a link working that the rider has ended. */
+async function flushEventChanges(context: AccountContext) {
+  const { loadState, runTransaction, uploader } = context;
+  if ((await loadState()).guestProof) await syncEntries(context);
+  if ((await loadState()).conflicts.length > 0)
+    throw new SignInError('conflictUnresolved');
+  const hasWork = async () =>
+    (await runTransaction(selectEntries)).some(hasUploadWork);
+  if (await hasWork()) await limitRequestTime(uploader.flushUploadQueue());
+  if (await hasWork()) throw new SignInError('eventChangesUnsent');
+}
+
+/** Stores the outcome of a sign-in, which only Firebase Auth knows if the app was killed during it. */
+export async function completeSignIn({
+  client,
+  loadState,
+  saveState,
+}: AccountContext): Promise<void> {
+  const { pendingProviderId: providerId, guestProof } = await loadState();
+  if (!providerId) return;
+  const user = await client.getUser();
+  const outcome =
+    user && !user.isAnonymous
+      ? {
+          identity: { uid: user.uid, providerId, email: user.email },
+          isEntrySyncPending: true,
+          sessionEndCause: null,
+        }
+      : { guestProof: user ? null : guestProof };
+  await saveState({ ...outcome, pendingProviderId: null });
+}
+
+/** Starts the backup, which is stopped in a new process, and brings in any entries that are due. */
+export async function resumeSession(context: AccountContext): Promise<void> {
+  const { backup, loadState } = context;
+  const { identity, isEntrySyncPending } = await loadState();
+  if (!identity) return;
+  if (backup.getState() === 'stopped') await backup.bindAccount(identity.uid);
+  if (isEntrySyncPending) await syncEntries(context).catch(logFailure);
+}
+
+export async function signIn(
+  context: AccountContext,
+  providerId: ProviderId,
+): Promise<void> {
+  const { client, signInProviders, loadState, saveState } = context;
+  const provider = signInProviders[providerId];
+  if (!provider) throw new Error(`signInProviders has no "${providerId}"`);
+  // Or the rider could sign in to the account that is about to be erased.
+  await resumeDeletion(context);
+  if ((await loadState()).identity) return;
+
+  await assertNoEventRide(context);
+  const tokens = await provider.requestTokens();
+  // The sign-in ends the guest's session for good, so the proof is stored first.
+  const guestProof =
+    (await client.getUser())?.isAnonymous && (await client.createProof());
+  await assertNoEventRide(context);
+  await saveState({
+    pendingProviderId: providerId,
+    ...(guestProof && { guestProof }),
+  });
+  try {
+    await client.signIn(providerId, tokens);
+  } finally {
+    await completeSignIn(context);
+  }
+  await resumeSession(context);
+}
+
+export async function signOut(
+  context: AccountContext,
+  options: { shouldKeepRides: boolean },
+): Promise<void> {
+  const { backup, client, transfer, runTransaction, loadState, saveState } =
+    context;
+  if ((await loadState()).identity) {
+    await assertNoEventRide(context);
+    await flushEventChanges(context);
+  }
+  backup.stopSync();
+  // First, so that `checkSession` asks the rider again after an interruption.
+  await client.signOut();
+  await backup.unbindAccount(options);
+  if (!options.shouldKeepRides) transfer.removeExportedFiles();
+  await runTransaction((tx) => tx.delete(events));
+  await saveState(SIGNED_OUT_STATE);
+}
+
+/** Signs out if the account or its session is gone. The rides stay until the rider decides. */
+export async function checkSession({
+  backup,
+  client,
+  loadState,
+  saveState,
+}: AccountContext): Promise<void> {
+  const { identity } = await loadState();
+  if (!identity) return;
+  const isDeleted = backup.getState() === 'accountDeleted';
+  if (!isDeleted && (await client.getUser())?.uid === identity.uid) return;
+  backup.stopSync();
+  await client.signOut();
+  await saveState({
+    ...SIGNED_OUT_STATE,
+    sessionEndCause: isDeleted ? 'accountDeleted' : 'unauthenticated',
+  });
+}

@@ -1,0 +1,18 @@
+import { CallError } from '@/lib/contracts/failures';
+
+const REQUEST_TIMEOUT_MS = 30_000;
+
+export function throwUnreachable(cause: unknown): never {
+  throw new CallError('unreachable', { cause });
+}
+
+/** For a request that the rider is watching, so timers run. The lite client has no timeout of its own. */
+export function limitRequestTime<T>(request: Promise<T>): Promise<T> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new CallError('unreachable')),
+      REQUEST_TIMEOUT_MS,
+    );
+    request.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
