@@ -6,6 +6,11 @@ import { createFixFilter } from '@/lib/analysis/fixFilter';
 import { isSamePosition } from '@/lib/analysis/geometry';
 import { createOdometer } from '@/lib/analysis/odometer';
 import type { TrackPoint } from '@/lib/analysis/trackPoint';
+import {
+  type Coroutine,
+  runToCompletion,
+  visitInSteps,
+} from '@/lib/formats/coroutine';
 import type { RideTotals } from '@/types/report';
 import type { Fix } from '@/types/track';
 
@@ -93,7 +98,9 @@ function dropFrozenPoints(points: TrackPoint[]) {
 }
 
 /** Removes outliers from `fixes` and derives the columns that every figure is computed from. */
-export function createCleanTrack(fixes: readonly Fix[]): CleanTrack {
+export function* createCleanTrackInSteps(
+  fixes: readonly Fix[],
+): Coroutine<CleanTrack> {
   const points: TrackPoint[] = [];
   const odometer = createOdometer();
   const filter = createFixFilter((fix, idx, link) => {
@@ -101,11 +108,15 @@ export function createCleanTrack(fixes: readonly Fix[]): CleanTrack {
     points.push(odometer.addFix(fix, idx, link));
     if (link === 'restart') relocateSegment(points, fix);
   });
-  for (const fix of fixes) filter.addFix(fix);
+  yield* visitInSteps(fixes, filter.addFix);
   filter.flush();
   const motion = createMotionColumns(points);
-  return { ...motion, ...computeElevation(motion) };
+  yield;
+  return { ...motion, ...(yield* computeElevation(motion)) };
 }
+
+export const createCleanTrack = (fixes: readonly Fix[]) =>
+  runToCompletion(createCleanTrackInSteps(fixes));
 
 /** Totals between two rows, by default of the whole track. All are 0 for an empty track. */
 export function getTrackTotals(

@@ -8,6 +8,7 @@ import {
   createWindowDelta,
   getTotal,
 } from '@/lib/analysis/numeric';
+import type { Coroutine } from '@/lib/formats/coroutine';
 
 export {
   isAltitudeStep,
@@ -78,14 +79,17 @@ export function computeGrades(
   });
 }
 
-export function computeElevation(motion: MotionColumns): ElevationColumns {
+export function* computeElevation(
+  motion: MotionColumns,
+): Coroutine<ElevationColumns> {
   const { fixes, distanceM } = motion;
   const altitudeM = new Float64Array(fixes.length).fill(NaN);
   const riseM = new Float64Array(fixes.length);
   const noiseM = new Float64Array(fixes.length);
   const sections = findSections(motion);
 
-  sections.forEach((rows, sectionIndex) => {
+  for (const [sectionIndex, rows] of sections.entries()) {
+    yield;
     const readingDistancesM = new Float64Array(
       rows.map((row) => distanceM[row]),
     );
@@ -93,6 +97,7 @@ export function computeElevation(motion: MotionColumns): ElevationColumns {
       readingDistancesM,
       new Float64Array(rows.map((row) => fixes[row].altM!)),
     );
+    yield;
     const getAltitudeM = createInterpolator(
       readingDistancesM,
       readings.smoothedM,
@@ -111,9 +116,11 @@ export function computeElevation(motion: MotionColumns): ElevationColumns {
       )
         altitudeM[row] = smoothedM;
     }
-  });
+  }
 
+  yield;
   const grade = computeGrades(distanceM, riseM);
+  yield;
   for (const rows of sections) adjustNoiseForDrift(motion, rows, grade, noiseM);
 
   return {

@@ -1,7 +1,10 @@
 import { max } from 'd3-array';
 
 import { computeBestEfforts } from '@/lib/analysis/bestEfforts';
-import { createCleanTrack, getTrackTotals } from '@/lib/analysis/cleanTrack';
+import {
+  createCleanTrackInSteps,
+  getTrackTotals,
+} from '@/lib/analysis/cleanTrack';
 import { detectClimbs } from '@/lib/analysis/climbs';
 import { divideOrZero, getTotal } from '@/lib/analysis/numeric';
 import { createRoute } from '@/lib/analysis/route';
@@ -10,6 +13,7 @@ import { applyMedianFilter, createSeries } from '@/lib/analysis/series';
 import { computeSplits } from '@/lib/analysis/splits';
 import { SPLIT_LENGTH_M } from '@/lib/analysis/units';
 import { computeNormalizedPowerW, computeWork } from '@/lib/analysis/work';
+import { type Coroutine, runToCompletion } from '@/lib/formats/coroutine';
 import type { RiderSetup } from '@/types/profile';
 import type { RideReport } from '@/types/report';
 import type { Fix } from '@/types/track';
@@ -18,13 +22,19 @@ import type { Fix } from '@/types/track';
 export const ANALYSIS_VERSION = 1;
 
 /** `fixes` is the trimmed range. Time and memory are linear in its length. */
-export function computeRideReport(
+export function* computeRideReportInSteps(
   fixes: readonly Fix[],
   setup: RiderSetup,
-): RideReport {
-  const track = createCleanTrack(fixes);
+): Coroutine<RideReport> {
+  const track = yield* createCleanTrackInSteps(fixes);
+  yield;
   const totals = getTrackTotals(track);
   const { powerSource, workJ } = computeWork(track, fixes, setup);
+  yield;
+  const bestEfforts = computeBestEfforts(track, workJ);
+  yield;
+  const route = createRoute(track);
+  yield;
   const avgPowerW = workJ && divideOrZero(getTotal(workJ), totals.movingTimeS);
   const speedSeries = createSeries(
     track.distanceM,
@@ -52,8 +62,8 @@ export function computeRideReport(
       imperial: computeSplits(track, SPLIT_LENGTH_M.imperial),
     },
     climbs: detectClimbs(track),
-    bestEfforts: computeBestEfforts(track, workJ),
-    route: createRoute(track),
+    bestEfforts,
+    route,
     speedSeries,
     elevationSeries: track.hasElevation
       ? createSeries(track.distanceM, track.altitudeM)
@@ -62,3 +72,6 @@ export function computeRideReport(
     cadence: computeSensorReport(track, 'cadence'),
   };
 }
+
+export const computeRideReport = (fixes: readonly Fix[], setup: RiderSetup) =>
+  runToCompletion(computeRideReportInSteps(fixes, setup));

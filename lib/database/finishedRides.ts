@@ -1,12 +1,16 @@
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 
-import { ANALYSIS_VERSION, computeRideReport } from '@/lib/analysis/rideReport';
+import {
+  ANALYSIS_VERSION,
+  computeRideReportInSteps,
+} from '@/lib/analysis/rideReport';
 import { createThumbnail } from '@/lib/analysis/thumbnail';
 import { MIN_TRIM_SPAN } from '@/lib/analysis/trimPreview';
 import type { Transaction } from '@/lib/database/database';
 import { insertFixBatches, selectFixes } from '@/lib/database/fixBatches';
 import { selectSetup } from '@/lib/database/profileRepository';
 import { findTimeRange, getDefaultRideName } from '@/lib/database/rideDefaults';
+import { runInSlices } from '@/lib/database/runInSlices';
 import { rideReports, rides, type RideRow } from '@/lib/database/schema';
 import type { RiderSetup } from '@/types/profile';
 import type { RideReport, TrimRange } from '@/types/report';
@@ -46,8 +50,8 @@ export function assertTrimRange(
 const trimFixes = (fixes: Fix[], { trimStartIdx, trimEndIdx }: TrimRange) =>
   fixes.slice(trimStartIdx, trimEndIdx + 1);
 
-function analyzeFixes(fixes: Fix[], setup: RiderSetup) {
-  const report = computeRideReport(fixes, setup);
+async function analyzeFixes(tx: Transaction, fixes: Fix[], setup: RiderSetup) {
+  const report = await runInSlices(tx, computeRideReportInSteps(fixes, setup));
   const columns = {
     analysisVersion: ANALYSIS_VERSION,
     summary: report.summary,
@@ -76,7 +80,11 @@ export async function insertFinishedRide(
     trimEndIdx: fixes.length - 1,
   };
   assertTrimRange(trimRange, fixes.length);
-  const { report, columns } = analyzeFixes(trimFixes(fixes, trimRange), setup);
+  const { report, columns } = await analyzeFixes(
+    tx,
+    trimFixes(fixes, trimRange),
+    setup,
+  );
   const timeRange =
     fixes.length > 0 ? findTimeRange(fixes) : { startedAt, endedAt: startedAt };
 
@@ -147,7 +155,8 @@ export async function reanalyzeRide(
 ): Promise<AnalyzedRide> {
   const { id, trimStartIdx, trimEndIdx } = row;
   assertTrimRange(row, row.fixCount);
-  const { report, columns } = analyzeFixes(
+  const { report, columns } = await analyzeFixes(
+    tx,
     await selectTrimmedFixes(tx, row),
     row,
   );

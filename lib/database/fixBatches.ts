@@ -2,7 +2,9 @@ import { eq } from 'drizzle-orm';
 
 import type { Transaction } from '@/lib/database/database';
 import { decodeFixBatch, encodeFixBatch } from '@/lib/database/fixCodec';
+import { runInSlices } from '@/lib/database/runInSlices';
 import { fixBatches } from '@/lib/database/schema';
+import type { Coroutine } from '@/lib/formats/coroutine';
 import type { Fix } from '@/types/track';
 
 /** Even an incompressible batch of this size fits in a 1 MiB Firestore document. */
@@ -34,9 +36,18 @@ export async function selectFixBatches(
   return batches.map(({ data }) => data);
 }
 
+function* decodeFixBatches(batches: Uint8Array[]): Coroutine<Fix[]> {
+  let fixes: Fix[] = [];
+  for (const batch of batches) {
+    fixes = fixes.concat(decodeFixBatch(batch));
+    yield;
+  }
+  return fixes;
+}
+
 export async function selectFixes(
   tx: Transaction,
   rideId: string,
 ): Promise<Fix[]> {
-  return (await selectFixBatches(tx, rideId)).flatMap(decodeFixBatch);
+  return runInSlices(tx, decodeFixBatches(await selectFixBatches(tx, rideId)));
 }

@@ -1,15 +1,19 @@
+import { Mutex } from 'async-mutex';
 import { eq } from 'drizzle-orm';
 
-import { compareRides } from '@/lib/analysis/ghost/compareRides';
+import { createCleanTrackInSteps } from '@/lib/analysis/cleanTrack';
+import { compareRidesInSteps } from '@/lib/analysis/ghost/compareRides';
 import {
-  createGhostRacer,
+  createTrackRacer,
   type GhostRacer,
 } from '@/lib/analysis/ghost/ghostRacer';
 import { ANALYSIS_VERSION } from '@/lib/analysis/rideReport';
 import type { Database, Transaction } from '@/lib/database/database';
 import { selectRide, selectTrimmedFixes } from '@/lib/database/finishedRides';
+import { runInSlices } from '@/lib/database/runInSlices';
 import { ghostComparisons } from '@/lib/database/schema';
 import { selectFixesFrom } from '@/lib/database/storedFixes';
+import { visitInSteps } from '@/lib/formats/coroutine';
 import {
   selectCandidates,
   type CandidateCursor,
@@ -35,6 +39,7 @@ export interface GhostService {
   getComparison(pair: RidePair): Promise<GhostComparison | null>;
 }
 
+/** The stored comparison if it is current, and otherwise the inputs for a new one. */
 async function loadComparison(
   tx: Transaction,
   { rideId, ghostRideId }: RidePair,
@@ -56,56 +61,71 @@ async function loadComparison(
     .from(ghostComparisons)
     .where(eq(ghostComparisons.rideId, rideId))
     .get();
-  if (cached?.inputKey === inputKey) return { row: cached, isCached: true };
-
-  const comparison = compareRides(
-    await selectTrimmedFixes(tx, ride),
-    await selectTrimmedFixes(tx, ghost),
-  );
+  if (cached?.inputKey === inputKey) return { comparison: cached.comparison };
   return {
-    row: { rideId, ghostRideId, inputKey, comparison },
-    isCached: false,
+    inputKey,
+    fixes: await selectTrimmedFixes(tx, ride),
+    ghostFixes: await selectTrimmedFixes(tx, ghost),
   };
 }
 
-export function createGhostService({ runTransaction }: Database): GhostService {
+/** Matching a whole ride takes seconds, so it runs in slices and outside any transaction. */
+export function createGhostService(database: Database): GhostService {
+  const { runTransaction } = database;
+  const raceMutex = new Mutex();
   let race: { rideId: string; racer: GhostRacer; fixCount: number } | undefined;
+
+  async function updateRace({ rideId, ghostRideId }: RidePair) {
+    if (race?.rideId !== rideId) {
+      const ghostFixes = await runTransaction(async (tx) => {
+        const ghost = await selectRide(tx, ghostRideId);
+        return ghost && selectTrimmedFixes(tx, ghost);
+      });
+      if (!ghostFixes) return null;
+      const track = await runInSlices(
+        database,
+        createCleanTrackInSteps(ghostFixes),
+      );
+      race = { rideId, racer: createTrackRacer(track), fixCount: 0 };
+    }
+    const currentRace = race;
+    const fixes = await runTransaction((tx) =>
+      selectFixesFrom(tx, rideId, currentRace.fixCount),
+    );
+    await runInSlices(
+      database,
+      visitInSteps(fixes, (fix) => {
+        currentRace.racer.addFix(fix);
+        currentRace.fixCount++;
+      }),
+    );
+    return currentRace.racer.getGap();
+  }
 
   return {
     listCandidates: (filter, limit, after) =>
       runTransaction((tx) => selectCandidates(tx, filter, limit, after)),
 
-    getLiveGap: ({ rideId, ghostRideId }) =>
-      runTransaction(async (tx) => {
-        if (race?.rideId !== rideId) {
-          const ghost = await selectRide(tx, ghostRideId);
-          if (!ghost) return null;
-          race = {
-            rideId,
-            racer: createGhostRacer(await selectTrimmedFixes(tx, ghost)),
-            fixCount: 0,
-          };
-        }
-        const fixes = await selectFixesFrom(tx, rideId, race.fixCount);
-        for (const fix of fixes) race.racer.addFix(fix);
-        race.fixCount += fixes.length;
-        return race.racer.getGap();
-      }),
+    getLiveGap: (pair) => raceMutex.runExclusive(() => updateRace(pair)),
 
     async getComparison(pair) {
-      const result = await runTransaction((tx) => loadComparison(tx, pair));
-      if (!result) return null;
-      const { row, isCached } = result;
-      if (!isCached) {
-        // On a full disk the comparison is still shown, and is computed again next time.
-        await runTransaction((tx) =>
-          tx
-            .insert(ghostComparisons)
-            .values(row)
-            .onConflictDoUpdate({ target: ghostComparisons.rideId, set: row }),
-        ).catch(() => {});
-      }
-      return row.comparison;
+      const stored = await runTransaction((tx) => loadComparison(tx, pair));
+      if (!stored) return null;
+      if (stored.comparison) return stored.comparison;
+      const { inputKey, fixes, ghostFixes } = stored;
+      const comparison = await runInSlices(
+        database,
+        compareRidesInSteps(fixes, ghostFixes),
+      );
+      const row = { ...pair, inputKey, comparison };
+      // On a full disk the comparison is still shown, and is computed again next time.
+      await runTransaction((tx) =>
+        tx
+          .insert(ghostComparisons)
+          .values(row)
+          .onConflictDoUpdate({ target: ghostComparisons.rideId, set: row }),
+      ).catch(() => {});
+      return comparison;
     },
   };
 }

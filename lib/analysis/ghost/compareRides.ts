@@ -1,6 +1,9 @@
 import { range } from 'd3-array';
 
-import { type CleanTrack, createCleanTrack } from '@/lib/analysis/cleanTrack';
+import {
+  type CleanTrack,
+  createCleanTrackInSteps,
+} from '@/lib/analysis/cleanTrack';
 import { findGapStretches } from '@/lib/analysis/ghost/gapStretches';
 import {
   createTrackRacer,
@@ -17,6 +20,11 @@ import {
 } from '@/lib/analysis/matching/polyline';
 import { createInterpolator, roundTo } from '@/lib/analysis/numeric';
 import { createSeries } from '@/lib/analysis/series';
+import {
+  type Coroutine,
+  runToCompletion,
+  visitInSteps,
+} from '@/lib/formats/coroutine';
 import type {
   GhostComparison,
   GhostTimeline,
@@ -31,8 +39,8 @@ interface Competitor {
   line: Polyline;
 }
 
-function createCompetitor(fixes: readonly Fix[]): Competitor {
-  const track = createCleanTrack(fixes);
+function* createCompetitor(fixes: readonly Fix[]): Coroutine<Competitor> {
+  const track = yield* createCleanTrackInSteps(fixes);
   return { track, line: createPolyline(track.fixes, track.distanceM) };
 }
 
@@ -91,19 +99,19 @@ function createGapSeries(
 }
 
 /** Replays the live race, so the chart shows the gaps that Live Ride showed. */
-export function compareRides(
+export function* compareRidesInSteps(
   fixes: readonly Fix[],
   ghostFixes: readonly Fix[],
-): GhostComparison {
-  const rider = createCompetitor(fixes);
-  const ghost = createCompetitor(ghostFixes);
+): Coroutine<GhostComparison> {
+  const rider = yield* createCompetitor(fixes);
+  const ghost = yield* createCompetitor(ghostFixes);
   const overlapPct = measureLineOverlap(rider.line, ghost.line);
   const allSamples: RaceSample[] = [];
   if (overlapPct >= MIN_OVERLAP_PCT) {
     const racer = createTrackRacer(ghost.track, (sample) =>
       allSamples.push(sample),
     );
-    for (const fix of fixes) racer.addFix(fix);
+    yield* visitInSteps(fixes, racer.addFix);
   }
   const last = allSamples.at(-1);
   if (!last) return { isRouteMatch: false, overlapPct };
@@ -121,3 +129,8 @@ export function compareRides(
     timeline: createTimeline(rider, ghost, last),
   };
 }
+
+export const compareRides = (
+  fixes: readonly Fix[],
+  ghostFixes: readonly Fix[],
+) => runToCompletion(compareRidesInSteps(fixes, ghostFixes));
