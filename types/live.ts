@@ -1,3 +1,4 @@
+import type { CourseTrackerState } from '@/lib/analysis/course/courseTracker';
 import type { ShareMode } from '@/lib/contracts/entry';
 import type { CyclingEvent } from '@/lib/contracts/event';
 import type { LivePosition } from '@/lib/contracts/feed';
@@ -20,6 +21,8 @@ export interface SamplerCheckpoint {
   nextFixIdx: number;
   /** The phone's clock minus the fixes' clock. */
   clockOffsetMs: number;
+  /** The course tracker after `fixCount` fixes. `key` identifies its course and start. */
+  snapshot?: { key: string; fixCount: number; state: CourseTrackerState };
 }
 
 export interface ModeChange {

@@ -68,15 +68,17 @@ export function createFixFilter(
     onAccept(step.fix, step.idx, link);
   }
 
+  /** Whether the segment is too long for a `restart` to void it. */
+  const isSegmentConfirmed = () =>
+    last !== null && isLongRun(segmentFixCount, last.fix.t - segmentStartT);
+
   function getLink(step: Step): Link {
     if (!last) return 'pause';
     if (freezeStart !== last && isFreezeRidden(freezeStart, last, step))
       return 'unfreeze';
     if (step.kind === 'pause') return 'pause';
     if (step.kind !== 'jump') return 'continuous';
-    return isLongRun(segmentFixCount, last.fix.t - segmentStartT)
-      ? 'jump'
-      : 'restart';
+    return isSegmentConfirmed() ? 'jump' : 'restart';
   }
 
   function acceptCandidates() {
@@ -178,7 +180,7 @@ export function createFixFilter(
     else acceptStep(step);
   }
 
-  return { addFix, flush };
+  return { addFix, flush, isSegmentConfirmed };
 }
 
 function isLongRun(fixCount: number, durationMs: number): boolean {

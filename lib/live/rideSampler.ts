@@ -4,19 +4,23 @@ import {
 } from '@/lib/analysis/course/courseTracker';
 import type { Transaction } from '@/lib/database/database';
 import { selectCourse } from '@/lib/database/eventQueries';
+import { runInSlices } from '@/lib/database/runInSlices';
 import type { EventRideRow } from '@/lib/database/schema';
 import { selectFixesFrom } from '@/lib/database/storedFixes';
+import { visitInSteps } from '@/lib/formats/coroutine';
 import { samplePositions, type SamplerInput } from '@/lib/live/samplePositions';
 import type { EventDetails } from '@/types/live';
 
 export type RideSampler = ReturnType<typeof createRideSampler>;
 
 /**
- * Samples the fixes after a ride's checkpoint, keeping its tracker between calls. A new process, a changed
- * course or a rolled-back checkpoint replays the earlier fixes once, so a kill does not alter any position.
+ * Samples the fixes after a ride's checkpoint, keeping its tracker between calls. A new process or a rolled-back
+ * checkpoint restores the tracker from the snapshot, so a kill does not alter any position. A changed course
+ * matches the earlier fixes again.
  */
 export function createRideSampler() {
-  let cache: { key: string; tracker: CourseTracker } | null = null;
+  let cache: { key: string; fixCount: number; tracker: CourseTracker } | null =
+    null;
 
   return async function sampleRide(
     tx: Transaction,
@@ -27,24 +31,27 @@ export function createRideSampler() {
     const { rideId, lastPosition } = ride;
     const courseDistanceM = ride.resumeDistanceM ?? 0;
     const checkpoint = ride.checkpoint ?? { nextFixIdx: 0, clockOffsetMs: 0 };
-    const getKey = (fixCount: number) =>
-      [rideId, event.courseVersion, courseDistanceM, fixCount].join();
+    const { nextFixIdx } = checkpoint;
+    const key = [rideId, event.courseVersion, courseDistanceM].join();
+    // A continued ride may start from home too.
+    const initialState = { courseDistanceM, hasReachedCourse: false };
+    let snapshot =
+      checkpoint.snapshot?.key === key
+        ? checkpoint.snapshot
+        : { key, fixCount: 0, state: initialState };
 
-    let tracker = cache?.key === getKey(checkpoint.nextFixIdx) && cache.tracker;
+    let tracker =
+      cache?.key === key && cache.fixCount === nextFixIdx && cache.tracker;
     cache = null;
-    const fixes = await selectFixesFrom(
-      tx,
-      rideId,
-      tracker ? checkpoint.nextFixIdx : 0,
-    );
+    const fixes = await selectFixesFrom(tx, rideId, tracker ? nextFixIdx : 0);
     if (!tracker) {
-      tracker = createCourseTracker(await selectCourse(tx, event), {
-        courseDistanceM,
-        // A continued ride may start from home too.
-        hasReachedCourse: false,
-      });
-      for (const fix of fixes.splice(0, checkpoint.nextFixIdx))
-        tracker.addFix(fix);
+      const sampledFixes = fixes.splice(0, nextFixIdx);
+      tracker = createCourseTracker(
+        await selectCourse(tx, event),
+        snapshot.state,
+        sampledFixes.splice(0, snapshot.fixCount),
+      );
+      await runInSlices(tx, visitInSteps(sampledFixes, tracker.addFix));
     }
 
     const result = samplePositions({
@@ -54,7 +61,11 @@ export function createRideSampler() {
       lastPosition,
       fixes,
     });
-    cache = { key: getKey(result.checkpoint.nextFixIdx), tracker };
-    return result;
+    const fixCount = result.checkpoint.nextFixIdx;
+    cache = { key, fixCount, tracker };
+    if (result.isComplete || options.rideStatus === 'finished') return result;
+    if (tracker.isStateFinal())
+      snapshot = { key, fixCount, state: tracker.getState() };
+    return { ...result, checkpoint: { ...result.checkpoint, snapshot } };
   };
 }

@@ -392,6 +392,33 @@ describe('saved state', () => {
     },
   );
 
+  test('continues exactly from a final state and its fixes', () => {
+    const course = buildCourse(LAPS);
+    const cleanFixes = buildRide(LAPS, { noise: NOISE.good });
+    const idx = fc.nat({ max: 570 });
+    fc.assert(
+      fc.property(idx, idx, fc.nat({ max: 40 }), (spikeIdx, pauseIdx, lag) => {
+        // The first fixes after the pause are a cached position.
+        const fixes = cleanFixes.map((fix, index) => ({
+          ...fix,
+          isAfterPause: index === pauseIdx,
+          lat:
+            fix.lat +
+            ([spikeIdx, pauseIdx, pauseIdx + 1].includes(index) ? 0.003 : 0),
+        }));
+        const savedFixes = fixes.splice(0, pauseIdx + lag);
+        const saved = createCourseTracker(course);
+        savedFixes.forEach(saved.addFix);
+        fc.pre(saved.isStateFinal());
+        const state = JSON.parse(JSON.stringify(saved.getState()));
+        const restored = createCourseTracker(course, state, savedFixes);
+        expect(restored.getProgress()).toEqual(saved.getProgress());
+        expect(fixes.map(restored.addFix)).toEqual(fixes.map(saved.addFix));
+      }),
+      { seed: 1, numRuns: 30 },
+    );
+  });
+
   test('does not grow with the ride', () => {
     const path = `0,0${LAP.repeat(30)}`;
     const tracker = createCourseTracker(buildCourse(path));

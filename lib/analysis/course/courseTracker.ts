@@ -40,6 +40,8 @@ export interface CourseTracker {
   /** Null until this tracker has accepted a fix. It lags while a suspect fix awaits confirmation. */
   getProgress(): CourseProgress | null;
   getState(): CourseTrackerState;
+  /** False while a later fix can still void the latest ones, which a tracker restored from `getState()` could not undo. */
+  isStateFinal(): boolean;
 }
 
 /** The rider met the course far from its start and has not followed it, as at a crossing on the way to the start. */
@@ -52,9 +54,11 @@ function isJoinUnconfirmed({ match }: FollowerState): boolean {
   );
 }
 
+/** With the `savedFixes` that led to `savedState`, it continues exactly as the tracker that was saved. */
 export function createCourseTracker(
   course: Course,
   savedState: CourseTrackerState = { courseDistanceM: 0 },
+  savedFixes: readonly Fix[] = [],
 ): CourseTracker {
   const { lengthM } = course;
   let follower =
@@ -94,14 +98,31 @@ export function createCourseTracker(
     );
   }
 
+  function updateProgress(point: TrackPoint) {
+    // A copy, since the odometer revises its points when it confirms a departure.
+    lastPoint = { ...point };
+    const { fix } = point;
+    const isOffCourse = !follower.match.isNearLine;
+    progress = {
+      t: fix.t,
+      lat: fix.lat,
+      lon: fix.lon,
+      speedMps: point.isUnderway ? point.speedMps : 0,
+      courseDistanceM,
+      isOffCourse,
+      isFarFromCourse: isOffCourse && !hasPass(course, fix, FAR_RADIUS_M),
+      hasReachedCourse,
+      isComplete: follower.hasReachedEnd,
+      pace: getPace(pace),
+    };
+  }
+
   const filter = createLineFollower(
     course,
     COURSE_RADIUS_M,
     follower,
     (point, next) => {
       if (lastPoint) updatePace(lastPoint, point, next);
-      // A copy, since the odometer revises its points when it confirms a departure.
-      lastPoint = { ...point };
       // A recording that begins on the course is a late start, and needs no confirmation.
       const isAwaitingJoin =
         courseDistanceM === 0 &&
@@ -110,28 +131,17 @@ export function createCourseTracker(
       if (!isAwaitingJoin || !isJoinUnconfirmed(next))
         courseDistanceM = getCourseDistanceM(next);
       follower = next;
-      const { fix } = point;
-      const isOffCourse = !next.match.isNearLine;
       // A cached first position on the course must not disclose where the rider really is.
       if (point.link === 'pause') hadReachedAtSegmentStart = hasReachedCourse;
       if (point.link === 'restart') hasReachedCourse = hadReachedAtSegmentStart;
-      hasReachedCourse ||= !isOffCourse;
-      progress = {
-        t: fix.t,
-        lat: fix.lat,
-        lon: fix.lon,
-        speedMps: point.isUnderway ? point.speedMps : 0,
-        courseDistanceM,
-        isOffCourse,
-        isFarFromCourse: isOffCourse && !hasPass(course, fix, FAR_RADIUS_M),
-        hasReachedCourse,
-        isComplete: next.hasReachedEnd,
-        pace: getPace(pace),
-      };
+      hasReachedCourse ||= next.match.isNearLine;
+      updateProgress(point);
     },
     // The real finish line is seldom exactly where the organiser's file ends.
     COURSE_RADIUS_M,
   );
+  const savedPoint = filter.skipFixes(savedFixes);
+  if (savedPoint) updateProgress(savedPoint);
 
   return {
     addFix(fix) {
@@ -139,6 +149,7 @@ export function createCourseTracker(
       return progress;
     },
     getProgress: () => progress,
+    isStateFinal: filter.isSegmentConfirmed,
     getState: () => ({
       courseDistanceM,
       courseLengthM: Math.round(lengthM),

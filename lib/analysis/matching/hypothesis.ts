@@ -65,14 +65,19 @@ export function joinLine(candidate: Candidate, baseCost = 0): Hypothesis {
 
 export function leaveLine(from: Hypothesis, { lengthM }: Step): Hypothesis {
   return {
-    ...from,
+    distanceM: from.distanceM,
+    lineDistanceM: from.lineDistanceM,
+    offsetM: from.offsetM,
     cost: from.cost + UNMATCHED_COST_PER_M * lengthM,
     unmatchedM: from.unmatchedM + lengthM,
+    joinDistanceM: from.joinDistanceM,
+    coveredM: from.coveredM,
+    coveredAtSkipM: from.coveredAtSkipM,
   };
 }
 
 /** A rider who reaches the start, having skipped far more of the line than ridden, was on the way to it. */
-const isArrivalAtStart = (from: Hypothesis, to: Candidate) =>
+export const isArrivalAtStart = (from: Hypothesis, to: Candidate) =>
   Math.abs(to.distanceM) <= START_AREA_M &&
   from.joinDistanceM > START_AREA_M &&
   from.coveredM < Math.min(from.joinDistanceM / 2, MAX_APPROACH_M);

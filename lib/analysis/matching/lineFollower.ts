@@ -94,6 +94,8 @@ export function createLineFollower(
   let state = initialState;
   let segmentStartState = state;
   let segmentStartM = 0;
+  let isSkipping = false;
+  let lastPoint: TrackPoint | undefined;
 
   const isNearEnd = (
     { isMatched, hypotheses: [best] }: MatchState,
@@ -103,11 +105,10 @@ export function createLineFollower(
     best.coveredM >= minCoveredM &&
     best.distanceM >= lengthM - toleranceM;
 
-  return createFixFilter((fix, idx, link) => {
-    const point = odometer.addFix(fix, idx, link);
+  function matchPoint(point: TrackPoint) {
+    const { fix, link } = point;
     if (link === 'pause') segmentStartState = state;
     if (link === 'restart') state = segmentStartState;
-    if (link !== 'continuous') segmentStartM = point.distanceM;
     const match = matchPosition(state.match, fix, estimateStep(state, fix));
     const chordM = getDistanceM(state.lastFix ?? fix, fix);
     // Only continuous movement shows that the position is not a spike or a cached one.
@@ -133,5 +134,22 @@ export function createLineFollower(
     };
     if (isAtEnd) segmentStartState = state;
     onPoint(point, state);
+  }
+
+  const filter = createFixFilter((fix, idx, link) => {
+    lastPoint = odometer.addFix(fix, idx, link);
+    if (link !== 'continuous') segmentStartM = lastPoint.distanceM;
+    if (!isSkipping) matchPoint(lastPoint);
   });
+
+  return {
+    ...filter,
+    /** Cleans `fixes` that `initialState` has matched already, and returns the last point. */
+    skipFixes(fixes: readonly Fix[]) {
+      isSkipping = true;
+      fixes.forEach(filter.addFix);
+      isSkipping = false;
+      return lastPoint;
+    },
+  };
 }

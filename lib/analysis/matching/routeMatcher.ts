@@ -4,6 +4,7 @@ import {
   type Candidate,
   followLine,
   type Hypothesis,
+  isArrivalAtStart,
   joinLine,
   leaveLine,
   MAX_APPROACH_M,
@@ -99,12 +100,16 @@ export function createRouteMatcher(line: Polyline, radiusM: number) {
     step: Step,
   ) {
     if (hypotheses.length === 0) return joinLine(candidate);
-    const origins =
-      candidate.distanceM < 0 ? hypotheses.filter(isWithinWarmUp) : hypotheses;
-    return least(
-      origins.map((from) => followLine(from, candidate, step)),
-      getCost,
-    );
+    let best: Hypothesis | undefined;
+    for (const from of hypotheses) {
+      // Only an arrival at the start lowers a cost.
+      if (best && from.cost >= best.cost && !isArrivalAtStart(from, candidate))
+        continue;
+      if (candidate.distanceM < 0 && !isWithinWarmUp(from)) continue;
+      const match = followLine(from, candidate, step);
+      if (!best || match.cost < best.cost) best = match;
+    }
+    return best;
   }
 
   /** An unmatched hypothesis adds nothing to a cheaper one on the same part of the line. */
