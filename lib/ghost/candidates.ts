@@ -25,6 +25,7 @@ export interface CandidateCursor {
   before?: RideCursor;
 }
 
+/** The JSON expressions must match those of the index ridesByStart. */
 function createNearbyCondition(origin: LatLon | null): SQL {
   if (!origin) return sql`0`;
   const scale = getMetresPerDegree(origin.lat);

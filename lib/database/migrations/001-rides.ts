@@ -25,7 +25,8 @@ export const CREATE_RIDES = `
     summary TEXT NOT NULL,
     thumbnail TEXT NOT NULL
   );
-  CREATE INDEX ridesByStart ON rides (startedAt, id);
+  -- With the start position here, a search for nearby rides parses no thumbnails.
+  CREATE INDEX ridesByStart ON rides (startedAt, id, thumbnail ->> '$[0][0].lat', thumbnail ->> '$[0][0].lon');
 
   CREATE TABLE rideReports (
     rideId TEXT PRIMARY KEY NOT NULL REFERENCES rides (id) ON DELETE CASCADE,

@@ -4,7 +4,7 @@
  */
 export const CREATE_LOG = `
   ALTER TABLE rides ADD COLUMN isExcluded INTEGER NOT NULL DEFAULT 0;
-  CREATE INDEX ridesByName ON rides (name);
+  CREATE INDEX ridesByName ON rides (name, startedAt, id);
 
   CREATE TABLE logState (
     analysisVersion INTEGER NOT NULL,
