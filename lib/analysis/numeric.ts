@@ -2,8 +2,14 @@ export function clamp(value: number, min: number, max: number): number {
   return value < min ? min : value > max ? max : value;
 }
 
+/** A lookup is several times as fast as `**`. */
+const POWERS_OF_TEN = Array.from(
+  { length: 16 },
+  (_, exponent) => 10 ** exponent,
+);
+
 export function roundTo(value: number, decimalCount: number): number {
-  const scale = 10 ** decimalCount;
+  const scale = POWERS_OF_TEN[decimalCount];
   // Adding 0 turns -0 into 0, which survives JSON.
   return Math.round(value * scale) / scale + 0;
 }
@@ -27,15 +33,18 @@ export function createInterpolator(
   ys: ArrayLike<number>,
 ): (x: number) => number {
   const lastIndex = xs.length - 1;
-  let index = 0;
+  let previousIndex = 0;
   return (x) => {
+    let index = previousIndex;
     while (index < lastIndex && xs[index + 1] <= x) index++;
-    while (index > 0 && xs[index] > x) index--;
-    const offset = x - xs[index];
-    if (index === lastIndex || offset <= 0) return ys[index];
+    let startX = xs[index];
+    while (index > 0 && startX > x) startX = xs[--index];
+    previousIndex = index;
+    const startY = ys[index];
+    if (index === lastIndex || x <= startX) return startY;
     return (
-      ys[index] +
-      ((ys[index + 1] - ys[index]) * offset) / (xs[index + 1] - xs[index])
+      startY +
+      ((ys[index + 1] - startY) * (x - startX)) / (xs[index + 1] - startX)
     );
   };
 }

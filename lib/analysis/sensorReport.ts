@@ -1,5 +1,3 @@
-import { max } from 'd3-array';
-
 import type { CleanTrack } from '@/lib/analysis/cleanTrack';
 import { createSeries } from '@/lib/analysis/series';
 import type { SensorReport } from '@/types/report';
@@ -13,14 +11,13 @@ export function computeSensorReport(
   channel: 'hr' | 'cadence',
 ): SensorReport | null {
   const { fixes, elapsedS } = track;
-  const maxValue = max(fixes, (fix) => fix[channel]);
-  if (maxValue === undefined) return null;
-
   const values = new Float64Array(fixes.length);
+  let maxValue = -Infinity;
   let weightedSum = 0;
   let durationS = 0;
   for (let row = 0; row < fixes.length; row++) {
     values[row] = fixes[row][channel] ?? NaN;
+    if (values[row] > maxValue) maxValue = values[row];
     if (row > 0 && values[row] > 0) {
       const spanS = Math.min(
         elapsedS[row] - elapsedS[row - 1],
@@ -30,6 +27,7 @@ export function computeSensorReport(
       durationS += spanS;
     }
   }
+  if (maxValue === -Infinity) return null;
   return {
     avgValue: durationS > 0 ? weightedSum / durationS : maxValue,
     maxValue,

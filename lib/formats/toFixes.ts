@@ -50,17 +50,18 @@ export function toFixes(points: FilePoint[]): Fix[] {
   const located: Fix[] = [];
   let isAfterPause = false;
   let previous: FilePoint | undefined;
+  let lastFix: Fix | undefined;
   for (const point of points) {
     isAfterPause ||= point.isAfterPause;
     if (previous?.t === point.t && !hasPosition(previous))
       fillChannels(point, previous);
     previous = point;
 
-    const lastFix = located.at(-1);
     if (isFix(point)) {
       point.isAfterPause = isAfterPause && lastFix !== undefined;
       isAfterPause = false;
       located.push(point);
+      lastFix = point;
     } else if (lastFix?.t === point.t) {
       fillChannels(lastFix, point);
     }
