@@ -19,6 +19,7 @@ import {
   readFileSchedule,
 } from '@/dev/simulator/loadSchedule';
 import { Playback } from '@/dev/simulator/Playback';
+import { rereadBlobRows } from '@/dev/simulator/rereadBlobRows';
 import { RESTING_STATE, simulateBodyState } from '@/dev/simulator/riderBody';
 import { runPlayback } from '@/dev/simulator/runPlayback';
 import type { Schedule } from '@/dev/simulator/schedule';
@@ -70,7 +71,7 @@ export async function startSimulator() {
     world.update({ nowMs: Math.max(world.state.nowMs, Date.now()) });
   }
   const { services, location, rider } = createDevice(world, {
-    openConnection: openExpoConnection,
+    openConnection: () => openExpoConnection().then(rereadBlobRows),
     createId: randomUUID,
     RouteMap: SvgRouteMap,
     backend: createBrowserBackend(),
