@@ -6,15 +6,16 @@ import {
 } from '@/lib/analysis/numeric';
 import type { Split } from '@/types/report';
 
-/** A ride that ends this close to a split's boundary ends with that split, as a full one. */
-const BOUNDARY_TOLERANCE_M = 1;
+/** A ride that ends within this share of a split of a boundary ends with a full split, so no partial one rounds to 0.00 or 1.00. */
+const BOUNDARY_TOLERANCE_SHARE = 0.005;
 
 export function computeSplits(
   { distanceM, movingDistanceM, movingS, riseM }: CleanTrack,
   splitLengthM: number,
 ): Split[] {
   const totalM = getTotal(distanceM);
-  const splitCount = Math.ceil((totalM - BOUNDARY_TOLERANCE_M) / splitLengthM);
+  const toleranceM = BOUNDARY_TOLERANCE_SHARE * splitLengthM;
+  const splitCount = Math.ceil((totalM - toleranceM) / splitLengthM);
   const getMovingS = createWindowDelta(distanceM, movingS);
   const getMovingDistanceM = createWindowDelta(distanceM, movingDistanceM);
   const getRiseM = createWindowDelta(distanceM, riseM);
@@ -31,7 +32,7 @@ export function computeSplits(
       durationS,
       avgSpeedMps: divideOrZero(getMovingDistanceM(startM, endM), durationS),
       elevDeltaM: getRiseM(startM, endM),
-      isPartial: lengthM < splitLengthM - BOUNDARY_TOLERANCE_M,
+      isPartial: lengthM < splitLengthM - toleranceM,
     };
   });
 }

@@ -64,6 +64,25 @@ test('splits by kilometre and by mile in moving time, and marks the partial spli
   ]);
 });
 
+test.each([
+  ['metric', 1996, [false, false]],
+  ['metric', 2004, [false, false]],
+  ['metric', 2007, [false, false, true]],
+  ['imperial', 1602, [false]],
+  ['imperial', 1616, [false]],
+  ['imperial', 1599, [true]],
+])(
+  'has no partial %s split that rounds to 0.00 or 1.00 in a ride of %d m',
+  (units, distanceM, expectedFlags) => {
+    const { splits } = computeReport(
+      buildTrack([createLeg(200, distanceM / 200)]),
+    );
+    expect(splits[units].map((split) => split.isPartial)).toEqual(
+      expectedFlags,
+    );
+  },
+);
+
 test('bounds the series of a long ride and keeps their peaks', () => {
   const { summary, speedSeries, elevationSeries } = computeReport(
     buildTrack([
