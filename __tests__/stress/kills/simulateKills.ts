@@ -1,0 +1,84 @@
+import assert from 'node:assert/strict';
+import { setImmediate } from 'node:timers/promises';
+
+import { network, throwNetworkError } from '@/__tests__/stress/network';
+
+export const KILLS_PER_CASE = 10;
+
+export async function assertDatabaseIntegrity({ connection, queryValue }) {
+  assert.equal(await queryValue('PRAGMA integrity_check'), 'ok');
+  assert.deepEqual(
+    await connection.executeQuery('PRAGMA foreign_key_check', []),
+    [],
+  );
+}
+
+async function runWorkload({ phone, steps, verifyState }, shouldKill) {
+  const requests = [];
+  const responses = [];
+  let isArmed = false;
+  let isKilled = false;
+
+  function passKillPoint(label) {
+    if (!isArmed || isKilled || !shouldKill(label)) return;
+    isKilled = true;
+    phone.killApp();
+  }
+  phone.onStatement = () => passKillPoint('kills before a statement');
+  network.interceptRequest = async (request, sendRequest) => {
+    requests.push(request);
+    passKillPoint('kills before a request');
+    if (isKilled || (isArmed && phone.isOffline)) throwNetworkError();
+    responses.push(sendRequest());
+    const response = await responses.at(-1);
+    passKillPoint('kills before a reply');
+    return isKilled ? throwNetworkError() : response;
+  };
+
+  async function verifyInNewProcess(completedStepCount) {
+    phone.killApp();
+    await Promise.allSettled(responses);
+    await setImmediate();
+    isArmed = isKilled = false;
+    phone.launchApp();
+    await assertDatabaseIntegrity(phone);
+    await verifyState(phone, completedStepCount, requests);
+  }
+
+  let stepIndex = 0;
+  while (stepIndex < steps.length) {
+    isArmed = true;
+    try {
+      await (phone.restartApp ?? phone.launchApp)();
+      while (!isKilled && stepIndex < steps.length) {
+        await steps[stepIndex](phone);
+        if (!isKilled) stepIndex++;
+      }
+    } catch (error) {
+      if (!isKilled) throw error;
+    }
+    await verifyInNewProcess(stepIndex);
+  }
+}
+
+/**
+ * Runs workloads until KILLS_PER_CASE kills have interrupted them, at most `maxKillInterval` kill points apart.
+ *
+ * A workload is `{ phone, steps, verifyState }`. The launch after a kill repeats the interrupted step.
+ * `verifyState(phone, completedStepCount, requests)` runs after each kill and after the last step.
+ */
+export async function simulateKills(random, createWorkload, maxKillInterval) {
+  const labels = [];
+  let remainingPointCount = random.pickInteger(1, maxKillInterval);
+
+  function shouldKill(label) {
+    if (labels.length === KILLS_PER_CASE || --remainingPointCount > 0)
+      return false;
+    remainingPointCount = random.pickInteger(1, maxKillInterval);
+    labels.push(label);
+    return true;
+  }
+  while (labels.length < KILLS_PER_CASE)
+    await runWorkload(await createWorkload(random), shouldKill);
+  return labels;
+}
