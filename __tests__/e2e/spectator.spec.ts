@@ -241,6 +241,39 @@ test('keeps the ride on screen while offline, then backfills the track', async (
     .toBeGreaterThan(3 * initialLength);
 });
 
+test('on a slow connection, shows text before the script and waits for a slow access check', async ({
+  supporter,
+  rider,
+}) => {
+  const holdRequests = async (urlPattern) => {
+    let releaseRequests;
+    const release = new Promise((resolve) => (releaseRequests = resolve));
+    await supporter.route(urlPattern, (route) =>
+      release.then(() => route.continue()),
+    );
+    return releaseRequests;
+  };
+  const releaseScripts = await holdRequests('**/assets/*.js');
+  const releaseAccessCheck = await holdRequests('**/authorizeSpectator');
+  await supporter.clock.install();
+  await supporter.goto(rider.getLink(), { waitUntil: 'commit' });
+  await expect
+    .poll(() =>
+      supporter
+        .locator('#root')
+        .evaluate((root) => getComputedStyle(root, '::before').content),
+    )
+    .toContain('Finding the rider');
+
+  const accessRequest = supporter.waitForRequest('**/authorizeSpectator');
+  releaseScripts();
+  await accessRequest;
+  await supporter.clock.runFor(90_000);
+  await expect(supporter.getByLabel('Finding the rider')).toBeVisible();
+  releaseAccessCheck();
+  await expectState(supporter, 'Rider has not started');
+});
+
 test('shows markup in names as text', async ({
   supporter,
   organiser,

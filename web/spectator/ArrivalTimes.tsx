@@ -5,6 +5,12 @@ import {
   type EventClock,
 } from '@/web/spectator/eventClock';
 
+const PAST_TIME_LABELS = {
+  passed: 'Passed at',
+  finished: 'Arrived at',
+  lastSeen: 'Last seen here at',
+};
+
 interface Props {
   arrival: Arrival;
   clock: EventClock;
@@ -41,6 +47,7 @@ export function ArrivalTimes({ arrival, clock, now }: Props) {
         </div>
       );
     case 'passed':
+    case 'lastSeen':
     case 'finished': {
       const { kind, time } = arrival;
       if (time === null)
@@ -48,7 +55,7 @@ export function ArrivalTimes({ arrival, clock, now }: Props) {
       const elapsedS = (now - time) / 1000;
       return (
         <p className="arrival">
-          <span>{kind === 'passed' ? 'Passed at' : 'Arrived at'}</span>
+          <span>{PAST_TIME_LABELS[kind]}</span>
           {renderTime(time)}
           <strong>
             {elapsedS < 60 ? 'just now' : `${formatElapsedTime(elapsedS)} ago`}
@@ -66,7 +73,9 @@ export function ArrivalTimes({ arrival, clock, now }: Props) {
       return <p className="arrival">The ride ended before here.</p>;
     case 'unknown':
       return (
-        <p className="arrival">A time shows once the rider is under way.</p>
+        <p className="arrival">
+          A time shows once the rider is following the course.
+        </p>
       );
   }
 }

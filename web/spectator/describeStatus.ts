@@ -34,9 +34,11 @@ export function describeStatus(
     case 'offCourse':
       return {
         title: 'Off course',
-        detail: status.areCoordinatesCurrent
-          ? 'Times count from where they left the course.'
-          : 'Their position shows once they are at the course.',
+        detail: !status.areCoordinatesCurrent
+          ? 'Their position shows once they are at the course.'
+          : status.distanceM > 0
+            ? 'Times count from where they left the course.'
+            : 'They haven’t started the course yet.',
       };
     case 'stale':
       return {

@@ -18,6 +18,9 @@ import {
 } from '@/lib/contracts/spectatorCalls';
 import { callFunction } from '@/lib/firebase/callFunction';
 
+/** A whole track is about 100 kB an hour, which a weak signal cannot carry within the default timeout. */
+const TRACK_TIMEOUT_MS = 120_000;
+
 export interface SpectatorClients {
   firestore: Firestore;
   functions: Functions;
@@ -32,13 +35,14 @@ export function createSpectatorGateway({
   const bindCallable =
     <Input extends z.ZodMiniType, Output extends z.ZodMiniType>(
       callable: Callable<Input, Output>,
+      timeoutMs?: number,
     ) =>
     (input: z.input<Input>) =>
-      callFunction(functions, callable, input);
+      callFunction(functions, callable, input, timeoutMs);
 
   return {
-    authorizeSpectator: bindCallable(authorizeSpectator),
-    getMissedPositions: bindCallable(getMissedPositions),
+    authorizeSpectator: bindCallable(authorizeSpectator, TRACK_TIMEOUT_MS),
+    getMissedPositions: bindCallable(getMissedPositions, TRACK_TIMEOUT_MS),
     sendHeartbeat: bindCallable(sendHeartbeat),
 
     subscribeToFeed: (

@@ -1,3 +1,12 @@
+/* Shown until the script has loaded. */
+#root:empty::before {
+  content: 'Finding the rider…';
+  display: grid;
+  place-items: center;
+  min-height: 60vh;
+  font-size: var(--font-heading);
+}
+
 .figure {
   font-size: var(--font-metric);
   font-weight: 800;
@@ -82,6 +91,17 @@
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(min(7.5rem, 100%), 1fr));
   gap: var(--space-sm);
+
+  /* Keeps "12:30 PM" on one line in each of two columns. */
+  @media (max-width: 23rem) {
+    .arrival {
+      padding-inline: var(--space-sm);
+    }
+
+    .figure {
+      font-size: var(--font-title);
+    }
+  }
 
   > :first-child {
     background: var(--color-companion);

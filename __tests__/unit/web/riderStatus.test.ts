@@ -113,6 +113,35 @@ test('expects a rider who turned back, and finds one who waits at the stop', () 
   expect(deriveView(createPositions(2, STOPPED)).stop.kind).toBe('present');
 });
 
+test.each([
+  ['on the way to the course', { ...HIDDEN, courseDistanceM: 0 }],
+  ['waiting behind the start line', { speedMps: 0, courseDistanceM: 0 }],
+  ['far from the course', { ...HIDDEN, isOffCourse: true }],
+])('gives no arrival time for a rider who is %s', (_, overrides) => {
+  expect(deriveView(createPositions(2, overrides))).toMatchObject({
+    stop: { kind: 'unknown' },
+    finish: { kind: 'unknown' },
+  });
+});
+
+test('says when a silent rider was last seen at the stop, not that they passed it', () => {
+  const positions = createPositions(2, { speedMps: 0, courseDistanceM: 280 });
+  expect(deriveView(positions, { ageS: 600 }).stop).toEqual({
+    kind: 'lastSeen',
+    time: SERVER_START_TIME + 10_000,
+  });
+});
+
+test('does not put a rider at the stop who left the course there and paused elsewhere', () => {
+  const positions = createPositions(2, {
+    ...STOPPED,
+    ...HIDDEN,
+    isPaused: true,
+    isOffCourse: true,
+  });
+  expect(deriveView(positions).stop.kind).toBe('unknown');
+});
+
 test('does not join two distant stops into one', () => {
   const secondStop = createPosition(1, {
     speedMps: 0,
