@@ -49,6 +49,9 @@ test('explains a wrong code and a wrong bib, then joins with a team and leaves',
   await phone.getByRole('radio', { name: 'Team only' }).click();
   await phone.getByRole('radio', { name: 'Hilltop Racing' }).click();
   await expect(getCard(phone, 'Event')).toContainText('Hilltop Racing');
+  await getButton(phone, 'Change team').click();
+  await phone.getByRole('radio', { name: 'Valley Wheelers' }).click();
+  await expect(getCard(phone, 'Event')).toContainText('Valley Wheelers');
   expect(await readShareLink(phone)).not.toContain('&k=');
   await selectShareMode(phone, 'Invite only');
   await expect(getButton(phone, 'Share new link')).toBeVisible();
@@ -95,6 +98,22 @@ test('opens and starts a joined event with no signal, and shows a revoke as pend
   await expect(banner).toHaveAccessibleName(
     /Sharing live, Invite only · 0 watching/,
   );
+});
+
+test('does not claim to share while the phone has no GPS', async ({
+  phone,
+  simulator,
+  event,
+}) => {
+  await joinEvent(phone, event.code);
+  await simulator.setPlaybackRate(5);
+  await startEventRide(phone);
+  const banner = getSharingBanner(phone);
+  await expect(banner).toHaveAccessibleName(/Sharing live/);
+  await simulator.setGpsQuality('none');
+  await expect(banner).toHaveAccessibleName(/Waiting for GPS/);
+  await simulator.setGpsQuality('good');
+  await expect(banner).toHaveAccessibleName(/Sharing live/);
 });
 
 test('explains a bib released during the ride, and goes on recording', async ({

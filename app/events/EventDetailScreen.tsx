@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ConflictNotice } from '@/app/account/AccountNotices';
 import { ClaimBibDialog } from '@/app/events/ClaimBibDialog';
 import { CourseCards } from '@/app/events/CourseCards';
 import { EventSummaryCard } from '@/app/events/EventSummaryCard';
@@ -124,6 +125,7 @@ function EventDetail({ event, entry, onBack }: EventDetailProps) {
         )
       }
     >
+      <ConflictNotice eventCode={code} />
       {failureMessage && (
         <Notice
           icon="alert-circle-outline"

@@ -40,7 +40,8 @@ export function SharingControls({ event, entry }: JoinedEvent) {
     });
 
   function selectMode(shareMode: ShareMode, team?: string) {
-    if (shareMode === entry.shareMode) return setQuestion(null);
+    if (shareMode === entry.shareMode && (!team || team === entry.team))
+      return setQuestion(null);
     if (shareMode === 'team' && !team && !entry.team)
       return setQuestion('team');
     return applyChange(() =>
@@ -56,11 +57,23 @@ export function SharingControls({ event, entry }: JoinedEvent) {
         selectedValue={entry.shareMode}
         onSelect={selectMode}
       />
+      {entry.shareMode === 'team' && event.teams.length > 1 && !question && (
+        <Button
+          label="Change team"
+          icon="account-group-outline"
+          variant="secondary"
+          onPress={() => setQuestion('team')}
+        />
+      )}
       {question === 'team' && (
         <TeamPicker
-          label="Choose your team to switch to “Team only”"
+          label={
+            entry.team
+              ? 'Your team'
+              : 'Choose your team to switch to “Team only”'
+          }
           teams={event.teams}
-          selectedTeam={null}
+          selectedTeam={entry.team}
           onSelect={(team) => selectMode('team', team)}
         />
       )}

@@ -2,7 +2,10 @@ import type { Tone } from '@/components/ui/Chip';
 import type { IconName } from '@/components/ui/Icon';
 import type { Options } from '@/components/ui/RadioGroup';
 import type { ShareMode } from '@/lib/contracts/entry';
+import { POSITION_INTERVAL_MS } from '@/lib/contracts/feed';
 import type { EntryState, EntryStatus, EventRideStatus } from '@/types/live';
+
+const MAX_POSITION_AGE_MS = 3 * POSITION_INTERVAL_MS;
 
 export interface StatusText {
   icon: IconName;
@@ -108,6 +111,12 @@ export const RIDE_TEXTS = {
     title: 'Hidden off course',
     message: 'Supporters see where you are once you’re on the course.',
   },
+  noGps: {
+    icon: 'crosshairs-question',
+    tone: 'warning',
+    title: 'Waiting for GPS',
+    message: 'Supporters get no updates until your phone finds its position.',
+  },
   live: {
     icon: 'access-point',
     tone: 'success',
@@ -173,6 +182,7 @@ export function describeSharingEnd(
 /** Whether positions are getting through, and what supporters see. */
 export function describeDelivery(
   ride: EventRideStatus | undefined,
+  nowMs: number,
 ): StatusText {
   if (!ride?.lastPosition) return RIDE_TEXTS.connecting;
   const { unsentCount, lastPosition } = ride;
@@ -181,6 +191,7 @@ export function describeDelivery(
   if (unsentCount > lastPosition.index) return RIDE_TEXTS.connecting;
   if (ride.endReason === 'completed') return RIDE_TEXTS.completed;
   if (lastPosition.isPaused) return RIDE_TEXTS.paused;
+  if (nowMs - lastPosition.t > MAX_POSITION_AGE_MS) return RIDE_TEXTS.noGps;
   return lastPosition.lat === null ? RIDE_TEXTS.hidden : RIDE_TEXTS.live;
 }
 
