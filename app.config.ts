@@ -3,10 +3,30 @@ import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
 
+import {
+  ANDROID_PERMISSIONS,
+  BLOCKED_ANDROID_PERMISSIONS,
+} from './config/androidPermissions';
+import { PRIVACY_MANIFEST } from './config/privacyManifest';
+import { appSettingsSchema, parseSettings } from './config/settings';
+import { APP_SCHEME, SIGN_IN_PATH } from './constants/signIn';
+import { PRIVACY_PATH } from './constants/site';
 import { BRAND, THEMES } from './constants/themes';
+import { version } from './package.json';
 
-const googleMapsKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
-const applicationId = process.env.APPLICATION_ID || 'app.wheelwake';
+// Only the EAS builder sets this. A flag in eas.json would fail every build, because
+// the EAS CLI evaluates this file once before it has fetched the project's variables.
+const isRelease = process.env.EAS_BUILD_PROFILE === 'production';
+
+const {
+  APPLICATION_ID: applicationId = 'app.wheelwake',
+  EAS_PROJECT_ID: easProjectId,
+  EXPO_PUBLIC_SITE_URL: siteUrl,
+  GOOGLE_MAPS_ANDROID_API_KEY: googleMapsKey,
+} = parseSettings(
+  isRelease ? appSettingsSchema : appSettingsSchema.partial(),
+  process.env,
+);
 
 const BACKGROUND_LOCATION_TEXT =
   'Wheelwake keeps recording your ride while the phone is locked. It uses your location in the background only from Start to Stop.';
@@ -14,8 +34,8 @@ const BACKGROUND_LOCATION_TEXT =
 const config: ExpoConfig = {
   name: 'Wheelwake',
   slug: 'wheelwake',
-  scheme: 'wheelwake',
-  version: '1.0.0',
+  scheme: APP_SCHEME,
+  version,
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
@@ -23,6 +43,9 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: applicationId,
     config: { usesNonExemptEncryption: false },
+    privacyManifests: PRIVACY_MANIFEST,
+    // EAS turns off each capability of the App ID that is not listed, and the Services ID depends on this one.
+    entitlements: { 'com.apple.developer.applesignin': ['Default'] },
   },
   android: {
     package: applicationId,
@@ -33,16 +56,44 @@ const config: ExpoConfig = {
       monochromeImage: './assets/images/monochrome-icon.png',
       backgroundColor: BRAND.accent,
     },
-    // expo-task-manager schedules persisted jobs but does not declare their permission.
-    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
-    // Expo's project template declares these, and the app uses none.
-    blockedPermissions: [
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-    ],
+    permissions: ANDROID_PERMISSIONS,
+    blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
+    // Only the sign-in response opens the app. A spectator link stays in the browser.
+    intentFilters: siteUrl
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: {
+              scheme: 'https',
+              host: new URL(siteUrl).host,
+              path: SIGN_IN_PATH,
+            },
+          },
+        ]
+      : [],
   },
   plugins: [
+    // These two edit what later plugins add: mods run in reverse order.
+    './config/withoutUnusedCapabilities',
+    [
+      './config/withHealthPrivacyLink',
+      { privacyUrl: siteUrl && new URL(PRIVACY_PATH, siteUrl).href },
+    ],
+    // Health Connect needs Android 8.
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    'react-native-health-connect',
+    [
+      '@kingstinct/react-native-healthkit',
+      {
+        background: false,
+        NSHealthUpdateUsageDescription:
+          'Wheelwake saves your rides to Health as cycling workouts, with route, distance and heart rate.',
+        NSHealthShareUsageDescription:
+          'Wheelwake only looks up the workouts that it saved itself, to replace one after you trim a ride.',
+      },
+    ],
     [
       'expo-location',
       {
@@ -85,7 +136,7 @@ const config: ExpoConfig = {
   ],
   extra: {
     hasGoogleMapsKey: Boolean(googleMapsKey),
-    eas: { projectId: process.env.EAS_PROJECT_ID || undefined },
+    eas: { projectId: easProjectId },
   },
 };
 

@@ -7,7 +7,7 @@ import type { Plugin, UserConfig } from 'vite';
 import { createTokenCss } from './createTokenCss';
 import { THEMES } from '../constants/themes';
 
-const PAGE_NAMES = ['index', 'watch', 'organiser'];
+const PAGE_NAMES = ['index', 'watch', 'organiser', 'sign-in', 'privacy'];
 const TOKEN_MODULE_ID = 'virtual:tokens.css';
 
 const META_ATTRIBUTES = [
@@ -49,7 +49,7 @@ export function createViteConfig(
     root,
     appType: 'mpa',
     envDir: projectDirectory,
-    envPrefix: ['EXPO_PUBLIC_FIREBASE_', 'MAP_TILE_'],
+    envPrefix: ['EXPO_PUBLIC_FIREBASE_', 'MAP_TILE_', 'SITE_OPERATOR_'],
     resolve: { alias: { '@': projectDirectory } },
     plugins: [react(), pagePlugin],
     build: {

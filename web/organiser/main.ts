@@ -2,11 +2,10 @@ import { getFunctions } from 'firebase/functions';
 
 import { createOrganiserAuth } from '@/web/organiser/account';
 import { mountOrganiserPage } from '@/web/organiser/mountOrganiserPage';
-import { mountConfiguredPage } from '@/web/shared/mountConfiguredPage';
+import { createFirebaseApp } from '@/web/shared/createFirebaseApp';
 
-mountConfiguredPage((app) =>
-  mountOrganiserPage({
-    auth: createOrganiserAuth(app),
-    functions: getFunctions(app),
-  }),
-);
+const app = createFirebaseApp();
+mountOrganiserPage({
+  auth: createOrganiserAuth(app),
+  functions: getFunctions(app),
+});

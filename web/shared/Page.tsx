@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { PRIVACY_PATH } from '@/constants/site';
+
 interface Props {
   title?: string;
   subtitle?: string;
@@ -29,6 +31,9 @@ export function Page({
         {actions}
       </header>
       <main className="stack">{children}</main>
+      <footer className="page-footer footnote">
+        <a href={PRIVACY_PATH}>Privacy</a>
+      </footer>
     </div>
   );
 }

@@ -72,6 +72,13 @@ ul {
   }
 }
 
+.page-footer a {
+  display: inline-block;
+  padding-inline: var(--space-md);
+  color: inherit;
+  line-height: var(--touch-size);
+}
+
 .logo {
   flex: none;
   width: 38px;

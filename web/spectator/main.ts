@@ -1,12 +1,11 @@
 import { getFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 
-import { mountConfiguredPage } from '@/web/shared/mountConfiguredPage';
+import { createFirebaseApp } from '@/web/shared/createFirebaseApp';
 import { mountSpectatorPage } from '@/web/spectator/mountSpectatorPage';
 
-mountConfiguredPage((app) =>
-  mountSpectatorPage({
-    firestore: getFirestore(app),
-    functions: getFunctions(app),
-  }),
-);
+const app = createFirebaseApp();
+mountSpectatorPage({
+  firestore: getFirestore(app),
+  functions: getFunctions(app),
+});
