@@ -16,6 +16,7 @@ const REACT_NATIVE_PACKAGES = [
   '@expo',
   '@react-navigation',
   'standard-navigation',
+  '@?firebase/',
 ];
 
 const createIgnorePatterns = (packages) => [
@@ -29,6 +30,23 @@ const nodeProject = {
   transformIgnorePatterns: createIgnorePatterns(ES_MODULE_PACKAGES),
 };
 
+const nativeProject = {
+  preset: 'jest-expo',
+  resolver: 'react-native-worklets/jest/resolver.js',
+  moduleNameMapper,
+  transform,
+  transformIgnorePatterns: createIgnorePatterns([
+    ...ES_MODULE_PACKAGES,
+    ...REACT_NATIVE_PACKAGES,
+  ]),
+};
+
+// Jest runs each hook once, however many projects list it.
+const emulatorHooks = {
+  globalSetup: '<rootDir>/dev/testing/jestGlobalSetup.js',
+  globalTeardown: '<rootDir>/dev/testing/jestGlobalTeardown.js',
+};
+
 module.exports = {
   projects: [
     {
@@ -40,21 +58,19 @@ module.exports = {
       ...nodeProject,
       displayName: 'emulator',
       testMatch: ['<rootDir>/__tests__/{rules,emulator}/**/*.test.ts'],
-      globalSetup: '<rootDir>/dev/testing/jestGlobalSetup.js',
-      globalTeardown: '<rootDir>/dev/testing/jestGlobalTeardown.js',
+      ...emulatorHooks,
       setupFilesAfterEnv: ['<rootDir>/dev/testing/jestEmulatorTimeout.js'],
     },
     {
+      ...nativeProject,
       displayName: 'native',
-      preset: 'jest-expo',
       testMatch: ['<rootDir>/__tests__/native/**/*.test.{ts,tsx}'],
-      resolver: 'react-native-worklets/jest/resolver.js',
-      moduleNameMapper,
-      transform,
-      transformIgnorePatterns: createIgnorePatterns([
-        ...ES_MODULE_PACKAGES,
-        ...REACT_NATIVE_PACKAGES,
-      ]),
+    },
+    {
+      ...nativeProject,
+      ...emulatorHooks,
+      displayName: 'boot',
+      testMatch: ['<rootDir>/__tests__/boot/*.test.ts'],
     },
   ],
 };

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
@@ -36,6 +36,30 @@ describe('mediaStore', () => {
       new File(Paths.cache, 'media', KEY).uri,
       { mimeType: 'application/gpx+xml' },
     );
+  });
+
+  test('rejects a write to a full disk', async () => {
+    jest.spyOn(File.prototype, 'write').mockImplementation(() => {
+      throw new Error('write failed: ENOSPC (No space left on device)');
+    });
+    await expect(mediaStore.put(KEY, BYTES)).rejects.toThrow('ENOSPC');
+  });
+
+  test('rejects sharing while another share sheet is open', async () => {
+    const error = new Error('Another share request is being processed now.');
+    shareAsync.mockRejectedValueOnce(error);
+    await expect(fileSharer.shareFile(KEY, 'application/zip')).rejects.toBe(
+      error,
+    );
+  });
+
+  test('logs a failure to clear the directory, which must not stop the launch', () => {
+    const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+    jest.spyOn(Directory.prototype, 'delete').mockImplementation(() => {
+      throw new Error('Unable to delete file or directory');
+    });
+    clearMediaStore();
+    expect(warn).toHaveBeenCalledTimes(1);
   });
 
   test('explains the sharing of a file that was cleared', async () => {
@@ -91,6 +115,20 @@ describe('filePicker', () => {
     jest.replaceProperty(Platform, 'OS', platform);
     (await pickFile()).release();
     expect(sourceFile.exists).toBe(expected);
+  });
+
+  test('rejects a read of a file that the system has deleted, and still releases it', async () => {
+    jest.spyOn(console, 'warn').mockImplementation(() => {});
+    const file = await pickFile();
+    sourceFile.delete();
+    await expect(file.readRange(0, 1)).rejects.toThrow();
+    expect(file.release).not.toThrow();
+  });
+
+  test('rejects when the provider cannot deliver the document', async () => {
+    const error = new Error('Failed to read the selected document.');
+    getDocumentAsync.mockRejectedValueOnce(error);
+    await expect(filePicker.pickFiles()).rejects.toBe(error);
   });
 
   test('returns no files when cancelled', async () => {

@@ -76,6 +76,11 @@ describe('localNotifier', () => {
       new Error('Failed to schedule'),
     );
     await expect(localNotifier.send('entry', 'Hello')).resolves.toBeUndefined();
+
+    Notifications.getPermissionsAsync.mockRejectedValue(
+      new Error('Permissions module not found'),
+    );
+    await expect(localNotifier.requestPermission()).resolves.toBeUndefined();
   });
 });
 
@@ -117,6 +122,18 @@ it('registers the upload task only while there is work, and flushes when it runs
     [taskName, { minimumInterval: 15 }],
   ]);
   expect(unregisterTaskAsync.mock.calls).toEqual([[taskName]]);
+});
+
+it('registers the upload task again after a failed registration', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  registerTaskAsync.mockRejectedValueOnce(new Error('TaskManager not found'));
+  const subscribe = jest.fn();
+  defineUploadTask({ subscribe });
+  for (let count = 0; count < 3; count++) {
+    subscribe.mock.calls[0][0]({ hasWork: true });
+    await new Promise((resolve) => setTimeout(resolve));
+  }
+  expect(registerTaskAsync).toHaveBeenCalledTimes(2);
 });
 
 it('creates a backend only when the build has every setting', () => {

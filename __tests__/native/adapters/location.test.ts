@@ -133,6 +133,12 @@ describe('watchLocation', () => {
     unsubscribe();
     expect(remove).toHaveBeenCalledTimes(1);
   });
+
+  it('rejects without the permission', async () => {
+    const error = new Error('Not authorized to use location services');
+    Location.watchPositionAsync.mockRejectedValueOnce(error);
+    await expect(locationService.watchLocation(jest.fn())).rejects.toBe(error);
+  });
 });
 
 describe('startUpdates and stopUpdates', () => {
