@@ -1,3 +1,4 @@
+import { MAX_UTC_OFFSET_MINUTES } from '@/lib/formats/limits';
 import {
   appendSegmentStart,
   createFilePoint,
@@ -71,6 +72,7 @@ export class XmlTrackBuilder {
 
     const [sign, hours, minutes = '0'] = match.slice(3);
     const offsetMinutes = 60 * Number(sign + hours) + Number(sign + minutes);
+    if (Math.abs(offsetMinutes) > MAX_UTC_OFFSET_MINUTES) return null;
     // "+00:00" is how many libraries spell "Z", so it says nothing of the rider's zone.
     if (offsetMinutes !== 0) this.file.utcOffsetMinutes ??= offsetMinutes;
     return wallClockMs - offsetMinutes * 60_000;

@@ -1,12 +1,18 @@
+import { buf as computeCrc } from 'crc-32';
 import { Gunzip } from 'fflate';
 
-import { concatBytes } from '@/lib/formats/bytes';
+import { concatBytes, createDataView } from '@/lib/formats/bytes';
 import type { Coroutine } from '@/lib/formats/coroutine';
 import { assertFileSize } from '@/lib/formats/limits';
 import { RideFileError } from '@/lib/formats/RideFileError';
 
 // DEFLATE expands about 1,000 times at most, so one chunk overshoots the size limit by under 17 MB.
 const INPUT_CHUNK_SIZE = 16_384;
+const TRAILER_SIZE = 8;
+const MEMBER_HEADER = Uint8Array.of(0x1f, 0x8b, 8, 0, 0, 0, 0, 0, 0, 0);
+
+const createCorruptGzipError = () =>
+  new RideFileError('corruptGzip', 'The gzip file is damaged.');
 
 export const isGzip = (bytes: Uint8Array) =>
   bytes[0] === 0x1f && bytes[1] === 0x8b;
@@ -15,19 +21,36 @@ export const isGzip = (bytes: Uint8Array) =>
 export function* decompressGzip(bytes: Uint8Array): Coroutine<Uint8Array> {
   const chunks: Uint8Array[] = [];
   let byteCount = 0;
+  let crc = 0;
+  let isCrcWrong = false;
   const stream = new Gunzip((data) => {
     chunks.push(data);
     byteCount += data.length;
+    crc = computeCrc(data, crc);
   });
+  // fflate checks no CRC, and reports where a member ends only when the next one starts.
+  stream.onmember = (offset) => {
+    isCrcWrong ||=
+      offset <= bytes.length &&
+      crc !== createDataView(bytes).getInt32(offset - TRAILER_SIZE, true);
+    crc = 0;
+  };
 
   for (let offset = 0; offset < bytes.length; offset += INPUT_CHUNK_SIZE) {
     try {
       stream.push(bytes.subarray(offset, offset + INPUT_CHUNK_SIZE));
     } catch {
-      throw new RideFileError('corruptGzip', 'The gzip file is damaged.');
+      throw createCorruptGzipError();
     }
     assertFileSize(byteCount);
     yield;
   }
-  return concatBytes(chunks);
+  const content = concatBytes(chunks);
+  try {
+    stream.push(MEMBER_HEADER);
+  } catch {
+    // The stream is truncated, so it has no CRC.
+  }
+  if (isCrcWrong) throw createCorruptGzipError();
+  return content;
 }

@@ -3,6 +3,9 @@ import type { Fix } from '@/types/track';
 
 const MAX_FILE_SIZE_MB = 250;
 const MAX_RIDE_DURATION_H = 100;
+/** The longest ride has 360,000 points at 1 Hz, and some apps add a point for each sensor. */
+const MAX_RECORD_COUNT = 2e6;
+export const MAX_ELEMENT_LENGTH = 5e6;
 const MAX_ARCHIVE_SIZE_GB = 50;
 /** About 300,000 entries. */
 const MAX_DIRECTORY_SIZE_MB = 32;
@@ -45,6 +48,25 @@ export function assertFileSize(byteCount: number): void {
     throw new RideFileError(
       'tooLarge',
       `The file holds more than the limit of ${MAX_FILE_SIZE_MB} MB.`,
+    );
+  }
+}
+
+/** A record of a few bytes takes over 100 in memory, so the size limit alone is not enough. */
+export function assertRecordCount(recordCount: number): void {
+  if (recordCount > MAX_RECORD_COUNT) {
+    throw new RideFileError(
+      'tooLarge',
+      `The file holds more than the limit of ${MAX_RECORD_COUNT / 1e6} million records.`,
+    );
+  }
+}
+
+export function assertElementLength(length: number): void {
+  if (length > MAX_ELEMENT_LENGTH) {
+    throw new RideFileError(
+      'tooLarge',
+      `One point or note in the file is over the limit of ${MAX_ELEMENT_LENGTH / 1e6} MB.`,
     );
   }
 }

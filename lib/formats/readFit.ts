@@ -2,7 +2,10 @@ import { getFitSportName } from 'fit-file-parser/profile';
 
 import { decodeFit } from '@/lib/formats/decodeFit';
 import type { FitMessage } from '@/lib/formats/fitProfile';
-import { MAX_UTC_OFFSET_MINUTES } from '@/lib/formats/limits';
+import {
+  assertRecordCount,
+  MAX_UTC_OFFSET_MINUTES,
+} from '@/lib/formats/limits';
 import { RideFileError } from '@/lib/formats/RideFileError';
 import type { TrackFile, FilePoint } from '@/lib/formats/trackFile';
 
@@ -113,8 +116,10 @@ export function readFit(bytes: Uint8Array): TrackFile {
   const sportChanges: Leg[] = [];
   const fileTypes = new Set<number>();
   let utcOffsetMinutes: number | null = null;
+  let messageCount = 0;
 
   decodeFit(bytes, (message) => {
+    assertRecordCount(++messageCount);
     switch (message.name) {
       case 'record':
         points.push(toFilePoint(message));

@@ -1,6 +1,11 @@
 import { parse, type TNode } from 'txml/txml';
 
 import type { Coroutine } from '@/lib/formats/coroutine';
+import {
+  assertElementLength,
+  assertRecordCount,
+  MAX_ELEMENT_LENGTH,
+} from '@/lib/formats/limits';
 import { RideFileError } from '@/lib/formats/RideFileError';
 
 export type XmlElement = TNode;
@@ -10,6 +15,7 @@ const ELEMENTS_PER_STEP = 128;
 export const getLocalName = (tagName: string) =>
   tagName.slice(tagName.indexOf(':') + 1);
 
+/** Returns null if the element is malformed. */
 function parseElement(xml: string, pos: number) {
   try {
     // txml's types do not cover parseNode and setPos, which return one node with its end offset.
@@ -22,12 +28,19 @@ function parseElement(xml: string, pos: number) {
       selfClosingTags: [],
     }) as unknown as XmlElement & { pos: number };
   } catch {
-    const lineNumber = xml.slice(0, pos).split('\n').length;
-    throw new RideFileError(
-      'malformedXml',
-      `The file is damaged: the XML element at line ${lineNumber} is not closed properly.`,
-    );
+    return null;
   }
+}
+
+function throwMalformedXml(xml: string, offset: number): never {
+  let lineNumber = 1;
+  for (let index = 0; index < offset; index++) {
+    if (xml[index] === '\n') lineNumber++;
+  }
+  throw new RideFileError(
+    'malformedXml',
+    `The file is damaged: the XML element at line ${lineNumber} is not closed properly.`,
+  );
 }
 
 // Comments match too, so that a tag inside one is skipped.
@@ -52,17 +65,37 @@ export function* visitElements(
   visit: (localName: string, element: XmlElement) => void,
 ): Coroutine<void> {
   const pattern = createStartTagPattern();
+  // txml sees only this window, which bounds the tree of one element.
+  let window = '';
+  let windowOffset = -Infinity;
+
   for (let match, count = 1; (match = pattern.exec(xml)); count++) {
+    assertRecordCount(count);
     if (count % ELEMENTS_PER_STEP === 0) yield;
     if (!match[1]) continue;
+    const startOffset = match.index;
     const localName = getLocalName(match[1]);
     if (containerNames.has(localName)) {
-      visit(localName, parseElement(match[0], 0));
+      visit(
+        localName,
+        parseElement(match[0], 0) ?? throwMalformedXml(xml, startOffset),
+      );
       continue;
     }
-    const element = parseElement(xml, match.index);
-    if (element.pos <= match.index || element.pos >= xml.length) return;
-    pattern.lastIndex = element.pos;
+    if (startOffset - windowOffset >= MAX_ELEMENT_LENGTH) {
+      windowOffset = startOffset;
+      window = xml.slice(startOffset, startOffset + 2 * MAX_ELEMENT_LENGTH);
+    }
+    const element =
+      parseElement(window, startOffset - windowOffset) ??
+      throwMalformedXml(xml, startOffset);
+    // txml's offset is unusable if the window ends inside a tag.
+    const endOffset =
+      windowOffset +
+      (windowOffset + element.pos > startOffset ? element.pos : window.length);
+    assertElementLength(endOffset - startOffset);
+    if (endOffset >= xml.length) return;
+    pattern.lastIndex = endOffset;
     visit(localName, element);
   }
 }

@@ -125,6 +125,22 @@ test.each([0, 6])(
   },
 );
 
+test.each(['[{"summarized', '{}'])(
+  'imports the rides beside the damaged Garmin list %s',
+  async (text) => {
+    const result = await phone.importFiles(
+      createArchive({
+        'summarizedActivities.json': encodeText(text),
+        ...createRideEntries(1),
+      }),
+    );
+    expect(result.importedCount).toBe(1);
+    expect(listSkippedFiles(result)).toEqual([
+      ['summarizedActivities.json', 'corruptArchive'],
+    ]);
+  },
+);
+
 test('names the cause for each unusable picked file, and releases every file', async () => {
   const files = [
     createFile('partial.zip', zipSync(createRideEntries(3)).slice(0, -30)),

@@ -3,8 +3,11 @@ import { gzipSync } from 'node:zlib';
 
 import {
   createFileFixes,
+  encodeFit,
   encodeText,
   FILE_START_T,
+  fitMessages,
+  formatGpx,
   RIDE_ENCODERS,
 } from '@/__tests__/helpers/rideFiles';
 import { readRideFile } from '@/lib/formats/readRideFile';
@@ -160,6 +163,46 @@ test.each([
 
 test('rejects a damaged gzip stream', () => {
   expectRejection(gzipSync('<gpx></gpx>').fill(0xff, 10), 'corruptGzip');
+});
+
+test('checks the CRC of each gzip member', () => {
+  const fixes = createFileFixes(30);
+  const bytes = RIDE_ENCODERS.fit(fixes);
+  const members = Buffer.concat(
+    [bytes.subarray(0, 300), bytes.subarray(300)].map((part) =>
+      gzipSync(part, { level: 0 }),
+    ),
+  );
+  expect(readFixes(members)).toEqual(fixes);
+  for (const offset of [200, 500])
+    expectRejection(members.with(offset, members[offset] ^ 1), 'corruptGzip');
+});
+
+test('rejects more than 2 million records', () => {
+  expectRejection(
+    encodeText(`<gpx>${'<!---->'.repeat(2e6)}</gpx>`),
+    'tooLarge',
+  );
+  // Each pair of zero bytes is another message of the one definition.
+  const bytes = Buffer.concat([
+    encodeFit([fitMessages.createFileId(4)]).subarray(0, -2),
+    Buffer.alloc(4e6),
+  ]);
+  expectRejection(bytes.fill(0, 4, 8), 'tooLarge');
+});
+
+test('rejects an XML element over 5 MB, and reads any number of shorter ones', () => {
+  const fixes = createFileFixes(4);
+  const encodeWithNotes = (length) =>
+    encodeText(
+      formatGpx({ segments: [fixes] }).replaceAll(
+        '<ele>',
+        `<desc>${'a'.repeat(length)}</desc><ele>`,
+      ),
+    );
+  expect(readFixes(encodeWithNotes(4.9e6))).toEqual(fixes);
+  expectRejection(encodeWithNotes(5e6), 'tooLarge');
+  expectRejection(encodeWithNotes(11e6), 'tooLarge');
 });
 
 test('rejects more than 250 MB, before or after decompression', () => {

@@ -61,6 +61,13 @@ describe.each([
     expect(ride.fixes[0].t).toBe(FILE_START_T - utcOffsetMinutes * 60_000);
   });
 
+  test('leaves out a point whose zone does not exist', () => {
+    expect(readXml(xml.replace('.000Z', '-99:99'))).toMatchObject({
+      utcOffsetMinutes: null,
+      fixes: fixes.slice(1),
+    });
+  });
+
   test.each([
     { intervalS: 1, breakS: 1, isAfterPause: false },
     { intervalS: 1, breakS: 11, isAfterPause: true },
