@@ -19,10 +19,10 @@ import {
   readFileSchedule,
 } from '@/dev/simulator/loadSchedule';
 import { Playback } from '@/dev/simulator/Playback';
-import { rereadBlobRows } from '@/dev/simulator/rereadBlobRows';
 import { RESTING_STATE, simulateBodyState } from '@/dev/simulator/riderBody';
 import { runPlayback } from '@/dev/simulator/runPlayback';
 import type { Schedule } from '@/dev/simulator/schedule';
+import { selectBlobsAsHex } from '@/dev/simulator/selectBlobsAsHex';
 import type { World } from '@/dev/simulator/World';
 import { openExpoConnection } from '@/lib/database/openExpoConnection';
 import { assertFileSize } from '@/lib/formats/limits';
@@ -71,7 +71,7 @@ export async function startSimulator() {
     world.update({ nowMs: Math.max(world.state.nowMs, Date.now()) });
   }
   const { services, location, rider } = createDevice(world, {
-    openConnection: () => openExpoConnection().then(rereadBlobRows),
+    openConnection: () => openExpoConnection().then(selectBlobsAsHex),
     createId: randomUUID,
     RouteMap: SvgRouteMap,
     backend: createBrowserBackend(),
