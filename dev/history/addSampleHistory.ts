@@ -3,8 +3,11 @@ import {
   type HistoryPlan,
 } from '@/dev/history/generateHistory';
 import type { Services } from '@/lib/services';
+import type { RideFile } from '@/types/track';
 
 const SAMPLE_RIDER_WEIGHT_KG = 70;
+/** In a browser, a commit takes longer than analysing a ride. */
+const RIDES_PER_TRANSACTION = 50;
 
 /** Stores each ride as a recorded one is stored. Sets a rider weight if there is none, since bests need one. */
 export async function addSampleHistory(
@@ -14,10 +17,14 @@ export async function addSampleHistory(
 ): Promise<void> {
   if ((await profile.getProfile('metric')).riderWeightKg === null)
     await profile.updateProfile({ riderWeightKg: SAMPLE_RIDER_WEIGHT_KG });
-  let storedRideCount = 0;
+  let rideCount = 0;
+  const batch: RideFile[] = [];
   for (const file of generateHistory(plan, clock.now())) {
-    await rides.insertRide(file);
-    storedRideCount++;
-    onProgress?.(storedRideCount);
+    batch.push(file);
+    rideCount++;
+    if (batch.length < RIDES_PER_TRANSACTION && rideCount < plan.rideCount)
+      continue;
+    await rides.insertRides(batch.splice(0));
+    onProgress?.(rideCount);
   }
 }

@@ -4,15 +4,17 @@ import { addSampleHistory } from '@/dev/history/addSampleHistory';
 import { HISTORY_PLANS, type HistoryPlan } from '@/dev/history/generateHistory';
 import { useAction } from '@/hooks/useAction';
 import type { Services } from '@/lib/services';
+import { formatCount } from '@/lib/text/quantities';
 
 export function HistorySection({ services }: { services: Services }) {
   const { runAction, isBusy, failureMessage } = useAction();
-  const [storedFraction, setStoredFraction] = useState(0);
+  const [progress, setProgress] = useState({ value: 0, max: 1 });
 
   async function addHistory(plan: HistoryPlan) {
-    await addSampleHistory(services, plan, (rideCount) =>
-      setStoredFraction(rideCount / plan.rideCount),
-    );
+    const showProgress = (value: number) =>
+      setProgress({ value, max: plan.rideCount });
+    showProgress(0);
+    await addSampleHistory(services, plan, showProgress);
     // The app's cache does not know of rides stored from outside it.
     window.location.reload();
   }
@@ -34,7 +36,12 @@ export function HistorySection({ services }: { services: Services }) {
         {renderButton('A season', HISTORY_PLANS.season)}
         {renderButton('5,000 rides', HISTORY_PLANS.lifetime)}
       </div>
-      {isBusy && <progress aria-label="Rides stored" value={storedFraction} />}
+      {isBusy && (
+        <>
+          <progress aria-label="Rides stored" {...progress} />
+          <p>{formatCount(progress.max - progress.value, 'ride')} to go</p>
+        </>
+      )}
       {failureMessage && <p role="alert">{failureMessage}</p>}
     </fieldset>
   );

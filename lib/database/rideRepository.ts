@@ -36,6 +36,8 @@ export interface RideRepository {
   deleteRide(id: string): Promise<void>;
   /** Resolves with the new ride's id. */
   insertRide(file: RideFile): Promise<string>;
+  /** Stores all of `files` in one transaction, or none. */
+  insertRides(files: RideFile[]): Promise<void>;
 }
 
 const toRide = ({ analysisVersion, ...ride }: RideRow): Ride => ride;
@@ -74,6 +76,23 @@ export function createRideRepository(
     return listRides(page);
   }
 
+  async function insertFile(tx: Transaction, file: RideFile): Promise<string> {
+    if (file.fixes.length === 0) {
+      throw new RangeError('fixes.length (0) must be >= 1');
+    }
+    const fixes = file.fixes.map(roundFix);
+    const { startedAt } = findTimeRange(fixes);
+    const ride = {
+      id: createId(),
+      name: rideNameSchema.safeParse(file.name).data,
+      startedAt,
+      utcOffsetMinutes:
+        file.utcOffsetMinutes ?? clock.getUtcOffsetMinutes(startedAt),
+    };
+    await insertFinishedRide(tx, ride, fixes);
+    return ride.id;
+  }
+
   return {
     listRides,
     getRideWithReport,
@@ -104,21 +123,11 @@ export function createRideRepository(
         await tx.insert(deletedRides).values({ id, deletedAt: clock.now() });
       }),
 
-    async insertRide(file) {
-      if (file.fixes.length === 0) {
-        throw new RangeError('fixes.length (0) must be >= 1');
-      }
-      const fixes = file.fixes.map(roundFix);
-      const { startedAt } = findTimeRange(fixes);
-      const ride = {
-        id: createId(),
-        name: rideNameSchema.safeParse(file.name).data,
-        startedAt,
-        utcOffsetMinutes:
-          file.utcOffsetMinutes ?? clock.getUtcOffsetMinutes(startedAt),
-      };
-      await runTransaction((tx) => insertFinishedRide(tx, ride, fixes));
-      return ride.id;
-    },
+    insertRide: (file) => runTransaction((tx) => insertFile(tx, file)),
+
+    insertRides: (files) =>
+      runTransaction(async (tx) => {
+        for (const file of files) await insertFile(tx, file);
+      }),
   };
 }
