@@ -84,6 +84,7 @@ export interface SegmentSummary extends Omit<SegmentDefinition, 'view'> {
   thumbnail: LatLon[][];
   /** Both leave out excluded rides. */
   attemptCount: number;
+  /** Null while the attempts are being recomputed. */
   bestDurationS: number | null;
 }
 

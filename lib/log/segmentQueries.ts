@@ -20,8 +20,14 @@ interface OffsetPage {
   offset?: number;
 }
 
-const selectSummaries = (tx: Transaction, condition?: SQL) =>
-  tx
+/** Most ridden first. */
+async function selectSummaries(
+  tx: Transaction,
+  condition: SQL | undefined,
+  { limit, offset = 0 }: OffsetPage = { limit: -1 },
+): Promise<SegmentSummary[]> {
+  const { areAttemptsCurrent } = await selectFreshness(tx);
+  return tx
     .select({
       id: segments.id,
       kind: segments.kind,
@@ -31,18 +37,24 @@ const selectSummaries = (tx: Transaction, condition?: SQL) =>
       >`iif(${segments.kind} = 'route', ${rides.name}, ${segments.name})`,
       thumbnail: segmentViews.thumbnail,
       attemptCount: segments.attemptCount,
-      bestDurationS: sql<number | null>`(
-        SELECT min(durationS) FROM attempts WHERE segmentId = ${segments.id} AND isExcluded = 0)`,
+      bestDurationS: areAttemptsCurrent
+        ? sql<number | null>`(
+        SELECT min(durationS) FROM attempts WHERE segmentId = ${segments.id} AND isExcluded = 0)`
+        : sql<null>`NULL`,
     })
     .from(segments)
     .innerJoin(segmentViews, eq(segmentViews.segmentId, segments.id))
     .leftJoin(rides, eq(rides.id, segments.sourceRideId))
-    .where(condition);
+    .where(condition)
+    .orderBy(desc(segments.attemptCount), segments.id)
+    .limit(limit)
+    .offset(offset);
+}
 
-/** Most ridden first. A named climb that no ride passes any more is left out. */
+/** A named climb that no ride passes any more is left out. */
 export function selectSegments(
   tx: Transaction,
-  { kind, minAttemptCount = 0, limit, offset = 0 }: SegmentFilter & OffsetPage,
+  { kind, minAttemptCount = 0, ...page }: SegmentFilter & OffsetPage,
 ): Promise<SegmentSummary[]> {
   return selectSummaries(
     tx,
@@ -51,10 +63,8 @@ export function selectSegments(
       gte(segments.attemptCount, minAttemptCount),
       sql`EXISTS (SELECT 1 FROM attempts WHERE segmentId = ${segments.id})`,
     ),
-  )
-    .orderBy(desc(segments.attemptCount), segments.id)
-    .limit(limit)
-    .offset(offset);
+    page,
+  );
 }
 
 export async function selectClimb(
@@ -122,7 +132,12 @@ function isPartOfAttempt(
   );
 }
 
-/** In the order ridden. An attempt inside a longer one is left out, unless it is a record or its climb is named. */
+/** Whether `whole` contains `part`, and has a rank among other attempts if `part` has one. */
+const isSupersededBy = (part: RideClimbAttempt, whole: RideClimbAttempt) =>
+  isPartOfAttempt(part, whole) &&
+  (whole.climb.attemptCount > 1 || part.climb.attemptCount <= 1);
+
+/** In the order ridden. A superseded attempt is left out, unless it is a record or its climb is named. */
 export async function selectRideClimbAttempts(
   tx: Transaction,
   rideId: string,
@@ -155,6 +170,6 @@ export async function selectRideClimbAttempts(
     (attempt) =>
       attempt.isRecord ||
       attempt.climb.name !== null ||
-      !climbAttempts.some((other) => isPartOfAttempt(attempt, other)),
+      !climbAttempts.some((other) => isSupersededBy(attempt, other)),
   );
 }

@@ -89,7 +89,8 @@ export const {
     }),
     listWeeks: build.query<WeekTotals[], DayRange>({
       queryFn: createQueryFn(({ log }, days) => log.listWeeks(days)),
-      providesTags: ['Rides'],
+      // An update recomputes the summaries of another analysis version.
+      providesTags: DERIVED_TAGS,
     }),
     getPersonalBests: build.query<PersonalBestHistory[] | null, void>({
       queryFn: createQueryFn(({ log }) => log.getPersonalBests()),

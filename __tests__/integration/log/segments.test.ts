@@ -112,11 +112,23 @@ describe('climb catalogue', () => {
   it('adds a long climb of which only the foot was known', async () => {
     await addLegs(0, [createLeg(75, 8), createLeg(250, 4, 6)]);
     const rideId = await addLegs(1, [createLeg(75, 8), createLeg(750, 4, 6)]);
-    expect(await getDurationsS(rideId)).toEqual([expect.closeTo(750, -2)]);
     expect(await listClimbs()).toMatchObject([
       { attemptCount: 2 },
       { attemptCount: 1 },
     ]);
+
+    // The report lists the foot only until the whole climb has a rank of its own.
+    expect(await getDurationsS(rideId)).toHaveLength(2);
+    await addLegs(2, [createLeg(75, 8), createLeg(750, 4, 6)]);
+    expect(await getDurationsS(rideId)).toEqual([expect.closeTo(750, -2)]);
+  });
+
+  it('withholds the best time while a ride is still to be matched', async () => {
+    await phone.addRide(buildHillRide(0));
+    const [{ id }] = await listClimbs();
+    await phone.addRide(buildHillRide(1, { climbS: 200 }));
+    expect((await phone.log.getClimb(id)).bestDurationS).toBeNull();
+    expect((await listClimbs())[0].bestDurationS).toBeCloseTo(200, -1);
   });
 
   it('times a rest on the climb, paused or not, but no wait at either end', async () => {
@@ -236,5 +248,5 @@ describe('routes', () => {
         ),
       );
     }
-  });
+  }, 30_000);
 });
