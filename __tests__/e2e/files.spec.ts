@@ -11,6 +11,7 @@ import {
 
 import { expect, test } from './fixtures';
 import {
+  chooseFiles,
   getButton,
   getCard,
   getHeading,
@@ -22,20 +23,6 @@ import {
 async function openFilesScreen(phone, label) {
   await openTab(phone, 'Settings');
   await getButton(phone, label).click();
-}
-
-async function chooseFiles(phone, files) {
-  const chooser = phone.page().waitForEvent('filechooser');
-  await getButton(phone, 'Choose files').click();
-  await (
-    await chooser
-  ).setFiles(
-    Object.entries(files).map(([name, bytes]) => ({
-      name,
-      mimeType: 'application/octet-stream',
-      buffer: Buffer.from(bytes),
-    })),
-  );
 }
 
 async function downloadFile(phone, buttonName) {

@@ -1,28 +1,7 @@
 import { expect, test } from './fixtures';
-import { getButton, recordRoute } from './rider';
+import { dragByTouch, getButton, recordRoute } from './rider';
 
 test.use({ hasTouch: true });
-
-/** Drags a finger from the centre of `target`. Playwright's own touch API can only tap. */
-async function dragByTouch(target, deltaX: number, deltaY: number) {
-  await target.hover();
-  const box = await target.boundingBox();
-  const session = await target.page().context().newCDPSession(target.page());
-  const stepCount = 10;
-  for (let step = 0; step <= stepCount; step++) {
-    const x = box.x + box.width / 2 + (deltaX * step) / stepCount;
-    const y = box.y + box.height / 2 + (deltaY * step) / stepCount;
-    await session.send('Input.dispatchTouchEvent', {
-      type: step === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: [{ x, y }],
-    });
-  }
-  await session.send('Input.dispatchTouchEvent', {
-    type: 'touchEnd',
-    touchPoints: [],
-  });
-  return box;
-}
 
 const expectPercent = (slider, percent: number) =>
   expect(slider).toHaveAttribute('aria-valuenow', String(percent));

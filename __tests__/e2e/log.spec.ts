@@ -1,10 +1,18 @@
 import type { Locator } from '@playwright/test';
 
-import { formatGpx } from '@/__tests__/helpers/rideFiles';
+import {
+  createDayFixes,
+  formatGpx,
+  RIDE_ENCODERS,
+} from '@/__tests__/helpers/rideFiles';
 import { buildTrack, createLeg } from '@/__tests__/helpers/trackBuilder';
+import { clamp } from '@/lib/analysis/numeric';
+import { FIXES_PER_BATCH } from '@/lib/database/fixBatches';
 
 import { expect, test } from './fixtures';
 import {
+  chooseFiles,
+  dragByTouch,
   expectMetricBetween,
   getButton,
   getCard,
@@ -43,6 +51,14 @@ async function addSeason(phone: Locator, simulator) {
   ]);
   await openTab(phone, 'Log');
   await expect(phone.getByText('90 rides')).toBeVisible();
+}
+
+async function importRide(phone: Locator, fixes) {
+  await openTab(phone, 'Log');
+  await getButton(phone, 'Import rides').click();
+  await chooseFiles(phone, { 'ride.fit': RIDE_ENCODERS.fit(fixes) });
+  await expectMetricBetween(phone, 'Imported', 1, 1);
+  await getButton(phone, 'Back').click();
 }
 
 test('acceptance 3: 260 W for 5 minutes after a best of 250 W gets a PB badge', async ({
@@ -135,4 +151,45 @@ test('log: a season has weeks, trends, a search and climbs that can be named', a
     .first()
     .click();
   await expect(getButton(phone, /^Côte du Bureau, 1st of \d+$/)).toBeVisible();
+});
+
+test('log: finds a climb in the second of three fix batches', async ({
+  phone,
+}) => {
+  const fixes = createDayFixes(0, 2 * FIXES_PER_BATCH + 1).map(
+    (fix, index) => ({
+      ...fix,
+      altM: clamp((index - 1.5 * FIXES_PER_BATCH) * 0.5, 0, 100),
+    }),
+  );
+  await importRide(phone, fixes);
+  await openTab(phone, 'Climbs');
+  await expect(getButton(phone, /^1\.6 km climb, .* 1 attempt$/)).toBeVisible();
+});
+
+test('log: measured bests ask for the weight that the other rides need', async ({
+  phone,
+}) => {
+  await importRide(phone, createDayFixes(0, 90));
+  await openTab(phone, 'Personal bests');
+  await expectMetricBetween(getCard(phone, 'Best 1 min'), 'Power', 250, 250);
+  await getButton(phone, 'Enter your weight').click();
+  await expect(getButton(phone, 'Your weight: Not set')).toBeVisible();
+});
+
+test.describe('by touch', () => {
+  test.use({ hasTouch: true });
+
+  test('log: a swipe on the bars shows earlier weeks, and only a tap selects one', async ({
+    phone,
+  }) => {
+    await importRide(phone, createDayFixes(-400));
+    const chart = getCard(phone, 'Weeks').getByRole('slider');
+    await expect(getButton(phone, 'Later weeks')).toBeDisabled();
+    await dragByTouch(chart, 220, 0);
+    await expect(getButton(phone, 'Later weeks')).toBeEnabled();
+    await expect(getButton(phone, 'Show all rides')).toHaveCount(0);
+    await chart.tap();
+    await expect(getButton(phone, 'Show all rides')).toBeVisible();
+  });
 });

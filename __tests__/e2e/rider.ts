@@ -64,3 +64,38 @@ export async function recordRoute(phone: Locator, simulator, routeId: string) {
   await simulator.waitForRouteEnd();
   await stopRide(phone);
 }
+
+export async function chooseFiles(phone, files) {
+  const chooser = phone.page().waitForEvent('filechooser');
+  await getButton(phone, 'Choose files').click();
+  await (
+    await chooser
+  ).setFiles(
+    Object.entries(files).map(([name, bytes]) => ({
+      name,
+      mimeType: 'application/octet-stream',
+      buffer: Buffer.from(bytes),
+    })),
+  );
+}
+
+/** Drags a finger from the centre of `target`. Playwright's own touch API can only tap. */
+export async function dragByTouch(target, deltaX: number, deltaY: number) {
+  await target.hover();
+  const box = await target.boundingBox();
+  const session = await target.page().context().newCDPSession(target.page());
+  const stepCount = 10;
+  for (let step = 0; step <= stepCount; step++) {
+    const x = box.x + box.width / 2 + (deltaX * step) / stepCount;
+    const y = box.y + box.height / 2 + (deltaY * step) / stepCount;
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [{ x, y }],
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
+  });
+  return box;
+}

@@ -7,7 +7,7 @@ export function RoutesDifferNotice({ overlapPct }: { overlapPct: number }) {
       icon="call-split"
       tone="warning"
       title="Routes differ"
-      message={`This ride and its ghost share ${Math.floor(overlapPct)} % of their route. A fair race needs ${MIN_OVERLAP_PCT} %, ridden in the same direction.`}
+      message={`This ride and its ghost share ${Math.floor(overlapPct)}\u00a0% of their route. A fair race needs ${MIN_OVERLAP_PCT}\u00a0%, ridden in the same direction.`}
     />
   );
 }

@@ -1,17 +1,16 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
-import { RADIUS, SPACING } from '@/constants/design';
-import { useTheme } from '@/hooks/useTheme';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { SPACING } from '@/constants/design';
 import { useUpdateLogQuery } from '@/lib/store/logEndpoints';
 
 const LABEL = 'Updating bests and climbs';
 
 /** Keeps the log up to date while it is mounted. It shows only a long update or a failed one. */
 export function LogProgressNotice() {
-  const { colors } = useTheme();
   const { data: progress, refetch } = useUpdateLogQuery();
   if (progress?.hasFailure)
     return (
@@ -26,35 +25,17 @@ export function LogProgressNotice() {
   if (!progress?.pendingTaskCount) return null;
 
   const { completedTaskCount, pendingTaskCount } = progress;
-  const percent = Math.floor(
-    (100 * completedTaskCount) / (completedTaskCount + pendingTaskCount),
-  );
+  const fraction = completedTaskCount / (completedTaskCount + pendingTaskCount);
   return (
-    <Card
-      accessible
-      role="progressbar"
-      aria-label={LABEL}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={styles.card}
-    >
+    <Card style={styles.card}>
       <AppText variant="small">
-        {LABEL}… {percent} %
+        {LABEL}… {Math.floor(100 * fraction)} %
       </AppText>
-      <View style={[styles.bar, { backgroundColor: colors.border }]}>
-        <View
-          style={[
-            styles.bar,
-            { width: `${percent}%`, backgroundColor: colors.accent },
-          ]}
-        />
-      </View>
+      <ProgressBar label={LABEL} fraction={fraction} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingVertical: SPACING.md },
-  bar: { height: 6, borderRadius: RADIUS.full },
 });

@@ -3,6 +3,7 @@ import { ScrollView } from 'react-native';
 
 import { PersonalBestCard } from '@/app/log/PersonalBestCard';
 import { EmptyState, LoadErrorState } from '@/components/ui/EmptyState';
+import { Notice } from '@/components/ui/Notice';
 import { useScreenContentStyle } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useProfile } from '@/hooks/useProfile';
@@ -44,22 +45,40 @@ export function PersonalBestsTab() {
           message="They appear when every ride has been checked. You can keep using the app."
         />
       );
-    if (histories.some(({ records }) => records.length > 0))
-      return histories.map((history) => (
-        <PersonalBestCard key={history.durationS} {...history} />
-      ));
 
-    const screen = riderWeightKg === null ? 'Settings' : 'Ride';
+    const hasWeight = riderWeightKg !== null;
+    const screen = hasWeight ? 'Ride' : 'Settings';
+    const action = {
+      label: PROMPTS[screen].label,
+      onPress: () => navigation.navigate('Tabs', { screen }),
+    };
+    const nonEmptyHistories = histories.filter(
+      ({ records }) => records.length > 0,
+    );
+    if (nonEmptyHistories.length === 0)
+      return (
+        <EmptyState
+          icon="trophy-outline"
+          title="No personal bests yet"
+          message={PROMPTS[screen].message}
+          action={action}
+        />
+      );
     return (
-      <EmptyState
-        icon="trophy-outline"
-        title="No personal bests yet"
-        message={PROMPTS[screen].message}
-        action={{
-          label: PROMPTS[screen].label,
-          onPress: () => navigation.navigate('Tabs', { screen }),
-        }}
-      />
+      <>
+        {!hasWeight && (
+          <Notice
+            icon="scale-bathroom"
+            tone="warning"
+            title="Power meter rides only"
+            message="With your weight, every ride counts and you see W/kg."
+            action={action}
+          />
+        )}
+        {(hasWeight ? histories : nonEmptyHistories).map((history) => (
+          <PersonalBestCard key={history.durationS} {...history} />
+        ))}
+      </>
     );
   }
 

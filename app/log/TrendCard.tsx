@@ -115,7 +115,9 @@ export function TrendCard({ title, detail, subject }: TrendCardProps) {
     if (points.length < 2)
       return (
         <AppText color="textMuted">
-          A trend appears once you have ridden this twice.
+          {'durationS' in subject
+            ? 'A trend appears once two of your rides last this long.'
+            : 'A trend appears once you have ridden this twice.'}
         </AppText>
       );
     return <TrendPlot title={title} points={points} />;
