@@ -30,7 +30,9 @@ export function AccountMonitor() {
     const subscriptions = [
       () => appStateSubscription.remove(),
       network.subscribe((isConnected) => isConnected && resumeWork()),
-      account.subscribe(() => dispatch(api.util.invalidateTags(['Events']))),
+      account.subscribe(() =>
+        dispatch(api.util.invalidateTags(['Events', 'Health'])),
+      ),
     ];
     resumeWork();
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());

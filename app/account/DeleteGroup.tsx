@@ -8,10 +8,11 @@ export function DeleteGroup() {
   const { data: status } = useGetAccountStatusQuery();
   if (!status) return null;
   const texts = DELETION_TEXTS[status.identity ? 'account' : 'guest'];
+  const isAppleAccount = status.identity?.providerId === 'apple.com';
   return (
     <RowGroup
       title="Your data"
-      footnote="To keep a copy, export your rides first."
+      footnote={`To keep a copy, export your rides first. Workouts in your health app stay there.${isAppleAccount ? ' Apple asks you to sign in once more.' : ''}`}
     >
       <Row
         icon="delete-forever-outline"

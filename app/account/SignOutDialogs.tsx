@@ -8,7 +8,7 @@ import { resetTransfer } from '@/lib/store/transferSlice';
 import type { SessionEndCause } from '@/types/account';
 import type { BackupStatus } from '@/types/backup';
 
-function useSignOutActions(hasUnsavedData: boolean): DialogAction[] {
+function useSignOutActions(): DialogAction[] {
   const { account } = useServices();
   const dispatch = useDispatch();
   return [
@@ -18,7 +18,7 @@ function useSignOutActions(hasUnsavedData: boolean): DialogAction[] {
     },
     {
       label: 'Remove from this phone',
-      variant: hasUnsavedData ? 'destructive' : 'secondary',
+      variant: 'destructive',
       async onPress() {
         await account.signOut({ shouldKeepRides: false });
         dispatch(resetTransfer('export'));
@@ -40,7 +40,7 @@ export function SignOutDialog({
       tone={hasUnsavedData ? 'warning' : 'accent'}
       title="Sign out?"
       message={message}
-      actions={useSignOutActions(hasUnsavedData)}
+      actions={useSignOutActions()}
     />
   );
 }
@@ -49,7 +49,7 @@ export function SessionEndDialog({ cause }: { cause: SessionEndCause }) {
   return (
     <ActionDialog
       {...SESSION_END_TEXTS[cause]}
-      actions={useSignOutActions(true)}
+      actions={useSignOutActions()}
       cancelLabel={null}
     />
   );

@@ -134,10 +134,11 @@ export function describeSignOut(status: BackupStatus) {
     return {
       hasUnsavedData: true,
       message:
-        'All your rides are backed up, but your latest changes are not. Keep the rides on this phone?',
+        'This account’s rides are backed up, but your latest changes are not. Keep the rides on this phone?',
     };
   return {
     hasUnsavedData: false,
-    message: 'All your rides are backed up. Keep them on this phone too?',
+    message:
+      'This account’s rides are all backed up. Keep them on this phone too?',
   };
 }

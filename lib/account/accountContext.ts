@@ -26,6 +26,7 @@ export interface AccountContext
 
 export const SIGNED_OUT_STATE: Partial<AccountState> = {
   identity: null,
+  pendingSignOut: null,
   conflicts: [],
   isEntrySyncPending: false,
   sessionEndCause: null,

@@ -10,11 +10,12 @@ import { deleteAllData, resumeDeletion } from '@/lib/account/deletion';
 import {
   checkSession,
   completeSignIn,
+  completeSignOut,
   resumeSession,
   signIn,
   signOut,
 } from '@/lib/account/session';
-import { syncEntries } from '@/lib/account/syncEntries';
+import { retryTransfer, syncEntries } from '@/lib/account/syncEntries';
 import {
   selectAccountState,
   updateAccountState,
@@ -44,7 +45,7 @@ export function createAccountService(
   dependencies: AccountDependencies,
   adapters: Adapters,
 ): AccountService {
-  const { backup } = dependencies;
+  const { backup, uploader } = dependencies;
   const mutex = new Mutex();
   const listeners = new Set<() => void>();
   const context: AccountContext = {
@@ -73,6 +74,12 @@ export function createAccountService(
     }
   });
 
+  // Uploads wait for the transfer, and a locked phone has no other occasion to retry it.
+  uploader.subscribe(({ hasWork }) => {
+    if (hasWork && !mutex.isLocked())
+      mutex.runExclusive(() => retryTransfer(context)).catch(logFailure);
+  });
+
   return {
     signIn: (providerId) =>
       mutex.runExclusive(() => signIn(context, providerId)),
@@ -87,6 +94,7 @@ export function createAccountService(
     resumeWork: () =>
       mutex.runExclusive(async () => {
         await resumeDeletion(context);
+        await completeSignOut(context);
         await completeSignIn(context);
         await resumeSession(context);
       }),

@@ -71,6 +71,7 @@ export async function signIn(
   if (!provider) throw new Error(`signInProviders has no "${providerId}"`);
   // Or the rider could sign in to the account that is about to be erased.
   await resumeDeletion(context);
+  await completeSignOut(context);
   if ((await loadState()).identity) return;
 
   await assertNoEventRide(context);
@@ -91,23 +92,27 @@ export async function signIn(
   await resumeSession(context);
 }
 
+export async function completeSignOut(context: AccountContext): Promise<void> {
+  const { backup, client, transfer, runTransaction } = context;
+  const { pendingSignOut } = await context.loadState();
+  if (!pendingSignOut) return;
+  await backup.unbindAccount(pendingSignOut);
+  if (!pendingSignOut.shouldKeepRides) transfer.removeExportedFiles();
+  await runTransaction((tx) => tx.delete(events));
+  await client.signOut();
+  await context.saveState(SIGNED_OUT_STATE);
+}
+
 export async function signOut(
   context: AccountContext,
   options: { shouldKeepRides: boolean },
 ): Promise<void> {
-  const { backup, client, transfer, runTransaction, loadState, saveState } =
-    context;
-  if ((await loadState()).identity) {
+  if ((await context.loadState()).identity) {
     await assertNoEventRide(context);
     await flushEventChanges(context);
   }
-  backup.stopSync();
-  // First, so that `checkSession` asks the rider again after an interruption.
-  await client.signOut();
-  await backup.unbindAccount(options);
-  if (!options.shouldKeepRides) transfer.removeExportedFiles();
-  await runTransaction((tx) => tx.delete(events));
-  await saveState(SIGNED_OUT_STATE);
+  await context.saveState({ pendingSignOut: options });
+  await completeSignOut(context);
 }
 
 /** Signs out if the account or its session is gone. The rides stay until the rider decides. */

@@ -67,3 +67,9 @@ export async function syncEntries(
   await transferGuestEntries(context, keptEntryId);
   await restoreEntries(context);
 }
+
+/** Does nothing unless a transfer is due that needs no choice by the rider. */
+export async function retryTransfer(context: AccountContext): Promise<void> {
+  if ((await context.loadState()).conflicts.length === 0)
+    await transferGuestEntries(context);
+}

@@ -9,7 +9,7 @@ import {
   hasAuthUser,
   searchDatabase,
 } from '@/__tests__/helpers/emulatorSearch';
-import { createLiveEvent } from '@/__tests__/helpers/livePhone';
+import { createLiveEvent, waitUntil } from '@/__tests__/helpers/livePhone';
 import { getRoster } from '@/lib/contracts/organiserCalls';
 
 const network = interceptRequests();
@@ -141,6 +141,20 @@ describe('guest entries', () => {
     },
   );
 
+  test('retry a failed transfer from the fixes of an event ride', async () => {
+    const phone = await createAccountPhone({ event });
+    network.failRequests(/transferEntries/);
+    await phone.signIn();
+    await phone.startEventRide();
+    await phone.ride(0, 20);
+
+    network.restoreRequests();
+    await phone.ride(21, 40);
+    await waitUntil(async () => (await phone.countQueued()) === 0);
+    await phone.flush();
+    expect((await phone.watch()).positions).toHaveLength(5);
+  });
+
   test.each(['guest', 'account'])(
     'keep the %s entry in a conflict if the rider chooses it',
     async (choice) => {
@@ -213,6 +227,22 @@ describe('sign-out', () => {
       1,
       [phone.bib],
     ]);
+  });
+
+  test('completes after a kill, without a warning', async () => {
+    const phone = await createAccountPhone();
+    await phone.signIn();
+    phone.onStatement = () => !phone.getUser() && phone.killApp();
+    await expect(
+      phone.account.signOut({ shouldKeepRides: true }),
+    ).rejects.toThrow('killed');
+
+    phone.failStatements(null);
+    await phone.restartApp();
+    expect(await phone.account.getStatus()).toMatchObject({
+      identity: null,
+      sessionEndCause: null,
+    });
   });
 
   test('waits for a queued revoke', async () => {

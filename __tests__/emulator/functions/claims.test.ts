@@ -1,3 +1,5 @@
+import { getAuth } from 'firebase-admin/auth';
+
 import {
   createTestEvent,
   expectDenied,
@@ -38,6 +40,8 @@ const runClaim = (uid, bib) =>
     data: { eventCode: fixture.event.code, bib },
   });
 
+const createUid = async () => (await getAuth().createUser({})).uid;
+
 async function expectOneWinner(claims, reason) {
   const results = await Promise.allSettled(claims);
   const refusals = results.filter(({ status }) => status === 'rejected');
@@ -51,14 +55,14 @@ async function expectOneWinner(claims, reason) {
 }
 
 test('50 simultaneous claims of one bib give one winner', async () => {
-  const claims = Array.from({ length: 50 }, (_, index) =>
-    runClaim(`user${index}`, 214),
-  );
+  const uids = await Promise.all(Array.from({ length: 50 }, createUid));
+  const claims = uids.map((uid) => runClaim(uid, 214));
   await expectOneWinner(claims, 'bib_taken');
 });
 
 test('simultaneous claims by one user give one entry', async () => {
-  const claims = [1, 2].map((bib) => runClaim('user', bib));
+  const uid = await createUid();
+  const claims = [1, 2].map((bib) => runClaim(uid, bib));
   await expectOneWinner(claims, 'already_entered');
 });
 

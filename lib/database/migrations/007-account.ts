@@ -1,8 +1,9 @@
-/** Who is signed in, and what is left of an interrupted sign-in or deletion. */
+/** Who is signed in, and what is left of an interrupted sign-in, sign-out or deletion. */
 export const CREATE_ACCOUNT = `
   CREATE TABLE accountState (
     identity TEXT,
     pendingProviderId TEXT,
+    pendingSignOut TEXT,
     guestProof TEXT,
     conflicts TEXT NOT NULL DEFAULT '[]',
     isEntrySyncPending INTEGER NOT NULL DEFAULT 0,

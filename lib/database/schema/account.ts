@@ -8,6 +8,7 @@ export const accountState = sqliteTable('accountState', {
   identity: text({ mode: 'json' }).$type<Identity>(),
   /** Set while Firebase Auth may hold a user that `identity` does not name yet. */
   pendingProviderId: text().$type<ProviderId>(),
+  pendingSignOut: text({ mode: 'json' }).$type<{ shouldKeepRides: boolean }>(),
   /** The former guest, until the account has all of that guest's entries. */
   guestProof: text({ mode: 'json' }).$type<AccountProof>(),
   conflicts: text({ mode: 'json' }).$type<EntryConflict[]>().notNull(),
