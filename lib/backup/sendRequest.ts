@@ -1,5 +1,6 @@
 import type { Auth } from 'firebase/auth';
 
+import { awaitWithTimeout } from '@/lib/async/timeout';
 import { SyncError } from '@/lib/backup/SyncError';
 
 const BASE_TIMEOUT_MS = 30_000;
@@ -31,24 +32,18 @@ export async function sendRequest<Result>(
     if (auth.currentUser?.uid !== uid) throw new SyncError('unauthenticated');
   }
 
-  let abandonRequest = () => {};
-  const abandoned = new Promise<never>((_, reject) => {
-    abandonRequest = () => reject(new Error('Request timed out or aborted'));
-  });
-  const timeoutMs = BASE_TIMEOUT_MS + byteCount / MIN_BYTES_PER_MS;
-  const timer = setTimeout(abandonRequest, timeoutMs);
-  signal.addEventListener('abort', abandonRequest);
   try {
     const response = auth.authStateReady().then(assertCanSync).then(request);
-    return await Promise.race([response, abandoned]);
+    return await awaitWithTimeout(response, {
+      timeoutMs: BASE_TIMEOUT_MS + byteCount / MIN_BYTES_PER_MS,
+      createError: () => new Error('Request timed out or aborted'),
+      signal,
+    });
   } catch (cause) {
     // Auth signs the user out when it cannot refresh the token for a request.
     assertCanSync();
     throw REFUSAL_CODES.includes((cause as { code?: string }).code)
       ? new RefusalError('The server refused a backup request', { cause })
       : new SyncError('unreachable', { cause });
-  } finally {
-    clearTimeout(timer);
-    signal.removeEventListener('abort', abandonRequest);
   }
 }

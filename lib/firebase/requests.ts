@@ -1,3 +1,4 @@
+import { awaitWithTimeout } from '@/lib/async/timeout';
 import { CallError } from '@/lib/contracts/failures';
 
 const REQUEST_TIMEOUT_MS = 30_000;
@@ -8,11 +9,8 @@ export function throwUnreachable(cause: unknown): never {
 
 /** For a request that the rider is watching, so timers run. The lite client has no timeout of its own. */
 export function limitRequestTime<T>(request: Promise<T>): Promise<T> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () => reject(new CallError('unreachable')),
-      REQUEST_TIMEOUT_MS,
-    );
-    request.then(resolve, reject).finally(() => clearTimeout(timer));
+  return awaitWithTimeout(request, {
+    timeoutMs: REQUEST_TIMEOUT_MS,
+    createError: () => new CallError('unreachable'),
   });
 }

@@ -1,3 +1,4 @@
+import { awaitWithTimeout } from '@/lib/async/timeout';
 import { ExplainedError } from '@/lib/text/failures';
 import type { MediaStore } from '@/types/files';
 
@@ -13,33 +14,25 @@ export class ExportStorage {
   ) {}
 
   /** Resolves with the file's key. Keys are unique, so a late removal cannot delete a newer file. */
-  putFile(fileName: string, bytes: Uint8Array): Promise<string> {
+  async putFile(fileName: string, bytes: Uint8Array): Promise<string> {
     const key = `${this.createId()}/${fileName}`;
     this.keys.push(key);
-    return new Promise((resolve, reject) => {
-      const timer = setTimeout(() => {
-        reject(
-          new ExplainedError(
-            `MediaStore.put exceeded ${MEDIA_TIMEOUT_MS} ms`,
-            'Saving the file took too long. Please try again.',
-          ),
-        );
-      }, MEDIA_TIMEOUT_MS);
-      this.mediaStore
-        .put(key, bytes)
-        .then(
-          () => resolve(key),
-          (cause) =>
-            reject(
-              new ExplainedError(
-                `MediaStore.put failed for ${bytes.length} bytes`,
-                'The file couldn’t be saved. If your phone is out of storage, free some space, then try again.',
-                { cause },
-              ),
-            ),
-        )
-        .finally(() => clearTimeout(timer));
+    const write = this.mediaStore.put(key, bytes).catch((cause) => {
+      throw new ExplainedError(
+        `MediaStore.put failed for ${bytes.length} bytes`,
+        'The file couldn’t be saved. If your phone is out of storage, free some space, then try again.',
+        { cause },
+      );
     });
+    await awaitWithTimeout(write, {
+      timeoutMs: MEDIA_TIMEOUT_MS,
+      createError: () =>
+        new ExplainedError(
+          `MediaStore.put exceeded ${MEDIA_TIMEOUT_MS} ms`,
+          'Saving the file took too long. Please try again.',
+        ),
+    });
+    return key;
   }
 
   /** Does not wait, since a store that fails here must not hold up the next export. */
