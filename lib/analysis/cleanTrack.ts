@@ -1,4 +1,9 @@
 import {
+  type Coroutine,
+  runToCompletion,
+  visitInSteps,
+} from '@/lib/analysis/coroutine';
+import {
   computeElevation,
   type ElevationColumns,
 } from '@/lib/analysis/elevation';
@@ -6,11 +11,6 @@ import { createFixFilter } from '@/lib/analysis/fixFilter';
 import { isSamePosition } from '@/lib/analysis/geometry';
 import { createOdometer } from '@/lib/analysis/odometer';
 import type { TrackPoint } from '@/lib/analysis/trackPoint';
-import {
-  type Coroutine,
-  runToCompletion,
-  visitInSteps,
-} from '@/lib/formats/coroutine';
 import type { RideTotals } from '@/types/report';
 import type { Fix } from '@/types/track';
 

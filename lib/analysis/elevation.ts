@@ -2,13 +2,13 @@ import { adjustNoiseForDrift } from '@/lib/analysis/altitudeDrift';
 import { findSections } from '@/lib/analysis/altitudeReadings';
 import { smoothAltitudes } from '@/lib/analysis/altitudeSmoothing';
 import type { MotionColumns } from '@/lib/analysis/cleanTrack';
+import type { Coroutine } from '@/lib/analysis/coroutine';
 import {
   clamp,
   createInterpolator,
   createWindowDelta,
   getTotal,
 } from '@/lib/analysis/numeric';
-import type { Coroutine } from '@/lib/formats/coroutine';
 
 export {
   isAltitudeStep,

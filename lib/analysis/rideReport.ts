@@ -6,6 +6,7 @@ import {
   getTrackTotals,
 } from '@/lib/analysis/cleanTrack';
 import { detectClimbs } from '@/lib/analysis/climbs';
+import { type Coroutine, runToCompletion } from '@/lib/analysis/coroutine';
 import { divideOrZero, getTotal } from '@/lib/analysis/numeric';
 import { createRoute } from '@/lib/analysis/route';
 import { computeSensorReport } from '@/lib/analysis/sensorReport';
@@ -13,7 +14,6 @@ import { applyMedianFilter, createSeries } from '@/lib/analysis/series';
 import { computeSplits } from '@/lib/analysis/splits';
 import { SPLIT_LENGTH_M } from '@/lib/analysis/units';
 import { computeNormalizedPowerW, computeWork } from '@/lib/analysis/work';
-import { type Coroutine, runToCompletion } from '@/lib/formats/coroutine';
 import type { RiderSetup } from '@/types/profile';
 import type { RideReport } from '@/types/report';
 import type { Fix } from '@/types/track';

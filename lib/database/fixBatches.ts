@@ -1,10 +1,10 @@
 import { eq } from 'drizzle-orm';
 
+import type { Coroutine } from '@/lib/analysis/coroutine';
 import type { Transaction } from '@/lib/database/database';
 import { decodeFixBatch, encodeFixBatch } from '@/lib/database/fixCodec';
 import { runInSlices } from '@/lib/database/runInSlices';
 import { fixBatches } from '@/lib/database/schema';
-import type { Coroutine } from '@/lib/formats/coroutine';
 import type { Fix } from '@/types/track';
 
 /** Even an incompressible batch of this size fits in a 1 MiB Firestore document. */

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 
+import type { Coroutine } from '@/lib/analysis/coroutine';
 import type { Database, Transaction } from '@/lib/database/database';
-import type { Coroutine } from '@/lib/formats/coroutine';
 
 const TIME_SLICE_MS = 20;
 

@@ -1,8 +1,8 @@
 import { buf as computeCrc } from 'crc-32';
 import { Gunzip } from 'fflate';
 
+import type { Coroutine } from '@/lib/analysis/coroutine';
 import { concatBytes, createDataView } from '@/lib/formats/bytes';
-import type { Coroutine } from '@/lib/formats/coroutine';
 import { assertFileSize } from '@/lib/formats/limits';
 import { RideFileError } from '@/lib/formats/RideFileError';
 

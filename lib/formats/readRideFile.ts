@@ -1,5 +1,5 @@
+import { type Coroutine, runToCompletion } from '@/lib/analysis/coroutine';
 import { classifySport, isElectricSport } from '@/lib/formats/classifySport';
-import { type Coroutine, runToCompletion } from '@/lib/formats/coroutine';
 import { assertRideDuration } from '@/lib/formats/limits';
 import { parseTrackFile } from '@/lib/formats/readTrackFile';
 import { RideFileError } from '@/lib/formats/RideFileError';

@@ -1,4 +1,4 @@
-import type { Coroutine } from '@/lib/formats/coroutine';
+import type { Coroutine } from '@/lib/analysis/coroutine';
 import type { TrackFile } from '@/lib/formats/trackFile';
 import { getText, visitElements } from '@/lib/formats/xml';
 import {

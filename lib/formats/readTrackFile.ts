@@ -1,4 +1,4 @@
-import { type Coroutine, runToCompletion } from '@/lib/formats/coroutine';
+import { type Coroutine, runToCompletion } from '@/lib/analysis/coroutine';
 import { isFit } from '@/lib/formats/decodeFit';
 import { decompressGzip, isGzip } from '@/lib/formats/gzip';
 import { assertFileSize } from '@/lib/formats/limits';

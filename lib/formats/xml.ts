@@ -1,6 +1,6 @@
 import { parse, type TNode } from 'txml/txml';
 
-import type { Coroutine } from '@/lib/formats/coroutine';
+import type { Coroutine } from '@/lib/analysis/coroutine';
 import {
   assertElementLength,
   assertRecordCount,

@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { eq } from 'drizzle-orm';
 
 import { createCleanTrackInSteps } from '@/lib/analysis/cleanTrack';
+import { visitInSteps } from '@/lib/analysis/coroutine';
 import { compareRidesInSteps } from '@/lib/analysis/ghost/compareRides';
 import {
   createTrackRacer,
@@ -13,7 +14,6 @@ import { selectRide, selectTrimmedFixes } from '@/lib/database/finishedRides';
 import { runInSlices } from '@/lib/database/runInSlices';
 import { ghostComparisons } from '@/lib/database/schema';
 import { selectFixesFrom } from '@/lib/database/storedFixes';
-import { visitInSteps } from '@/lib/formats/coroutine';
 import {
   selectCandidates,
   type CandidateCursor,

@@ -1,3 +1,4 @@
+import { visitInSteps } from '@/lib/analysis/coroutine';
 import {
   createCourseTracker,
   type CourseTracker,
@@ -7,7 +8,6 @@ import { selectCourse } from '@/lib/database/eventQueries';
 import { runInSlices } from '@/lib/database/runInSlices';
 import type { EventRideRow } from '@/lib/database/schema';
 import { selectFixesFrom } from '@/lib/database/storedFixes';
-import { visitInSteps } from '@/lib/formats/coroutine';
 import { samplePositions, type SamplerInput } from '@/lib/live/samplePositions';
 import type { EventDetails } from '@/types/live';
 

@@ -1,4 +1,4 @@
-import type { Coroutine } from '@/lib/formats/coroutine';
+import type { Coroutine } from '@/lib/analysis/coroutine';
 import { describeFailure } from '@/lib/text/failures';
 import type { TransferProgress } from '@/types/files';
 

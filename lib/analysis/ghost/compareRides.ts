@@ -4,6 +4,11 @@ import {
   type CleanTrack,
   createCleanTrackInSteps,
 } from '@/lib/analysis/cleanTrack';
+import {
+  type Coroutine,
+  runToCompletion,
+  visitInSteps,
+} from '@/lib/analysis/coroutine';
 import { findGapStretches } from '@/lib/analysis/ghost/gapStretches';
 import {
   createTrackRacer,
@@ -20,11 +25,6 @@ import {
 } from '@/lib/analysis/matching/polyline';
 import { createInterpolator, roundTo } from '@/lib/analysis/numeric';
 import { createSeries } from '@/lib/analysis/series';
-import {
-  type Coroutine,
-  runToCompletion,
-  visitInSteps,
-} from '@/lib/formats/coroutine';
 import type {
   GhostComparison,
   GhostTimeline,

@@ -1,8 +1,8 @@
 import { buf as computeCrc } from 'crc-32';
 import { Deflate, strToU8, Zip, type ZipInputFile } from 'fflate';
 
+import type { Coroutine } from '@/lib/analysis/coroutine';
 import { concatBytes } from '@/lib/formats/bytes';
-import type { Coroutine } from '@/lib/formats/coroutine';
 import { DEFLATE_METHOD } from '@/lib/formats/zip/zipEntry';
 
 /** Local header, data descriptor, directory record and the archive's end record. */
