@@ -7,7 +7,7 @@ import {
   type ActiveFixRow,
   type ActiveRideRow,
 } from '@/lib/database/schema';
-import { FixFilter } from '@/lib/recording/FixFilter';
+import { FixSelector } from '@/lib/recording/FixSelector';
 import {
   getElapsedAtPauseMs,
   getResumedAt,
@@ -36,7 +36,7 @@ export class Recording {
   isStale = false;
 
   private readonly analyzer = createLiveAnalyzer();
-  private readonly filter: FixFilter;
+  private readonly selector: FixSelector;
   private readonly unwrittenRows: ActiveFixRow[] = [];
   private storedPauses: Pause[];
   private lastStoredRow: ActiveFixRow | undefined;
@@ -47,7 +47,7 @@ export class Recording {
     private ride: ActiveRideRow,
     storedRows: ActiveFixRow[],
   ) {
-    this.filter = new FixFilter(storedRows);
+    this.selector = new FixSelector(storedRows);
     this.storedPauses = ride.pauses;
     this.addStoredRows(storedRows);
   }
@@ -96,7 +96,7 @@ export class Recording {
   ): void {
     if (this.isStale) return;
     const fixes = locations.flatMap((location) => toFix(location) ?? []);
-    for (const row of this.filter.acceptFixes(fixes, receivedAt, this.ride)) {
+    for (const row of this.selector.acceptFixes(fixes, receivedAt, this.ride)) {
       const { heartRate, cadence } = readSensors(
         Math.min(row.t + row.clockOffsetMs, row.receivedAt),
       );

@@ -29,7 +29,7 @@ const isWithinTolerance = (differenceMs: number) =>
  * Selects the fixes that belong to a ride, in constant time for each. It trusts neither the phone's clock
  * nor the fixes' clock alone: on Android they are independent, and either can be wrong or be reset.
  */
-export class FixFilter {
+export class FixSelector {
   private readonly latByTimestamp = new Map<number, number>();
   private lastRow: ActiveFixRow | undefined;
   /** `t` of the last accepted fix that was not dated in the future. */
@@ -62,7 +62,7 @@ export class FixFilter {
     );
   }
 
-  /** Returns the deliveries to filter: `delivery`, and those that were filtered with an offset now known to be wrong. */
+  /** Returns the deliveries to select from: `delivery`, and those that were judged with an offset now known to be wrong. */
   private updateClockOffset(delivery: Delivery): Delivery[] {
     const latencyMs = getLatencyMs(delivery);
     if (isWithinTolerance(latencyMs - this.clockOffsetMs)) {
