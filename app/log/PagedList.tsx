@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 
 import { LoadErrorState } from '@/components/ui/EmptyState';
 import { useScreenContentStyle } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SPACING } from '@/constants/design';
+import { useTheme } from '@/hooks/useTheme';
 
 interface PagedListProps<Item> {
   query: {
@@ -32,15 +33,18 @@ export function PagedList<Item>({
   emptyState,
   children,
 }: PagedListProps<Item>) {
+  const { colors } = useTheme();
   const contentStyle = useScreenContentStyle();
   const items = query.isError ? [] : query.data?.pages.flat();
 
   function renderFooter() {
     if (query.isError)
       return <LoadErrorState title={errorTitle} onRetry={query.refetch} />;
-    // Not for every list with more pages: a skeleton animates even while it is off screen.
-    if (!items || query.isFetchingNextPage)
-      return <Skeleton heights={[92, 92]} />;
+    if (!items) return <Skeleton heights={[92, 92]} />;
+    if (query.isFetchingNextPage)
+      return (
+        <ActivityIndicator aria-label="Loading" color={colors.onScreenMuted} />
+      );
     return items.length === 0 ? emptyState : null;
   }
 
@@ -57,6 +61,10 @@ export function PagedList<Item>({
       contentContainerStyle={contentStyle}
       keyboardShouldPersistTaps="handled"
       windowSize={7}
+      // A page arrives before the window reaches it, and its rows are mounted a few in each frame.
+      onEndReachedThreshold={4}
+      maxToRenderPerBatch={2}
+      updateCellsBatchingPeriod={16}
     />
   );
 }

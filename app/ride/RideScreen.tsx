@@ -25,8 +25,16 @@ export function RideScreen({
   const { startRide, isStarting, failureMessage } = useStartRide({
     ghostRideId: ghost?.id,
   });
-  const ridesQuery = useListRidesInfiniteQuery({});
-  const lastRide = ridesQuery.data?.pages[0]?.at(0);
+  // The Log shares this query, and its further pages must not render this screen again.
+  const { lastRide, isLoaded } = useListRidesInfiniteQuery(
+    {},
+    {
+      selectFromResult: ({ data }) => ({
+        lastRide: data?.pages[0]?.at(0),
+        isLoaded: data !== undefined,
+      }),
+    },
+  );
   return (
     <Screen
       title="Wheelwake"
@@ -57,7 +65,7 @@ export function RideScreen({
           <RideListItem ride={lastRide} />
         </>
       )}
-      {ridesQuery.isSuccess && !lastRide && (
+      {isLoaded && !lastRide && (
         <AppText color="onScreenMuted" style={styles.hint}>
           Press Start, lock your phone and put it in a pocket. No account
           needed.

@@ -9,13 +9,7 @@ import type { Appearance, Profile, RiderSetup } from '@/types/profile';
 const APPEARANCE_KEY = 'appearance';
 const appearanceSchema = z.enum(['system', 'light', 'dark']).catch('system');
 
-export const {
-  useGetProfileQuery,
-  useUpdateProfileMutation,
-  useApplySetupToPastRidesMutation,
-  useGetAppearanceQuery,
-  useSetAppearanceMutation,
-} = api.injectEndpoints({
+const settingsApi = api.injectEndpoints({
   endpoints: (build) => ({
     getProfile: build.query<Profile, void>({
       queryFn: createQueryFn(({ profile }) =>
@@ -52,3 +46,17 @@ export const {
     }),
   }),
 });
+
+export const {
+  useGetProfileQuery,
+  useUpdateProfileMutation,
+  useApplySetupToPastRidesMutation,
+  useGetAppearanceQuery,
+  useSetAppearanceMutation,
+} = settingsApi;
+
+const selectProfileQuery = settingsApi.endpoints.getProfile.select();
+
+export const selectProfile = (
+  state: Parameters<typeof selectProfileQuery>[0],
+) => selectProfileQuery(state).data;
