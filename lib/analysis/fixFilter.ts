@@ -1,6 +1,6 @@
 import { bisector } from 'd3-array';
 
-import { isSamePosition } from '@/lib/analysis/geometry';
+import { isSamePosition, isValidPosition } from '@/lib/analysis/geometry';
 import {
   createFirstStep,
   createStep,
@@ -28,10 +28,7 @@ const MAX_SUSPECT_MS = 10_000;
 const timeBisector = bisector((fix: Fix) => fix.t);
 
 const isValidFix = ({ t, lat, lon }: Fix) =>
-  Number.isFinite(t) &&
-  Math.abs(lat) <= 90 &&
-  Math.abs(lon) <= 180 &&
-  (lat !== 0 || lon !== 0);
+  Number.isFinite(t) && isValidPosition(lat, lon) && (lat !== 0 || lon !== 0);
 
 /** A unit without signal repeats its last position while its wheel sensor still reports speed. */
 const isPositionFrozen = (from: Fix, to: Fix) =>

@@ -31,6 +31,16 @@ export function getMetresPerDegree(lat: number): LatLon {
   };
 }
 
+/** False also for a coordinate that is missing or NaN. */
+export function isValidPosition(
+  lat: number | null,
+  lon: number | null,
+): boolean {
+  return (
+    lat !== null && lon !== null && Math.abs(lat) <= 90 && Math.abs(lon) <= 180
+  );
+}
+
 export function isSamePosition(a: LatLon, b: LatLon): boolean {
   return a.lat === b.lat && a.lon === b.lon;
 }

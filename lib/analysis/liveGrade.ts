@@ -1,10 +1,9 @@
-import { mean, sum } from 'd3-array';
-
 import {
   GRADE_WINDOW_M,
   isAltitudeStep,
   MIN_READING_SPACING_M,
 } from '@/lib/analysis/elevation';
+import { computeSlope } from '@/lib/analysis/numeric';
 import type { TrackPoint } from '@/lib/analysis/trackPoint';
 
 interface Reading {
@@ -38,14 +37,13 @@ export function createLiveGrade() {
     const last = readings.at(-1);
     if (!last || last.distanceM - readings[0].distanceM < GRADE_WINDOW_M)
       return null;
-    const centreM = mean(readings, (reading) => reading.distanceM)!;
-    const covariance = sum(
-      readings,
-      ({ distanceM, altM }) => (distanceM - centreM) * (altM - last.altM),
-    );
     return (
-      (100 * covariance) /
-      sum(readings, ({ distanceM }) => (distanceM - centreM) ** 2)
+      100 *
+      computeSlope(
+        readings,
+        ({ distanceM }) => distanceM,
+        ({ altM }) => altM,
+      )
     );
   }
 

@@ -1,3 +1,5 @@
+import { mean, sum } from 'd3-array';
+
 export function clamp(value: number, min: number, max: number): number {
   return value < min ? min : value > max ? max : value;
 }
@@ -17,6 +19,21 @@ export function roundTo(value: number, decimalCount: number): number {
 /** `numerator / denominator`, or 0 when `denominator` is 0. */
 export function divideOrZero(numerator: number, denominator: number): number {
   return denominator > 0 ? numerator / denominator : 0;
+}
+
+/** The slope of the least-squares line through the non-empty `items`, or 0 if they share one x. */
+export function computeSlope<Item>(
+  items: readonly Item[],
+  getX: (item: Item) => number,
+  getY: (item: Item) => number,
+): number {
+  const meanX = mean(items, getX)!;
+  // Any baseline gives the same slope. This one makes that of a constant y exactly 0.
+  const lastY = getY(items[items.length - 1]);
+  return divideOrZero(
+    sum(items, (item) => (getX(item) - meanX) * (getY(item) - lastY)),
+    sum(items, (item) => (getX(item) - meanX) ** 2),
+  );
 }
 
 /** The final value of a cumulative column, or 0 when it is empty. */

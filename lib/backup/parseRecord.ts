@@ -1,3 +1,4 @@
+import { isValidPosition } from '@/lib/analysis/geometry';
 import {
   climbDocumentSchema,
   rideDocumentSchema,
@@ -16,11 +17,7 @@ export type RemoteRecord =
   | { type: 'unreadable' };
 
 const isValidFix = ({ t, lat, lon }: Fix) =>
-  t !== null &&
-  lat !== null &&
-  lon !== null &&
-  Math.abs(lat) <= 90 &&
-  Math.abs(lon) <= 180;
+  t !== null && isValidPosition(lat, lon);
 
 function parseFixes(batches: Uint8Array[], fixCount: number): Fix[] {
   const fixes = batches.flatMap(decodeFixBatch);

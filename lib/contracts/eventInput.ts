@@ -2,7 +2,7 @@ import { pairs, sum } from 'd3-array';
 import * as z from 'zod/mini';
 
 import { createCourse } from '@/lib/analysis/course/course';
-import { getDistanceM } from '@/lib/analysis/geometry';
+import { getDistanceM, isValidPosition } from '@/lib/analysis/geometry';
 import { idSchema } from '@/lib/contracts/callable';
 import {
   decodeCourse,
@@ -39,9 +39,7 @@ function findCourseProblem(course: EncodedCourse): string | null {
     /^[\da-z,-]*$/.test(text) &&
     points.every(
       ({ lat, lon, altM }) =>
-        Math.abs(lat) <= 90 &&
-        Math.abs(lon) <= 180 &&
-        Math.abs(altM ?? 0) <= MAX_ALTITUDE_M,
+        isValidPosition(lat, lon) && Math.abs(altM ?? 0) <= MAX_ALTITUDE_M,
     );
   if (!isWellFormed) return 'The course has a point that isn’t on the map.';
 

@@ -1,6 +1,7 @@
 // The classic build probes eval, which the web pages' CSP forbids.
 import * as z from 'zod/mini';
 
+import { isValidPosition } from '@/lib/analysis/geometry';
 import { RideFileError } from '@/lib/formats/RideFileError';
 import {
   createFilePoint,
@@ -31,7 +32,7 @@ function readLines(coordinates: unknown, name: string | null): FileTrack[] {
     sport: null,
     isPlanned: true,
     points: line.map(([lon, lat, altM = null]) => {
-      if (Math.abs(lon) > 180 || Math.abs(lat) > 90) {
+      if (!isValidPosition(lat, lon)) {
         throw new RideFileError(
           'malformedGeoJson',
           `The position [${lon}, ${lat}] is out of range. GeoJSON needs longitude, then latitude, in degrees (WGS 84).`,

@@ -1,3 +1,4 @@
+import { isValidPosition } from '@/lib/analysis/geometry';
 import type { Fix } from '@/types/track';
 
 /** A point as the file has it: unrounded, and possibly without a time or a position. */
@@ -43,11 +44,7 @@ export const createFilePoint = (): FilePoint => ({
 
 /** Devices without a satellite fix write 0, 0 or a value out of range. */
 export const hasPosition = ({ lat, lon }: FilePoint) =>
-  lat !== null &&
-  lon !== null &&
-  Math.abs(lat) <= 90 &&
-  Math.abs(lon) <= 180 &&
-  (lat !== 0 || lon !== 0);
+  isValidPosition(lat, lon) && (lat !== 0 || lon !== 0);
 
 /**
  * Appends the first point of a segment. Files also start a segment at each lap, so the break is a

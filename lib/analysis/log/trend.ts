@@ -1,6 +1,4 @@
-import { mean, sum } from 'd3-array';
-
-import { divideOrZero } from '@/lib/analysis/numeric';
+import { computeSlope } from '@/lib/analysis/numeric';
 import type { TrendPoint } from '@/types/log';
 
 export const MAX_TREND_POINTS = 40;
@@ -14,10 +12,10 @@ export function computeSpeedChangeMps(
   if (points.length < MIN_FIT_POINT_COUNT) return null;
   const spanDays = points[points.length - 1].day - points[0].day;
   if (spanDays < 1) return null;
-  const meanDay = mean(points, ({ day }) => day) ?? 0;
-  const slope = divideOrZero(
-    sum(points, ({ day, avgSpeedMps }) => (day - meanDay) * avgSpeedMps),
-    sum(points, ({ day }) => (day - meanDay) ** 2),
+  const slope = computeSlope(
+    points,
+    ({ day }) => day,
+    ({ avgSpeedMps }) => avgSpeedMps,
   );
   return slope * spanDays;
 }
