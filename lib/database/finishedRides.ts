@@ -133,6 +133,15 @@ export const selectRidePage = (
 export const selectRide = (tx: Transaction, id: string) =>
   tx.select().from(rides).where(eq(rides.id, id)).get();
 
+export async function requireRide(
+  tx: Transaction,
+  id: string,
+): Promise<RideRow> {
+  const row = await selectRide(tx, id);
+  if (!row) throw new Error(`No ride has id ${id}`);
+  return row;
+}
+
 export async function selectTrimmedFixes(
   tx: Transaction,
   row: RideRow,
@@ -140,7 +149,7 @@ export async function selectTrimmedFixes(
   return trimFixes(await selectFixes(tx, row.id), row);
 }
 
-export const isCurrent = (row: RideRow) =>
+export const isAnalysisCurrent = (row: RideRow) =>
   row.analysisVersion === ANALYSIS_VERSION;
 
 interface AnalyzedRide {
@@ -177,7 +186,7 @@ export async function loadCurrentReport(
   tx: Transaction,
   row: RideRow,
 ): Promise<AnalyzedRide> {
-  if (!isCurrent(row)) return reanalyzeRide(tx, row);
+  if (!isAnalysisCurrent(row)) return reanalyzeRide(tx, row);
   const [{ report }] = await tx
     .select()
     .from(rideReports)

@@ -1,14 +1,16 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
+import { toLocalTimeMs } from '@/lib/analysis/localTime';
 import type { Fix } from '@/types/track';
 
-const MINUTE_MS = 60_000;
-const MAX_FIX_INTERVAL_MS = 10 * MINUTE_MS;
+const MAX_FIX_INTERVAL_MS = 10 * millisecondsInMinute;
 
 export function getDefaultRideName(
   startedAt: number,
   utcOffsetMinutes: number,
 ): string {
   const localHour = new Date(
-    startedAt + utcOffsetMinutes * MINUTE_MS,
+    toLocalTimeMs(startedAt, utcOffsetMinutes),
   ).getUTCHours();
   if (localHour < 4 || localHour >= 21) return 'Night ride';
   if (localHour < 12) return 'Morning ride';

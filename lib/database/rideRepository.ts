@@ -4,12 +4,13 @@ import { rideNameSchema } from '@/lib/contracts/inputs';
 import type { Database, Transaction } from '@/lib/database/database';
 import {
   insertFinishedRide,
-  isCurrent,
+  isAnalysisCurrent,
   loadCurrentReport,
   reanalyzeRide,
+  requireRide,
+  type RidePage,
   selectRide,
   selectRidePage,
-  type RidePage,
 } from '@/lib/database/finishedRides';
 import { selectFixes } from '@/lib/database/fixBatches';
 import { findTimeRange } from '@/lib/database/rideDefaults';
@@ -42,12 +43,6 @@ export interface RideRepository {
 
 const toRide = ({ analysisVersion, ...ride }: RideRow): Ride => ride;
 
-async function requireRide(tx: Transaction, id: string): Promise<RideRow> {
-  const row = await selectRide(tx, id);
-  if (!row) throw new Error(`No ride has id ${id}`);
-  return row;
-}
-
 export function createRideRepository(
   { runTransaction }: Database,
   { clock, createId }: Pick<Adapters, 'clock' | 'createId'>,
@@ -68,7 +63,7 @@ export function createRideRepository(
 
   async function listRides(page: RidePage): Promise<Ride[]> {
     const rows = await runTransaction((tx) => selectRidePage(tx, page));
-    const outdatedRows = rows.filter((row) => !isCurrent(row));
+    const outdatedRows = rows.filter((row) => !isAnalysisCurrent(row));
     if (outdatedRows.length === 0) return rows.map(toRide);
 
     // One transaction a ride: a kill keeps the progress, and the recorder can write in between.

@@ -1,8 +1,6 @@
-import {
-  millisecondsInMinute,
-  secondsInHour,
-  secondsInMinute,
-} from 'date-fns/constants';
+import { secondsInHour, secondsInMinute } from 'date-fns/constants';
+
+import { toLocalTimeMs } from '@/lib/analysis/localTime';
 
 const padTwoDigits = (value: number) => String(value).padStart(2, '0');
 
@@ -48,6 +46,6 @@ export function formatStartTime(ride: {
   utcOffsetMinutes: number;
 }): string {
   return START_TIME_FORMAT.format(
-    ride.startedAt + ride.utcOffsetMinutes * millisecondsInMinute,
+    toLocalTimeMs(ride.startedAt, ride.utcOffsetMinutes),
   );
 }

@@ -1,5 +1,5 @@
 import type { Database, Transaction } from '@/lib/database/database';
-import { selectRide } from '@/lib/database/finishedRides';
+import { requireRide } from '@/lib/database/finishedRides';
 import { selectFixes } from '@/lib/database/fixBatches';
 import type { RideRow } from '@/lib/database/schema';
 import { concatBytes } from '@/lib/formats/bytes';
@@ -51,8 +51,7 @@ export async function createRideFile(
   { rideId, isTrimApplied }: RideExportRequest,
 ) {
   const { fileName, ride } = await runTransaction(async (tx) => {
-    const row = await selectRide(tx, rideId);
-    if (!row) throw new Error(`No ride has id ${rideId}`);
+    const row = await requireRide(tx, rideId);
     return {
       fileName: `${getRideFileStem(row)}.gpx`,
       ride: await loadPortableRide(tx, row, isTrimApplied),

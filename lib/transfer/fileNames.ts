@@ -1,5 +1,4 @@
-import { millisecondsInMinute } from 'date-fns/constants';
-
+import { toLocalTimeMs } from '@/lib/analysis/localTime';
 import type { Ride } from '@/types/ride';
 
 /** At 3 bytes a code unit, this keeps a file name under the usual limit of 255 bytes. */
@@ -13,9 +12,7 @@ export const getBaseName = (path: string) =>
   path.slice(path.lastIndexOf('/') + 1);
 
 export const formatLocalDate = (epochMs: number, utcOffsetMinutes: number) =>
-  new Date(epochMs + utcOffsetMinutes * millisecondsInMinute)
-    .toISOString()
-    .slice(0, 10);
+  new Date(toLocalTimeMs(epochMs, utcOffsetMinutes)).toISOString().slice(0, 10);
 
 /** "2026-06-14-Café-run". It has only letters, digits and hyphens, so every file system accepts it. */
 export function getRideFileStem(

@@ -1,10 +1,7 @@
 import { range } from 'd3-array';
-import {
-  daysInWeek,
-  millisecondsInDay,
-  millisecondsInMinute,
-} from 'date-fns/constants';
+import { daysInWeek, millisecondsInDay } from 'date-fns/constants';
 
+import { toLocalTimeMs } from '@/lib/analysis/localTime';
 import type { DayRange, LocalStart } from '@/types/log';
 
 /** 1970-01-01 was a Thursday. */
@@ -16,9 +13,7 @@ export function getLocalDay({
   startedAt,
   utcOffsetMinutes,
 }: LocalStart): number {
-  return (
-    (startedAt + utcOffsetMinutes * millisecondsInMinute) / millisecondsInDay
-  );
+  return toLocalTimeMs(startedAt, utcOffsetMinutes) / millisecondsInDay;
 }
 
 /** `firstWeekday` is 0 for Sunday. */
