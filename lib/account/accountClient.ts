@@ -9,8 +9,8 @@ import {
 
 import { SignInError } from '@/lib/account/SignInError';
 import { createAccountProof } from '@/lib/contracts/account';
-import { CallError } from '@/lib/contracts/failures';
-import { createEventClient, hasReason } from '@/lib/live/eventClient';
+import { CallError, hasReason } from '@/lib/contracts/failures';
+import { createEventClient } from '@/lib/live/eventClient';
 import type { ProviderId, ProviderTokens } from '@/types/account';
 import type { Adapters } from '@/types/services';
 

@@ -52,6 +52,9 @@ export class CallError extends ExplainedError {
   }
 }
 
+export const hasReason = (error: unknown, ...reasons: FailureReason[]) =>
+  error instanceof CallError && reasons.includes(error.reason);
+
 /** Parses a call's input, or throws a CallError with the first issue's message. */
 export function parseInput<Schema extends z.ZodMiniType>(
   schema: Schema,

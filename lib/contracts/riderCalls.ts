@@ -14,7 +14,9 @@ import {
 } from '@/lib/contracts/event';
 import { createLineSchema } from '@/lib/contracts/typedText';
 
-export const displayNameSchema = createLineSchema(40);
+export const MAX_CANCELLED_REQUEST_COUNT = 10;
+
+const displayNameSchema = createLineSchema(40);
 
 const entryInputSchema = z.object({ entryId: idSchema });
 const rideInputSchema = z.extend(entryInputSchema, { rideId: idSchema });
@@ -39,7 +41,9 @@ export const setShareMode = {
     /** Replaces the entry's team when given. */
     team: z.nullish(teamNameSchema),
     /** Requests that this one replaces. They are ignored if they still arrive. */
-    cancelledRequestIds: z.nullish(z.array(idSchema).check(z.maxLength(10))),
+    cancelledRequestIds: z.nullish(
+      z.array(idSchema).check(z.maxLength(MAX_CANCELLED_REQUEST_COUNT)),
+    ),
   }),
   output: entrySchema,
 } satisfies Callable;

@@ -3,6 +3,9 @@ import { CallError } from '@/lib/contracts/failures';
 
 const REQUEST_TIMEOUT_MS = 30_000;
 
+export const isPermissionDenied = (error: unknown) =>
+  (error as { code?: string } | null)?.code === 'permission-denied';
+
 export function throwUnreachable(cause: unknown): never {
   throw new CallError('unreachable', { cause });
 }

@@ -1,4 +1,4 @@
-import { CONTINUE_WINDOW_MS } from '@/lib/contracts/eventWindow';
+import { CONTINUE_WINDOW_MS } from '@/lib/contracts/entry';
 import type { Transaction } from '@/lib/database/database';
 import {
   isRideOpen,

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 
+import { hasReason } from '@/lib/contracts/failures';
 import {
   getViewerCount,
   leaveEvent,
@@ -14,7 +15,7 @@ import {
   type StoredEntry,
 } from '@/lib/database/eventQueries';
 import { eventEntries } from '@/lib/database/schema';
-import { hasReason, isPermissionDenied } from '@/lib/live/eventClient';
+import { isPermissionDenied } from '@/lib/firebase/requests';
 import { createRideClosure } from '@/lib/live/rideSteps';
 import type {
   SaveOutcome,

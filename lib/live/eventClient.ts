@@ -13,7 +13,7 @@ import type * as z from 'zod/mini';
 import type { Callable } from '@/lib/contracts/callable';
 import { entrySchema } from '@/lib/contracts/entry';
 import { eventSchema } from '@/lib/contracts/event';
-import { CallError, type FailureReason } from '@/lib/contracts/failures';
+import { CallError } from '@/lib/contracts/failures';
 import type { LivePosition } from '@/lib/contracts/feed';
 import { ENTRIES_PATH, getEventPath } from '@/lib/contracts/paths';
 import { callFunction } from '@/lib/firebase/callFunction';
@@ -26,12 +26,6 @@ import { throwUnreachable } from '@/lib/firebase/requests';
 import type { Adapters } from '@/types/services';
 
 export type EventClient = ReturnType<typeof createEventClient>;
-
-export const hasReason = (error: unknown, ...reasons: FailureReason[]) =>
-  error instanceof CallError && reasons.includes(error.reason);
-
-export const isPermissionDenied = (error: unknown) =>
-  (error as { code?: string } | null)?.code === 'permission-denied';
 
 /** Every request that the app makes for an event. None is queued or retried here. */
 export function createEventClient({

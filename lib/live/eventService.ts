@@ -3,8 +3,11 @@ import type * as z from 'zod/mini';
 
 import type { EventEntry, ShareMode } from '@/lib/contracts/entry';
 import { eventCodeSchema } from '@/lib/contracts/event';
-import { CallError, parseInput } from '@/lib/contracts/failures';
-import { claimBib } from '@/lib/contracts/riderCalls';
+import { CallError, hasReason, parseInput } from '@/lib/contracts/failures';
+import {
+  claimBib,
+  MAX_CANCELLED_REQUEST_COUNT,
+} from '@/lib/contracts/riderCalls';
 import { buildShareLink } from '@/lib/contracts/shareLink';
 import type { Database, Transaction } from '@/lib/database/database';
 import {
@@ -20,13 +23,11 @@ import {
 import { eventEntries, events } from '@/lib/database/schema';
 import { limitRequestTime } from '@/lib/firebase/requests';
 import { getEntryStatus } from '@/lib/live/entryStatus';
-import { createEventClient, hasReason } from '@/lib/live/eventClient';
+import { createEventClient } from '@/lib/live/eventClient';
 import type { Uploader } from '@/lib/live/uploader';
 import { ExplainedError } from '@/lib/text/failures';
 import type { JoinedEvent } from '@/types/live';
 import type { Adapters } from '@/types/services';
-
-const MAX_CANCELLED_REQUEST_COUNT = 10;
 
 export type EventService = ReturnType<typeof createEventService>;
 

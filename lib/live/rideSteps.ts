@@ -1,6 +1,7 @@
 import { and, eq, lte } from 'drizzle-orm';
 
 import type { EventEntry } from '@/lib/contracts/entry';
+import { hasReason } from '@/lib/contracts/failures';
 import type { LivePosition } from '@/lib/contracts/feed';
 import {
   eraseRideTrack,
@@ -21,7 +22,6 @@ import {
 } from '@/lib/database/schema';
 import type { RidingEntry } from '@/lib/firebase/positionWrites';
 import { enqueuePositions } from '@/lib/live/enqueuePositions';
-import { hasReason } from '@/lib/live/eventClient';
 import type {
   SaveOutcome,
   StepContext,

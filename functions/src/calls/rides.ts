@@ -15,7 +15,7 @@ import {
   readChunks,
   toPositions,
 } from '@/functions/src/store/history';
-import { CONTINUE_WINDOW_MS } from '@/lib/contracts/eventWindow';
+import { CONTINUE_WINDOW_MS } from '@/lib/contracts/entry';
 import { CallError } from '@/lib/contracts/failures';
 import {
   type LivePosition,
