@@ -14,8 +14,10 @@ import {
   isAllowed,
   setUpRulesSuite,
 } from '@/__tests__/helpers/emulatorRules';
-import { MAX_POSITION_COUNT } from '@/lib/contracts/feed';
 import { getChunkIndex, POSITIONS_PER_CHUNK } from '@/lib/contracts/history';
+
+/** The limit in firestore.rules: 7 days of positions. */
+const MAX_POSITION_COUNT = 60_480;
 
 const { connectAs, seedDocuments } = setUpRulesSuite();
 

@@ -10,11 +10,6 @@ import {
   getTotal,
 } from '@/lib/analysis/numeric';
 
-export {
-  isAltitudeStep,
-  MIN_READING_SPACING_M,
-} from '@/lib/analysis/altitudeReadings';
-
 export const GRADE_WINDOW_M = 100;
 
 const MAX_CHARTED_GAP_M = 1000;

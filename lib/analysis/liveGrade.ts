@@ -1,8 +1,8 @@
 import {
-  GRADE_WINDOW_M,
   isAltitudeStep,
   MIN_READING_SPACING_M,
-} from '@/lib/analysis/elevation';
+} from '@/lib/analysis/altitudeReadings';
+import { GRADE_WINDOW_M } from '@/lib/analysis/elevation';
 import { computeSlope } from '@/lib/analysis/numeric';
 import type { TrackPoint } from '@/lib/analysis/trackPoint';
 

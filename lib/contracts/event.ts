@@ -5,7 +5,7 @@ import { encodedCourseSchema } from '@/lib/contracts/courseCodec';
 import { createLineSchema, normalizeCode } from '@/lib/contracts/typedText';
 import { normalizeDigits } from '@/lib/text/parseDecimal';
 
-export const MAX_BIB = 99_999;
+const MAX_BIB = 99_999;
 
 export const eventCodeSchema = z
   .string()

@@ -19,7 +19,7 @@ import { createLineSchema } from '@/lib/contracts/typedText';
 export const MAX_COURSE_POINT_COUNT = 50_000;
 /** Leaves room for the other fields in a document of 1 MiB. */
 export const MAX_COURSE_BYTES = 800_000;
-export const MAX_TEAM_COUNT = 200;
+const MAX_TEAM_COUNT = 200;
 export const MAX_REST_STOP_COUNT = 50;
 const MIN_COURSE_LENGTH_M = 200;
 const MAX_COURSE_LENGTH_KM = 5000;
@@ -65,7 +65,7 @@ function isTimeZone(timeZone: string): boolean {
   }
 }
 
-export const restStopInputSchema = z.object({
+const restStopInputSchema = z.object({
   name: createLineSchema(60).check(z.minLength(1, 'Give the stop a name.')),
   distanceM: z
     .number('Enter the distance from the start.')

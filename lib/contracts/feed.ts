@@ -3,11 +3,8 @@ import * as z from 'zod/mini';
 import { countSchema } from '@/lib/contracts/callable';
 
 export const POSITION_INTERVAL_MS = 10_000;
-/** 7 days of positions. firestore.rules has the same limit. */
-export const MAX_POSITION_COUNT = 60_480;
 
 export const liveStateSchema = z.enum(['not_started', 'live', 'finished']);
-export type LiveState = z.output<typeof liveStateSchema>;
 
 export const livePositionSchema = z.object({
   /** Consecutive within a ride, from `entry.ride.firstIndex`. */

@@ -29,7 +29,6 @@ const spectatorEventSchema = z.omit(eventSchema, {
   maxBib: true,
   teams: true,
 });
-export type SpectatorEvent = z.output<typeof spectatorEventSchema>;
 
 export const authorizeSpectator = {
   name: 'authorizeSpectator',

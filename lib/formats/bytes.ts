@@ -3,7 +3,7 @@ import { sum } from 'd3-array';
 export const createDataView = (bytes: Uint8Array) =>
   new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 
-export const countBytes = (chunks: Uint8Array[]) =>
+const countBytes = (chunks: Uint8Array[]) =>
   sum(chunks, (chunk) => chunk.length);
 
 export function concatBytes(chunks: Uint8Array[]): Uint8Array<ArrayBuffer> {

@@ -12,7 +12,7 @@ export type XmlElement = TNode;
 
 const ELEMENTS_PER_STEP = 128;
 
-export const getLocalName = (tagName: string) =>
+const getLocalName = (tagName: string) =>
   tagName.slice(tagName.indexOf(':') + 1);
 
 /** Returns null if the element is malformed. */

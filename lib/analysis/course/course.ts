@@ -1,5 +1,5 @@
+import { MIN_READING_SPACING_M } from '@/lib/analysis/altitudeReadings';
 import { computeCourseElevation } from '@/lib/analysis/course/courseElevation';
-import { MIN_READING_SPACING_M } from '@/lib/analysis/elevation';
 import { getDistanceM } from '@/lib/analysis/geometry';
 import { findPasses } from '@/lib/analysis/matching/passes';
 import { getPositionAt, getValueAt } from '@/lib/analysis/matching/polyline';

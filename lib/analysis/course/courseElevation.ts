@@ -1,7 +1,8 @@
 import { range } from 'd3-array';
 
+import { isAltitudeStep } from '@/lib/analysis/altitudeReadings';
 import { smoothAltitudes } from '@/lib/analysis/altitudeSmoothing';
-import { accumulateGainM, isAltitudeStep } from '@/lib/analysis/elevation';
+import { accumulateGainM } from '@/lib/analysis/elevation';
 import {
   createInterpolator,
   getTotal,

@@ -17,7 +17,7 @@ export function getLocalDay({
 }
 
 /** `firstWeekday` is 0 for Sunday. */
-export function getWeekStartDay(day: number, firstWeekday: number): number {
+function getWeekStartDay(day: number, firstWeekday: number): number {
   const shift = EPOCH_WEEKDAY - firstWeekday;
   return Math.floor((day + shift) / daysInWeek) * daysInWeek - shift;
 }
