@@ -1,7 +1,7 @@
 import { type Coroutine, runToCompletion } from '@/lib/analysis/coroutine';
 import { classifySport, isElectricSport } from '@/lib/formats/classifySport';
 import { assertRideDuration } from '@/lib/formats/limits';
-import { parseTrackFile } from '@/lib/formats/readTrackFile';
+import { readTrackFileInSteps } from '@/lib/formats/readTrackFile';
 import { RideFileError } from '@/lib/formats/RideFileError';
 import { parseRideSettings } from '@/lib/formats/rideSettings';
 import { clearZeroChannels, toFixes } from '@/lib/formats/toFixes';
@@ -66,13 +66,13 @@ function joinTracks(tracks: FileTrack[]): FilePoint[] {
  *
  * `listedSport` comes from an archive's activity list, where the rider may have corrected it.
  */
-export function* parseRideFile(
+export function* readRideFileInSteps(
   fileName: string,
   bytes: Uint8Array,
   listedSport: string | null = null,
 ): Coroutine<PortableRide> {
   assertNotOtherSport(listedSport);
-  const file = yield* parseTrackFile(bytes, () => {
+  const file = yield* readTrackFileInSteps(bytes, () => {
     throw new RideFileError(
       'unsupportedFormat',
       `"${fileName}" is not a ride file: expected FIT, or GPX or TCX in UTF-8.`,
@@ -110,4 +110,4 @@ export function* parseRideFile(
 }
 
 export const readRideFile = (fileName: string, bytes: Uint8Array) =>
-  runToCompletion(parseRideFile(fileName, bytes));
+  runToCompletion(readRideFileInSteps(fileName, bytes));

@@ -36,7 +36,7 @@ export const isJsonObject = (text: string) => /^\s*\{/.test(text);
  * The content decides the format, since downloads are often renamed ("ride.gpx.xml").
  * `readOtherText` reads, or refuses, a file that is not FIT, GPX or TCX.
  */
-export function* parseTrackFile(
+export function* readTrackFileInSteps(
   bytes: Uint8Array,
   readOtherText: (text: string) => TrackFile,
 ): Coroutine<TrackFile> {
@@ -55,5 +55,6 @@ export function* parseTrackFile(
   return { ...(yield* readXml(text)), isTruncatedXml: !hasEndTag };
 }
 
-export const readTrackFile = (...args: Parameters<typeof parseTrackFile>) =>
-  runToCompletion(parseTrackFile(...args));
+export const readTrackFile = (
+  ...args: Parameters<typeof readTrackFileInSteps>
+) => runToCompletion(readTrackFileInSteps(...args));

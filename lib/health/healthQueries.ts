@@ -12,7 +12,9 @@ export const MAX_ATTEMPT_COUNT = 5;
 const matchRide = (rideId: string) => eq(healthWorkouts.rideId, rideId);
 const IS_QUEUED = eq(healthWorkouts.isQueued, true);
 
-export async function selectSettings(tx: Transaction): Promise<HealthSettings> {
+export async function selectHealthSettings(
+  tx: Transaction,
+): Promise<HealthSettings> {
   const [{ isAutoSaveEnabled, accessProblem }] = await tx
     .select()
     .from(healthSettings);
@@ -20,7 +22,7 @@ export async function selectSettings(tx: Transaction): Promise<HealthSettings> {
 }
 
 /** Disabling automatic saving also empties the queue. */
-export async function updateSettings(
+export async function updateHealthSettings(
   tx: Transaction,
   changes: Partial<HealthSettings>,
 ): Promise<void> {
@@ -37,7 +39,7 @@ export async function selectQueuedRideIds(tx: Transaction): Promise<string[]> {
   return rows.map(({ rideId }) => rideId);
 }
 
-export async function selectStatus(
+export async function selectWorkoutStatus(
   tx: Transaction,
   rideId: string,
 ): Promise<WorkoutStatus> {

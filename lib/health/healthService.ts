@@ -6,9 +6,9 @@ import {
   beginAttempt,
   completeAttempt,
   selectQueuedRideIds,
-  selectSettings,
-  selectStatus,
-  updateSettings,
+  selectHealthSettings,
+  selectWorkoutStatus,
+  updateHealthSettings,
 } from '@/lib/health/healthQueries';
 import { ExplainedError } from '@/lib/text/failures';
 import type {
@@ -45,10 +45,10 @@ export function createHealthService(
   let savingRideId: string | null = null;
 
   const notifyListeners = () => listeners.forEach((listener) => listener());
-  const getSettings = () => runTransaction(selectSettings);
+  const getSettings = () => runTransaction(selectHealthSettings);
 
   async function changeSettings(changes: Partial<HealthSettings>) {
-    await runTransaction((tx) => updateSettings(tx, changes));
+    await runTransaction((tx) => updateHealthSettings(tx, changes));
     notifyListeners();
   }
 
@@ -109,7 +109,7 @@ export function createHealthService(
 
     getWorkoutStatus: (rideId) =>
       runTransaction(async (tx) =>
-        rideId === savingRideId ? 'saving' : selectStatus(tx, rideId),
+        rideId === savingRideId ? 'saving' : selectWorkoutStatus(tx, rideId),
       ),
 
     async saveRide(rideId) {

@@ -16,7 +16,7 @@ import {
 } from '@/lib/database/eventQueries';
 import { eventEntries } from '@/lib/database/schema';
 import { isPermissionDenied } from '@/lib/firebase/requests';
-import { createRideClosure } from '@/lib/live/rideSteps';
+import { createRideEndOutcome } from '@/lib/live/rideSteps';
 import type {
   SaveOutcome,
   StepContext,
@@ -24,7 +24,7 @@ import type {
 } from '@/lib/live/uploadStep';
 import type { EntryLoss, ModeChange } from '@/types/live';
 
-const createEntryDeletion =
+const createEntryDeletionOutcome =
   (entryId: string): SaveOutcome =>
   (tx) =>
     tx.delete(eventEntries).where(eq(eventEntries.id, entryId));
@@ -33,7 +33,7 @@ export const createLeaveStep = (entryId: string): UploadStep => ({
   kind: 'command',
   async sendRequest({ client }) {
     await client.callFunction(leaveEvent, { entryId });
-    return createEntryDeletion(entryId);
+    return createEntryDeletionOutcome(entryId);
   },
 });
 
@@ -135,7 +135,7 @@ export async function recoverFromRefusal(
 
   const createLossOutcome = (loss: EntryLoss): SaveOutcome =>
     stored.state === 'leaving' && loss !== 'accessLost'
-      ? createEntryDeletion(stored.id)
+      ? createEntryDeletionOutcome(stored.id)
       : (tx) => closeEntry(tx, stored.id, loss);
 
   if ((await client.getUser())?.uid !== stored.entry.uid)
@@ -152,6 +152,6 @@ export async function recoverFromRefusal(
     return (tx) => saveServerEntry(tx, entry);
   const openRide = stored.rides.find(({ state }) => state === 'sharing');
   if (openRide && entry.ride && clock.now() >= entry.ride.expiresAt)
-    return createRideClosure(openRide.rideId, 'eventOver');
+    return createRideEndOutcome(openRide.rideId, 'eventOver');
   throw error;
 }

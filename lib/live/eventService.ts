@@ -31,7 +31,7 @@ import type { Adapters } from '@/types/services';
 
 export type EventService = ReturnType<typeof createEventService>;
 
-const describeLink = ({ shareId, shareMode }: EventEntry) => ({
+const toSharedLink = ({ shareId, shareMode }: EventEntry) => ({
   shareId,
   shareMode,
 });
@@ -160,7 +160,7 @@ export function createEventService(
       changeEntry(entryId, (tx, { entry, pendingRevokeId }) =>
         updateEntry(tx, entryId, {
           pendingRevokeId: pendingRevokeId ?? createId(),
-          sharedLink: describeLink(entry),
+          sharedLink: toSharedLink(entry),
         }),
       ),
 
@@ -186,7 +186,7 @@ export function createEventService(
         url: buildShareLink(backend.siteUrl, entry),
       });
       await runTransaction((tx) =>
-        updateEntry(tx, entryId, { sharedLink: describeLink(entry) }),
+        updateEntry(tx, entryId, { sharedLink: toSharedLink(entry) }),
       );
     },
   };

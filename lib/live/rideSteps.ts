@@ -29,7 +29,7 @@ import type {
 } from '@/lib/live/uploadStep';
 import type { EventRideState } from '@/types/live';
 
-export const createRideClosure =
+export const createRideEndOutcome =
   (rideId: string, state: EventRideState): SaveOutcome =>
   (tx) =>
     closeEventRides(tx, eq(eventRides.rideId, rideId), state);
@@ -66,9 +66,9 @@ export const createStartStep = (ride: EventRideRow): UploadStep => ({
       });
     } catch (error) {
       if (hasReason(error, 'event_over'))
-        return createRideClosure(rideId, 'eventOver');
+        return createRideEndOutcome(rideId, 'eventOver');
       if (hasReason(error, 'ride_superseded'))
-        return createRideClosure(rideId, 'superseded');
+        return createRideEndOutcome(rideId, 'superseded');
       throw error;
     }
     return async (tx) => {

@@ -8,7 +8,7 @@ import type { PersonalBest, PersonalBestHistory } from '@/types/log';
 
 const MAX_HISTORY_LENGTH = 100;
 
-const selectRecords = (tx: Transaction, condition: SQL) =>
+const selectPbEfforts = (tx: Transaction, condition: SQL) =>
   tx
     .select({
       rideId: rides.id,
@@ -35,7 +35,7 @@ export async function selectPersonalBests(
   if (!(await selectFreshness(tx)).arePbFlagsCurrent) return null;
   const histories: PersonalBestHistory[] = [];
   for (const durationS of BEST_EFFORT_DURATIONS_S) {
-    const records = await selectRecords(
+    const records = await selectPbEfforts(
       tx,
       eq(bestEfforts.durationS, durationS),
     )
@@ -51,7 +51,7 @@ export async function selectRidePersonalBests(
   rideId: string,
 ): Promise<PersonalBest[]> {
   if (!(await selectFreshness(tx)).arePbFlagsCurrent) return [];
-  return selectRecords(tx, eq(bestEfforts.rideId, rideId)).orderBy(
+  return selectPbEfforts(tx, eq(bestEfforts.rideId, rideId)).orderBy(
     bestEfforts.durationS,
   );
 }

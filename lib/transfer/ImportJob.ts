@@ -2,7 +2,7 @@ import { sum } from 'd3-array';
 
 import { findTimeRange } from '@/lib/database/rideDefaults';
 import { assertArchiveDepth, assertFileSize } from '@/lib/formats/limits';
-import { parseRideFile } from '@/lib/formats/readRideFile';
+import { readRideFileInSteps } from '@/lib/formats/readRideFile';
 import { RideFileError } from '@/lib/formats/RideFileError';
 import {
   isZip,
@@ -163,7 +163,7 @@ export class ImportJob extends TransferJob<ImportProgress> {
   private async importRide(path: string, bytes: Uint8Array): Promise<void> {
     const activity = this.activityIndex.findByPath(path);
     const ride = await this.runCoroutine(
-      parseRideFile(getBaseName(path), bytes, activity?.sport),
+      readRideFileInSteps(getBaseName(path), bytes, activity?.sport),
     );
     const name =
       activity?.name ??

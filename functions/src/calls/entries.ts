@@ -6,7 +6,7 @@ import { requireUser } from '@/functions/src/callers';
 import { defineCallable } from '@/functions/src/defineCallable';
 import { generateToken } from '@/functions/src/secrets';
 import { requireActiveAccount } from '@/functions/src/store/accounts';
-import { db, refs, type StoredEntry } from '@/functions/src/store/documents';
+import { db, refs, type EntryDocument } from '@/functions/src/store/documents';
 import {
   appendRecentIds,
   eraseEntry,
@@ -38,7 +38,7 @@ async function createEntry(
     displayName,
   }: z.output<typeof calls.claimBib.input>,
   uid: string,
-): Promise<StoredEntry> {
+): Promise<EntryDocument> {
   await requireActiveAccount(transaction, uid);
   const event = await readEventSummary(transaction, eventCode);
   const rider = (await transaction.get(refs.rider(eventCode, uid))).data();
@@ -56,7 +56,7 @@ async function createEntry(
   checkTeam(event, team);
 
   const entryId = randomUUID();
-  const entry: StoredEntry = {
+  const entry: EntryDocument = {
     id: entryId,
     uid,
     eventCode,
@@ -105,9 +105,9 @@ function changeSharing(
   uid: string,
   getChanges: (
     transaction: Transaction,
-    entry: StoredEntry,
-  ) => Promise<Partial<StoredEntry>>,
-): Promise<StoredEntry> {
+    entry: EntryDocument,
+  ) => Promise<Partial<EntryDocument>>,
+): Promise<EntryDocument> {
   return updateOwnEntry(entryId, uid, async (transaction, entry) => {
     if (entry.handledRequestIds.includes(requestId)) return entry;
     const feed = await readOpenFeed(transaction, entry.feedId);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { requireUser } from '@/functions/src/callers';
 import { defineCallable } from '@/functions/src/defineCallable';
-import { refs, type StoredEntry } from '@/functions/src/store/documents';
+import { refs, type EntryDocument } from '@/functions/src/store/documents';
 import { appendRecentIds, updateOwnEntry } from '@/functions/src/store/entries';
 import { readEventSummary } from '@/functions/src/store/events';
 import {
@@ -49,7 +49,7 @@ function getContinuedFeed(
 }
 
 /** The latest start wins, so that a rider can replace a phone with a flat battery. */
-function isSuperseded(entry: StoredEntry, rideId: string, startedAt: number) {
+function isSuperseded(entry: EntryDocument, rideId: string, startedAt: number) {
   return (
     entry.retiredRideIds.includes(rideId) ||
     (entry.liveState === 'live' && startedAt < (entry.ride?.startedAt ?? 0))
@@ -110,11 +110,11 @@ export const finishEventRide = defineCallable(
 
 /** What spectators see once `rideId` is erased from a track, which may span several rides. */
 function getStateWithoutRide(
-  { ride, liveState }: StoredEntry,
+  { ride, liveState }: EntryDocument,
   rideId: string,
   feed: OpenFeed | null,
   keptPositions: LivePosition[],
-): Pick<StoredEntry, 'ride' | 'liveState'> & Pick<OpenFeed, 'position'> {
+): Pick<EntryDocument, 'ride' | 'liveState'> & Pick<OpenFeed, 'position'> {
   let position = keptPositions.at(-1) ?? null;
   if (ride?.id === rideId) {
     // Earlier rides stay visible until they expire, under an id that no phone holds.

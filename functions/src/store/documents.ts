@@ -33,7 +33,7 @@ export interface EventSecrets {
 }
 
 /** The two lists stop a delayed duplicate of a call from undoing a later call. */
-export interface StoredEntry extends EventEntry {
+export interface EntryDocument extends EventEntry {
   handledRequestIds: string[];
   retiredRideIds: string[];
 }
@@ -66,8 +66,8 @@ export const refs = {
   /** Makes a user's entry unique in an event. */
   rider: (code: string, uid: string) =>
     getDocument<{ entryId: string }>(`${getEventPath(code)}/riders/${uid}`),
-  entries: getCollection<StoredEntry>(ENTRIES_PATH),
-  entry: (entryId: string) => getDocument<StoredEntry>(getEntryPath(entryId)),
+  entries: getCollection<EntryDocument>(ENTRIES_PATH),
+  entry: (entryId: string) => getDocument<EntryDocument>(getEntryPath(entryId)),
   history: (entryId: string) =>
     getCollection<HistoryChunk & Expiring>(getHistoryPath(entryId)),
   feed: (feedId: string) => db.doc(getFeedPath(feedId)),

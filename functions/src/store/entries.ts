@@ -5,7 +5,7 @@ import {
   readDocument,
   type Reader,
   refs,
-  type StoredEntry,
+  type EntryDocument,
 } from '@/functions/src/store/documents';
 import { closeFeed } from '@/functions/src/store/feeds';
 import { deleteChunks, readChunks } from '@/functions/src/store/history';
@@ -22,7 +22,7 @@ export async function readOwnEntry(
   reader: Reader,
   entryId: string,
   uid: string,
-): Promise<StoredEntry> {
+): Promise<EntryDocument> {
   const entry = await readDocument(reader, refs.entry(entryId));
   if (entry?.uid !== uid) throw new CallError('entry_not_found');
   return entry;
@@ -33,9 +33,9 @@ export function updateOwnEntry(
   uid: string,
   update: (
     transaction: Transaction,
-    entry: StoredEntry,
-  ) => Promise<StoredEntry>,
-): Promise<StoredEntry> {
+    entry: EntryDocument,
+  ) => Promise<EntryDocument>,
+): Promise<EntryDocument> {
   return db.runTransaction(async (transaction) =>
     update(transaction, await readOwnEntry(transaction, entryId, uid)),
   );
@@ -49,7 +49,7 @@ export async function listEntryIds(uid: string): Promise<string[]> {
 /** Deletes an entry and its positions, frees its bib and closes its feed. */
 export async function deleteEntry(
   transaction: Transaction,
-  entry: StoredEntry,
+  entry: EntryDocument,
 ): Promise<void> {
   deleteChunks(transaction, await readChunks(transaction, entry.id));
   closeFeed(transaction, entry.feedId);

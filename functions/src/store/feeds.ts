@@ -4,7 +4,7 @@ import { generateToken } from '@/functions/src/secrets';
 import {
   isExpired,
   refs,
-  type StoredEntry,
+  type EntryDocument,
 } from '@/functions/src/store/documents';
 import { type OpenFeed, openFeedSchema } from '@/lib/contracts/feed';
 
@@ -22,7 +22,7 @@ export async function readOpenFeed(
 /** Writes the feed of `entry`. It expires with the ride; until one starts, it holds no position. */
 export function openFeed(
   transaction: Transaction,
-  { id, feedId, liveState, ride }: StoredEntry,
+  { id, feedId, liveState, ride }: EntryDocument,
   content: Partial<OpenFeed> | null,
 ): void {
   const now = Date.now();
@@ -49,9 +49,9 @@ export function closeFeed(transaction: Transaction, feedId: string): void {
 /** Saves `entry` with a new feed and closes the old one, so that every page must authorize again. */
 export function rotateFeed(
   transaction: Transaction,
-  entry: StoredEntry,
+  entry: EntryDocument,
   content: Partial<OpenFeed> | null,
-): StoredEntry {
+): EntryDocument {
   const rotatedEntry = { ...entry, feedId: generateToken() };
   closeFeed(transaction, entry.feedId);
   openFeed(transaction, rotatedEntry, content);

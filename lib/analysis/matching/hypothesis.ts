@@ -40,7 +40,7 @@ export interface Hypothesis extends Candidate {
   coveredAtSkipM: number;
 }
 
-export interface Step {
+export interface Movement {
   /** Estimated distance ridden since the previous position. */
   lengthM: number;
   /** The previous position was recent, and near the line. */
@@ -63,7 +63,7 @@ export function joinLine(candidate: Candidate, baseCost = 0): Hypothesis {
   };
 }
 
-export function leaveLine(from: Hypothesis, { lengthM }: Step): Hypothesis {
+export function leaveLine(from: Hypothesis, { lengthM }: Movement): Hypothesis {
   return {
     distanceM: from.distanceM,
     lineDistanceM: from.lineDistanceM,
@@ -85,7 +85,7 @@ export const isArrivalAtStart = (from: Hypothesis, to: Candidate) =>
 function getTransitionCost(
   from: Hypothesis,
   to: Candidate,
-  { lengthM, isObserved }: Step,
+  { lengthM, isObserved }: Movement,
 ): number {
   const advanceM = to.distanceM - from.distanceM;
   const isRejoining = from.unmatchedM > 0;
@@ -106,9 +106,9 @@ function getTransitionCost(
 export function followLine(
   from: Hypothesis,
   to: Candidate,
-  step: Step,
+  movement: Movement,
 ): Hypothesis {
-  const { lengthM } = step;
+  const { lengthM } = movement;
   const baseCost =
     from.cost +
     MAX_OFFSET_COST_PER_M *
@@ -131,7 +131,7 @@ export function followLine(
     offsetM: to.offsetM,
     cost:
       baseCost +
-      getTransitionCost(from, to, step) +
+      getTransitionCost(from, to, movement) +
       (isDetour ? DETOUR_COST_PER_M * Math.min(-advanceM, lengthM) : 0),
     unmatchedM: 0,
     joinDistanceM: from.joinDistanceM,

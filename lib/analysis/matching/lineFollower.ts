@@ -1,6 +1,6 @@
 import { createFixFilter } from '@/lib/analysis/fixFilter';
 import { getDistanceM } from '@/lib/analysis/geometry';
-import type { Step } from '@/lib/analysis/matching/hypothesis';
+import type { Movement } from '@/lib/analysis/matching/hypothesis';
 import type { Polyline } from '@/lib/analysis/matching/polyline';
 import {
   createMatchState,
@@ -48,10 +48,10 @@ export function createFollowerState(distanceM = 0): FollowerState {
   };
 }
 
-function estimateStep(
+function estimateMovement(
   { match, lastFix, speedMps }: FollowerState,
   fix: Fix,
-): Step | null {
+): Movement | null {
   if (!lastFix) return null;
   const chordM = getDistanceM(lastFix, fix);
   const intervalS = (fix.t - lastFix.t) / 1000;
@@ -109,7 +109,7 @@ export function createLineFollower(
     const { fix, link } = point;
     if (link === 'pause') segmentStartState = state;
     if (link === 'restart') state = segmentStartState;
-    const match = matchPosition(state.match, fix, estimateStep(state, fix));
+    const match = matchPosition(state.match, fix, estimateMovement(state, fix));
     const chordM = getDistanceM(state.lastFix ?? fix, fix);
     // Only continuous movement shows that the position is not a spike or a cached one.
     const hasMoved = point.distanceM > segmentStartM;

@@ -9,7 +9,7 @@ import {
   leaveLine,
   MAX_APPROACH_M,
   START_AREA_M,
-  type Step,
+  type Movement,
   UNMATCHED_COST_PER_M,
 } from '@/lib/analysis/matching/hypothesis';
 import { findPasses } from '@/lib/analysis/matching/passes';
@@ -97,7 +97,7 @@ export function createRouteMatcher(line: Polyline, radiusM: number) {
   function matchCandidate(
     hypotheses: Hypothesis[],
     candidate: Candidate,
-    step: Step,
+    movement: Movement,
   ) {
     if (hypotheses.length === 0) return joinLine(candidate);
     let best: Hypothesis | undefined;
@@ -106,7 +106,7 @@ export function createRouteMatcher(line: Polyline, radiusM: number) {
       if (best && from.cost >= best.cost && !isArrivalAtStart(from, candidate))
         continue;
       if (candidate.distanceM < 0 && !isWithinWarmUp(from)) continue;
-      const match = followLine(from, candidate, step);
+      const match = followLine(from, candidate, movement);
       if (!best || match.cost < best.cost) best = match;
     }
     return best;
@@ -134,36 +134,36 @@ export function createRouteMatcher(line: Polyline, radiusM: number) {
   const hasOnlyCrossedLine = ({ joinDistanceM, coveredM }: Hypothesis) =>
     Math.abs(joinDistanceM) > radiusM && coveredM < 2 * radiusM;
 
-  /** `step` is null if no previous position is known. */
+  /** `movement` is null if no previous position is known. */
   return function matchPosition(
     { hypotheses }: MatchState,
     position: LatLon,
-    step: Step | null,
+    movement: Movement | null,
   ): MatchState {
     const candidates = findCandidates(position);
     const isNearLine = candidates.length > 0;
     if (!isNearLine && hypotheses.slice(0, 1).every(hasOnlyCrossedLine))
       return createMatchState();
 
-    const knownStep = step ?? { lengthM: 0, isObserved: false };
+    const knownMovement = movement ?? { lengthM: 0, isObserved: false };
     const matched = candidates.flatMap(
-      (candidate) => matchCandidate(hypotheses, candidate, knownStep) ?? [],
+      (candidate) => matchCandidate(hypotheses, candidate, knownMovement) ?? [],
     );
     const beam = selectBeam(
       matched,
-      step || !isNearLine
-        ? hypotheses.map((from) => leaveLine(from, knownStep))
+      movement || !isNearLine
+        ? hypotheses.map((from) => leaveLine(from, knownMovement))
         : [],
     );
-    // Near the edge of the radius, a match trails the unmatched hypothesis by the cost of one step.
+    // Near the edge of the radius, a match trails the unmatched hypothesis by the cost of one movement.
     const match = least(matched, getCost);
     const isMatched =
       !!match &&
       Math.abs(match.distanceM - beam[0].distanceM) <=
-        knownStep.lengthM + radiusM &&
+        knownMovement.lengthM + radiusM &&
       match.cost <=
         beam[0].cost +
-          UNMATCHED_COST_PER_M * (knownStep.lengthM + radiusM / 10);
+          UNMATCHED_COST_PER_M * (knownMovement.lengthM + radiusM / 10);
     return {
       hypotheses: isMatched
         ? [match, ...beam.filter((other) => other !== match)]

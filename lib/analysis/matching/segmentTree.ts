@@ -38,7 +38,7 @@ const getTree = memoizeByIdentity(({ lat, lon }: Polyline) => {
 });
 
 /** The point of a segment that is nearest to a position. */
-interface Projection {
+interface SegmentProjection {
   /** The segment's first row. */
   row: number;
   distanceM: number;
@@ -54,7 +54,7 @@ function projectPosition(
   row: number,
   position: LatLon,
   scale: LatLon,
-): Projection {
+): SegmentProjection {
   const x = wrapLongitude(lon[row] - position.lon) * scale.lon;
   const y = (lat[row] - position.lat) * scale.lat;
   const dx = wrapLongitude(lon[row + 1] - lon[row]) * scale.lon;
@@ -79,7 +79,7 @@ export function findProjections(
   position: LatLon,
   radiusM: number,
   maxCount = Infinity,
-): Projection[] {
+): SegmentProjection[] {
   const { leafCount, north, south, east, west } = getTree(line);
   const { distanceM } = line;
   const { lat } = position;
@@ -91,7 +91,7 @@ export function findProjections(
       Math.max(0, lat - north[node], -lat - south[node]) * scale.lat,
     ) <= radiusM;
 
-  const projections: Projection[] = [];
+  const projections: SegmentProjection[] = [];
   for (const stack = [1]; stack.length > 0;) {
     const node = stack.pop()!;
     if (!isBoxInRange(node)) continue;
