@@ -66,11 +66,12 @@ export async function selectCourse(
   tx: Transaction,
   { id, code, courseVersion }: CourseKey,
 ): Promise<Course> {
-  const key = `${id}/${courseVersion}`;
+  // The organiser's form chooses `id`, so only `code` is unique on the server.
+  const key = `${code}/${id}/${courseVersion}`;
   if (cachedCourse?.key !== key) {
     const [row] = await tx.select().from(events).where(eq(events.code, code));
     cachedCourse = {
-      key: `${id}/${row.details.courseVersion}`,
+      key: `${code}/${id}/${row.details.courseVersion}`,
       course: createCourse(decodeCourse(row.course)),
     };
   }
