@@ -1,7 +1,10 @@
 import { pairs, sum } from 'd3-array';
 import * as z from 'zod/mini';
 
-import { createCourse } from '@/lib/analysis/course/course';
+import {
+  createCourse,
+  removeRepeatedPoints,
+} from '@/lib/analysis/course/course';
 import { getDistanceM, isValidPosition } from '@/lib/analysis/geometry';
 import { idSchema } from '@/lib/contracts/callable';
 import {
@@ -43,7 +46,7 @@ function findCourseProblem(course: EncodedCourse): string | null {
     );
   if (!isWellFormed) return 'The course has a point that isn’t on the map.';
 
-  const lengthM = sum(pairs(points, getDistanceM));
+  const lengthM = sum(pairs(removeRepeatedPoints(points), getDistanceM));
   if (lengthM < MIN_COURSE_LENGTH_M || lengthM > MAX_COURSE_LENGTH_KM * 1000)
     return `A course must be between ${MIN_COURSE_LENGTH_M} m and ${MAX_COURSE_LENGTH_KM} km long.`;
   return null;

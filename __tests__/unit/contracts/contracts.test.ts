@@ -4,6 +4,7 @@ import { getStartDeadline } from '@/functions/src/startDeadline';
 import { decodeCourse, encodeCourse } from '@/lib/contracts/courseCodec';
 import { bibSchema, eventCodeSchema } from '@/lib/contracts/event';
 import {
+  courseInputSchema,
   eventInputSchema,
   MAX_COURSE_POINT_COUNT,
 } from '@/lib/contracts/eventInput';
@@ -162,5 +163,17 @@ describe('share links', () => {
     (fragment) => {
       expect(parseShareLink(fragment)).toBeNull();
     },
+  );
+});
+
+it('refuses a course whose points only jitter on one spot', () => {
+  const points = Array.from({ length: 400 }, (_, index) => ({
+    lat: 45 + (index % 2) * 1e-5,
+    lon: 6,
+    altM: null,
+  }));
+  const { error } = courseInputSchema.safeParse(encodeCourse(points));
+  expect(error.issues[0].message).toBe(
+    'A course must be between 200 m and 5000 km long.',
   );
 });
