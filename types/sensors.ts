@@ -25,7 +25,7 @@ export interface BluetoothService {
     onDevice: (device: BluetoothDevice) => void,
     signal: AbortSignal,
   ): Promise<void>;
-  /** Waits for the device to be in range, and reports its packets. Settles when the link drops or `signal` aborts. */
+  /** Waits for the device to be in range, and reports its packets. Settles when the link drops, the attempt must be repeated or `signal` aborts. */
   streamPackets(
     source: PacketSource,
     onPacket: (packet: Uint8Array) => void,

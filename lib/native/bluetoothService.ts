@@ -5,13 +5,14 @@ import {
   Platform,
   type Permission,
 } from 'react-native';
-import {
-  BleManager,
-  ScanMode,
-  State,
-  type Subscription,
-} from 'react-native-ble-plx';
+import { ScanMode, State, type Subscription } from 'react-native-ble-plx';
 
+import { acquireConnection } from '@/lib/native/bleConnection';
+import {
+  getManager,
+  hasScannedDevice,
+  subscribeToScan,
+} from '@/lib/native/bleManager';
 import type { BluetoothService, BluetoothState } from '@/types/sensors';
 
 const SETTLED_STATES: Partial<Record<State, BluetoothState>> = {
@@ -20,11 +21,6 @@ const SETTLED_STATES: Partial<Record<State, BluetoothState>> = {
   [State.Unauthorized]: 'unauthorized',
   [State.Unsupported]: 'unsupported',
 };
-
-let sharedManager: BleManager | undefined;
-
-/** Creating the manager shows the iOS permission prompt, so it waits for the first use. */
-const getManager = () => (sharedManager ??= new BleManager());
 
 function getRuntimePermissions(): Permission[] {
   if (Platform.OS !== 'android') return [];
@@ -73,24 +69,17 @@ export const bluetoothService: BluetoothService = {
   scanDevices: (serviceUuid, onDevice, signal) =>
     new Promise((resolve, reject) => {
       if (signal.aborted) return resolve();
-      const manager = getManager();
-      signal.addEventListener('abort', () => resolve(manager.stopDeviceScan()));
-      manager
-        .startDeviceScan(
-          [serviceUuid],
-          { scanMode: ScanMode.LowLatency },
-          (error, device) => {
-            if (error) reject(error);
-            else if (device)
-              onDevice({
-                id: device.id,
-                name: device.localName ?? device.name,
-              });
-          },
-        )
-        .catch(reject);
+      const scan = subscribeToScan({
+        scanMode: ScanMode.LowLatency,
+        onDevice({ id, name, localName, serviceUUIDs }) {
+          if (serviceUUIDs?.includes(serviceUuid))
+            onDevice({ id, name: localName ?? name });
+        },
+        onError: reject,
+      });
+      signal.addEventListener('abort', () => resolve(scan.remove()));
       // A watch that is connected to its maker's app does not advertise.
-      manager
+      getManager()
         .connectedDevices([serviceUuid])
         .then(
           (devices) =>
@@ -105,37 +94,49 @@ export const bluetoothService: BluetoothService = {
     signal,
   ) {
     if ((await getState()) !== 'ready' || signal.aborted) return;
-    const manager = getManager();
     const subscriptions: Subscription[] = [];
+    let addressScan: Subscription | undefined;
+    const linkEnd = new Promise<null>((resolve) => {
+      const endLink = () => resolve(null);
+      signal.addEventListener('abort', endLink);
+      // Switching the radio off ends a pending connection with no disconnection event.
+      subscriptions.push(
+        getManager().onDeviceDisconnected(deviceId, endLink),
+        getManager().onStateChange(endLink),
+      );
+      // Android forgets that an address is a random one when the radio restarts, and cannot
+      // connect to it until a scan has reported it. The attempt after that one succeeds.
+      if (Platform.OS === 'android' && !hasScannedDevice(deviceId))
+        addressScan = subscribeToScan({
+          scanMode: ScanMode.LowPower,
+          onDevice: ({ id }) => id === deviceId && endLink(),
+        });
+    });
+    const connection = acquireConnection(deviceId);
     try {
+      const device = await Promise.race([connection.device, linkEnd]).finally(
+        () => addressScan?.remove(),
+      );
+      if (!device) return;
       await new Promise((resolve, reject) => {
-        signal.addEventListener('abort', resolve);
-        // Switching the radio off ends a pending connection with no disconnection event.
+        void linkEnd.then(resolve);
         subscriptions.push(
-          manager.onDeviceDisconnected(deviceId, resolve),
-          manager.onStateChange(resolve),
+          device.monitorCharacteristicForService(
+            serviceUuid,
+            characteristicUuid,
+            (error, characteristic) => {
+              if (error) reject(error);
+              else if (characteristic?.value)
+                onPacket(toByteArray(characteristic.value));
+            },
+            // On Android a monitor outlives its JavaScript runtime, and the default ids restart from 1.
+            `${deviceId}/${characteristicUuid}`,
+          ),
         );
-        // With autoConnect, Android waits for the device as iOS always does.
-        manager
-          .connectToDevice(deviceId, { autoConnect: true })
-          .then((device) => device.discoverAllServicesAndCharacteristics())
-          .then((device) =>
-            device.monitorCharacteristicForService(
-              serviceUuid,
-              characteristicUuid,
-              (error, characteristic) => {
-                if (error) reject(error);
-                else if (characteristic?.value)
-                  onPacket(toByteArray(characteristic.value));
-              },
-            ),
-          )
-          .catch(reject);
       });
     } finally {
       subscriptions.forEach((subscription) => subscription.remove());
-      // This also ends the monitor. It rejects if the link has already dropped.
-      await manager.cancelDeviceConnection(deviceId).catch(() => {});
+      await connection.releaseConnection();
     }
   },
 };

@@ -7,6 +7,8 @@ const READING_TIMEOUT_MS = 3000;
 /** Fixes can arrive in late batches, and each takes the reading of its own time. */
 const MAX_READING_COUNT = 1200;
 const RETRY_INTERVAL_MS = 5000;
+/** A link can stay up with no packets, as after a watch has restarted its broadcast. */
+const IDLE_TIMEOUT_MS = 60_000;
 
 /** One paired device: its connection and its recent readings. */
 export class SensorLink {
@@ -14,6 +16,7 @@ export class SensorLink {
     [];
   private connection: AbortController | null = null;
   private lastAttemptAt = -Infinity;
+  private lastActivityAt = -Infinity;
 
   constructor(
     private readonly device: BluetoothDevice,
@@ -24,18 +27,19 @@ export class SensorLink {
   /** Call it repeatedly: there is no retry timer, because Android stops timers while the phone is locked. */
   ensureConnection(): void {
     const { bluetooth, clock } = this.adapters;
-    if (
-      this.connection ||
-      Math.abs(clock.now() - this.lastAttemptAt) < RETRY_INTERVAL_MS
-    )
+    if (this.connection) {
+      if (Math.abs(clock.now() - this.lastActivityAt) > IDLE_TIMEOUT_MS)
+        this.closeConnection();
       return;
-    this.lastAttemptAt = clock.now();
+    }
+    if (Math.abs(clock.now() - this.lastAttemptAt) < RETRY_INTERVAL_MS) return;
+    this.lastAttemptAt = this.lastActivityAt = clock.now();
     this.connection = new AbortController();
 
     const { createDecoder, ...uuids } = this.profile;
     const decodePacket = createDecoder();
     const addPacket = (packet: Uint8Array) => {
-      const receivedAt = clock.now();
+      const receivedAt = (this.lastActivityAt = clock.now());
       this.readings.push({
         receivedAt,
         value: decodePacket(packet, receivedAt),

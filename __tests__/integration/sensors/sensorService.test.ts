@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+
 import { range } from 'd3-array';
 
 import {
@@ -72,6 +74,21 @@ test('reconnects in a process that the location task started, and after Bluetoot
   await rideSeconds(phone, range(30, 40), 150, 90);
   const fixes = await phone.finishAndLoadFixes();
   expect([9, 29, 39].map((idx) => fixes[idx].hr)).toEqual([130, null, 150]);
+});
+
+test('reconnects a link that stays up without packets, and keeps one that has packets', async () => {
+  const phone = await createTestPhone();
+  const streamPackets = jest
+    .spyOn(phone.bluetooth, 'streamPackets')
+    .mockImplementationOnce((_source, _onPacket, signal) =>
+      once(signal, 'abort'),
+    );
+  await phone.sensors.pairSensor('heartRate', FAKE_DEVICES.heartRate);
+  await phone.recorder.startRide();
+  await rideSeconds(phone, range(200), 130, 90);
+  const fixes = await phone.finishAndLoadFixes();
+  expect([59, 65, 199].map((idx) => fixes[idx].hr)).toEqual([null, 130, 130]);
+  expect(streamPackets).toHaveBeenCalledTimes(2);
 });
 
 test('disconnects a forgotten sensor at once, and the others when the ride ends', async () => {

@@ -1,5 +1,5 @@
 import { PermissionsAndroid, Platform } from 'react-native';
-import { BleManager } from 'react-native-ble-plx';
+import { BleManager, ScanMode } from 'react-native-ble-plx';
 
 import { bluetoothService } from '@/lib/native/bluetoothService';
 
@@ -17,15 +17,35 @@ const SOURCE = {
 };
 const managerCountAtImport = BleManager.mock.calls.length;
 const flushPromises = () => new Promise(setImmediate);
-let states, stateListeners, device, controller;
+const stateListeners = new Set();
+const emitState = (state) =>
+  stateListeners.forEach((listener) => listener(state));
+const emitAdvertisement = (advertisement) =>
+  mockManager.startDeviceScan.mock.lastCall[2](null, advertisement);
+let states, device, monitor, controller;
+
+/** Resolves once the attempt has run as far as it can. */
+async function startStream(source = SOURCE, { signal } = controller) {
+  const onSettled = jest.fn();
+  bluetoothService
+    .streamPackets(source, jest.fn(), signal)
+    .then(onSettled, onSettled);
+  await flushPromises();
+  return onSettled;
+}
+
+function mockAndroid() {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(true);
+}
 
 beforeEach(() => {
   states = ['PoweredOn'];
-  stateListeners = new Set();
+  monitor = { remove: jest.fn() };
   controller = new AbortController();
   device = {
     discoverAllServicesAndCharacteristics: async () => device,
-    monitorCharacteristicForService: jest.fn(),
+    monitorCharacteristicForService: jest.fn(() => monitor),
   };
   Object.assign(mockManager, {
     onStateChange(listener, emitCurrentState) {
@@ -47,7 +67,12 @@ beforeEach(() => {
   });
 });
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(async () => {
+  controller.abort();
+  emitState('PoweredOff');
+  await flushPromises();
+  jest.restoreAllMocks();
+});
 
 test('creates no manager at import', () => {
   expect(managerCountAtImport).toBe(0);
@@ -100,11 +125,13 @@ test('scanDevices reports advertising and connected devices until it is aborted'
     onDevice,
     controller.signal,
   );
-  mockManager.startDeviceScan.mock.lastCall[2](null, {
+  emitAdvertisement({
     id: 'AA',
     name: null,
     localName: 'Strap',
+    serviceUUIDs: ['180d'],
   });
+  emitAdvertisement({ id: 'CC', name: 'Crank', serviceUUIDs: ['1816'] });
   await flushPromises();
   controller.abort();
   await scan;
@@ -133,10 +160,7 @@ test.each([
     'a disconnection',
     () => mockManager.onDeviceDisconnected.mock.lastCall[1](null, device),
   ],
-  [
-    'the radio switching off',
-    () => stateListeners.forEach((listener) => listener('PoweredOff')),
-  ],
+  ['the radio switching off', () => emitState('PoweredOff')],
   ['an abort', () => controller.abort()],
 ])(
   'streamPackets decodes base64, skips an empty value and ends on %s',
@@ -154,7 +178,9 @@ test.each([
     await stream;
     expect(onPacket.mock.calls).toEqual([[Uint8Array.of(6, 140)]]);
     expect(mockManager.cancelDeviceConnection).toHaveBeenCalledWith('AA');
-    expect(stateListeners.size).toBe(0);
+    expect(monitor.remove).toHaveBeenCalledTimes(1);
+    // The manager keeps one listener of its own.
+    expect(stateListeners.size).toBe(1);
   },
 );
 
@@ -165,4 +191,100 @@ test('streamPackets rejects when the device is unknown', async () => {
   await expect(
     bluetoothService.streamPackets(SOURCE, jest.fn(), controller.signal),
   ).rejects.toThrow('not found');
+});
+
+test('two services of one device share a connection until both streams end', async () => {
+  const cadenceController = new AbortController();
+  const onSettled = await startStream();
+  await startStream(
+    { ...SOURCE, serviceUuid: '1816', characteristicUuid: '2a5b' },
+    cadenceController,
+  );
+  expect(mockManager.connectToDevice).toHaveBeenCalledTimes(1);
+  expect(
+    device.monitorCharacteristicForService.mock.calls.map((call) => call[3]),
+  ).toEqual(['AA/2a37', 'AA/2a5b']);
+
+  cadenceController.abort();
+  await flushPromises();
+  expect(onSettled).not.toHaveBeenCalled();
+  expect(mockManager.cancelDeviceConnection).not.toHaveBeenCalled();
+  controller.abort();
+  await flushPromises();
+  expect(mockManager.cancelDeviceConnection).toHaveBeenCalledTimes(1);
+});
+
+test('cancels a connection that completes after its abort', async () => {
+  let completeConnection;
+  mockManager.connectToDevice.mockReturnValue(
+    new Promise((resolve) => (completeConnection = resolve)),
+  );
+  await startStream();
+  controller.abort();
+  await flushPromises();
+  completeConnection(device);
+  await flushPromises();
+  expect(mockManager.cancelDeviceConnection).toHaveBeenCalledTimes(2);
+  expect(device.monitorCharacteristicForService).not.toHaveBeenCalled();
+});
+
+describe('the address scan', () => {
+  beforeEach(() => {
+    mockManager.connectToDevice.mockReturnValue(new Promise(() => {}));
+  });
+
+  it('does not run on iOS', async () => {
+    await startStream();
+    expect(mockManager.startDeviceScan).not.toHaveBeenCalled();
+  });
+
+  it('ends the pending attempt once after each start of the radio', async () => {
+    mockAndroid();
+    const onSettled = await startStream();
+    emitAdvertisement({ id: 'CC' });
+    await flushPromises();
+    expect(onSettled).not.toHaveBeenCalled();
+    emitAdvertisement({ id: 'AA' });
+    await flushPromises();
+    expect(onSettled).toHaveBeenCalled();
+    expect(mockManager.stopDeviceScan).toHaveBeenCalledTimes(1);
+
+    await startStream();
+    expect(mockManager.startDeviceScan).toHaveBeenCalledTimes(1);
+    emitState('PoweredOff');
+    await startStream();
+    expect(mockManager.startDeviceScan).toHaveBeenCalledTimes(2);
+  });
+
+  it('stops when the device connects without advertising', async () => {
+    mockAndroid();
+    mockManager.connectToDevice.mockResolvedValue(device);
+    expect(await startStream()).not.toHaveBeenCalled();
+    expect(mockManager.stopDeviceScan).toHaveBeenCalledTimes(1);
+  });
+
+  it('leaves the attempt pending if it fails', async () => {
+    mockAndroid();
+    mockManager.startDeviceScan.mockRejectedValue(
+      new Error('Cannot start scanning operation'),
+    );
+    expect(await startStream()).not.toHaveBeenCalled();
+  });
+
+  it('resumes after a pairing scan', async () => {
+    mockAndroid();
+    await startStream();
+    const pairingController = new AbortController();
+    const scan = bluetoothService.scanDevices(
+      '1816',
+      jest.fn(),
+      pairingController.signal,
+    );
+    pairingController.abort();
+    await scan;
+    expect(
+      mockManager.startDeviceScan.mock.calls.map((call) => call[1].scanMode),
+    ).toEqual([ScanMode.LowPower, ScanMode.LowLatency, ScanMode.LowPower]);
+    expect(mockManager.stopDeviceScan).toHaveBeenCalledTimes(2);
+  });
 });
