@@ -5,7 +5,11 @@ import { signInWithCustomToken } from 'firebase/auth';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
-import { createFix, createTestPhone } from '@/__tests__/helpers/testPhone';
+import {
+  createFix,
+  createTestPhone,
+  listStoredRides,
+} from '@/__tests__/helpers/testPhone';
 import { adminApp } from '@/dev/firebase/accounts';
 import { createEmulatorBackend } from '@/dev/firebase/createEmulatorBackend';
 import { getProfilePath } from '@/lib/contracts/backup';
@@ -115,7 +119,7 @@ export async function createBackupPhone(uid?) {
         fixes,
       }),
     getRide: async (id) => (await phone.rides.getRideWithReport(id))?.ride,
-    listRides: () => phone.rides.listRides({ limit: 1000 }),
+    listRides: () => listStoredRides(phone),
     listRideIds: async () => (await phone.listRides()).map(({ id }) => id),
     getSettings: async () => {
       const { id, createdAt, ...settings } =

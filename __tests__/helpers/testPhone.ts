@@ -100,3 +100,13 @@ export async function startTestRide(elapsedS = 0) {
   await phone.recorder.startRide();
   return phone;
 }
+
+/** Every finished ride with current figures, newest first. */
+export async function listStoredRides({ log, rides }) {
+  const storedRides = [];
+  for (const { id } of await log.listRides({ limit: 1000 })) {
+    const stored = await rides.getRideWithReport(id);
+    if (stored) storedRides.push(stored.ride);
+  }
+  return storedRides;
+}

@@ -1,6 +1,9 @@
 import { zipSync } from 'fflate';
 
-import { createTestPhone } from '@/__tests__/helpers/testPhone';
+import {
+  createTestPhone,
+  listStoredRides,
+} from '@/__tests__/helpers/testPhone';
 
 export const createFile = (name, bytes) => ({
   name,
@@ -19,7 +22,7 @@ export const listSkippedFiles = ({ skippedGroups }) =>
 
 export async function createTransferPhone() {
   const phone = await createTestPhone();
-  const listRides = () => phone.rides.listRides({ limit: 1000 });
+  const listRides = () => listStoredRides(phone);
   return Object.assign(phone, {
     listRides,
     listNames: async () => (await listRides()).map(({ name }) => name),

@@ -149,9 +149,6 @@ export async function selectTrimmedFixes(
   return trimFixes(await selectFixes(tx, row.id), row);
 }
 
-export const isAnalysisCurrent = (row: RideRow) =>
-  row.analysisVersion === ANALYSIS_VERSION;
-
 interface AnalyzedRide {
   row: RideRow;
   report: RideReport;
@@ -186,7 +183,7 @@ export async function loadCurrentReport(
   tx: Transaction,
   row: RideRow,
 ): Promise<AnalyzedRide> {
-  if (!isAnalysisCurrent(row)) return reanalyzeRide(tx, row);
+  if (row.analysisVersion !== ANALYSIS_VERSION) return reanalyzeRide(tx, row);
   const [{ report }] = await tx
     .select()
     .from(rideReports)

@@ -4,13 +4,10 @@ import { rideNameSchema } from '@/lib/contracts/inputs';
 import type { Database, Transaction } from '@/lib/database/database';
 import {
   insertFinishedRide,
-  isAnalysisCurrent,
   loadCurrentReport,
   reanalyzeRide,
   requireRide,
-  type RidePage,
   selectRide,
-  selectRidePage,
 } from '@/lib/database/finishedRides';
 import { selectFixes } from '@/lib/database/fixBatches';
 import { findTimeRange } from '@/lib/database/rideDefaults';
@@ -23,8 +20,6 @@ import type { Fix, RideFile } from '@/types/track';
 
 /** Finished rides. Outdated figures are recomputed before they are returned. */
 export interface RideRepository {
-  /** Newest first. */
-  listRides(page: RidePage): Promise<Ride[]>;
   countRides(): Promise<number>;
   getRideWithReport(id: string): Promise<RideWithReport | null>;
   /** Every stored fix, trimmed or not. */
@@ -47,29 +42,11 @@ export function createRideRepository(
   { runTransaction }: Database,
   { clock, createId }: Pick<Adapters, 'clock' | 'createId'>,
 ): RideRepository {
-  const getRideWithReport: RideRepository['getRideWithReport'] = (id) =>
-    runTransaction(async (tx) => {
-      const storedRow = await selectRide(tx, id);
-      if (!storedRow) return null;
-      const { row, report } = await loadCurrentReport(tx, storedRow);
-      return { ride: toRide(row), report };
-    });
-
   const updateRide = (id: string, changes: Partial<RideRow>) =>
     runTransaction(async (tx) => {
       await requireRide(tx, id);
       await tx.update(rides).set(changes).where(eq(rides.id, id));
     });
-
-  async function listRides(page: RidePage): Promise<Ride[]> {
-    const rows = await runTransaction((tx) => selectRidePage(tx, page));
-    const outdatedRows = rows.filter((row) => !isAnalysisCurrent(row));
-    if (outdatedRows.length === 0) return rows.map(toRide);
-
-    // One transaction a ride: a kill keeps the progress, and the recorder can write in between.
-    for (const { id } of outdatedRows) await getRideWithReport(id);
-    return listRides(page);
-  }
 
   async function insertFile(tx: Transaction, file: RideFile): Promise<string> {
     if (file.fixes.length === 0) {
@@ -89,8 +66,13 @@ export function createRideRepository(
   }
 
   return {
-    listRides,
-    getRideWithReport,
+    getRideWithReport: (id) =>
+      runTransaction(async (tx) => {
+        const storedRow = await selectRide(tx, id);
+        if (!storedRow) return null;
+        const { row, report } = await loadCurrentReport(tx, storedRow);
+        return { ride: toRide(row), report };
+      }),
 
     countRides: () => runTransaction(async (tx) => tx.$count(rides)),
 

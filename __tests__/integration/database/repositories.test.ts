@@ -4,6 +4,7 @@ import {
   createFix,
   createTestPhone,
   HOUR_S,
+  listStoredRides,
   toEpochMs,
 } from '@/__tests__/helpers/testPhone';
 import { computeRideReport } from '@/lib/analysis/rideReport';
@@ -64,7 +65,7 @@ describe('rides', () => {
     const rides = [];
     for (let pageIndex = 0; pageIndex < 4; pageIndex++) {
       rides.push(
-        ...(await phone.rides.listRides({ limit: 2, before: rides.at(-1) })),
+        ...(await phone.log.listRides({ limit: 2, before: rides.at(-1) })),
       );
     }
     expect(rides.map((ride) => ride.startedAt)).toEqual(
@@ -177,14 +178,14 @@ describe('profile', () => {
         statementCount++ === killIndex && phone.killApp();
       isComplete = await phone.profile
         .applySetupToPastRides({ riderWeightKg })
-        .then(() => phone.rides.listRides({ limit: 2 }))
+        .then(() => listStoredRides(phone))
         .then(Boolean, (error) =>
           expect(error.message).toBe('Process was killed'),
         );
       phone.onStatement = () => {};
       phone.launchApp();
 
-      const rides = await phone.rides.listRides({ limit: 2 });
+      const rides = await listStoredRides(phone);
       const setup = {
         riderWeightKg: isComplete ? riderWeightKg : rides[0].riderWeightKg,
       };

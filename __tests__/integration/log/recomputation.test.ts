@@ -7,6 +7,7 @@ import {
   createLogPhone,
   DAY_MS,
 } from '@/__tests__/helpers/testLog';
+import { listStoredRides } from '@/__tests__/helpers/testPhone';
 import { buildTrack, NOISE, START_T } from '@/__tests__/helpers/trackBuilder';
 import { areRoutesMatching } from '@/lib/analysis/ghost/overlap';
 import { findClimbAttempts } from '@/lib/analysis/log/climbAttempts';
@@ -98,7 +99,7 @@ async function applyOperation(phone, { type, index, ...operation }) {
 /** The log by brute force, from the stored fixes, edits and named climbs alone. */
 async function recomputeLog(phone) {
   const rides = [];
-  for (const ride of (await phone.rides.listRides(ALL)).reverse()) {
+  for (const ride of (await listStoredRides(phone)).reverse()) {
     const fixes = (await phone.rides.loadFixes(ride.id)).slice(
       ride.trimStartIdx,
       ride.trimEndIdx + 1,

@@ -5,6 +5,7 @@ import {
   createFix,
   createLocation,
   createTestPhone,
+  listStoredRides,
   startTestRide,
 } from '@/__tests__/helpers/testPhone';
 
@@ -90,7 +91,7 @@ describe('a kill at any SQL statement', () => {
               phone.recorder.finishRide(),
             );
 
-            const rides = await phone.rides.listRides({ limit: 2 });
+            const rides = await listStoredRides(phone);
             expect(rides).toHaveLength(1);
             expect(await phone.rides.loadFixes(rides[0].id)).toEqual(
               expectedFixes,

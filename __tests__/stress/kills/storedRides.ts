@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { isDeepStrictEqual } from 'node:util';
 
+import { listStoredRides } from '@/__tests__/helpers/testPhone';
+
 /** Oldest first. */
-export async function loadRides({ rides }) {
-  const summaries = await rides.listRides({ limit: 1000 });
+export async function loadRides({ log, rides }) {
+  const summaries = await listStoredRides({ log, rides });
   return Promise.all(
     summaries.reverse().map(async (ride) => ({
       ...ride,
@@ -17,7 +19,7 @@ export const loadTracks = async (phone) =>
 
 /** Does nothing if the phone has no ride with `track`. */
 export async function deleteRideWithTrack(phone, track) {
-  for (const { id, startedAt } of await phone.rides.listRides({ limit: 1000 }))
+  for (const { id, startedAt } of await listStoredRides(phone))
     if (startedAt === track[0].t) await phone.rides.deleteRide(id);
 }
 
