@@ -123,6 +123,19 @@ export function describeOtherAccountRides({
   return `${formatRideSubject(otherAccountRideCount)} from another account, and won’t be backed up to this one.`;
 }
 
+/** Null unless the backup has rides that an export would lack. */
+export function describePartialExport({
+  pendingDownloadCount,
+}: BackupStatus): StatusText | null {
+  if (pendingDownloadCount === 0) return null;
+  return {
+    icon: 'cloud-download-outline',
+    tone: 'warning',
+    title: 'Not all of your rides are here yet',
+    message: `${formatRideSubject(pendingDownloadCount)} still to be restored. An export holds only the rides on this phone, so wait for a full copy.`,
+  };
+}
+
 export function describeSignOut(status: BackupStatus) {
   const unsavedCount = countUnsavedRides(status);
   if (unsavedCount > 0)

@@ -1,5 +1,6 @@
 import { useSelector } from 'react-redux';
 
+import { describePartialExport } from '@/app/account/accountTexts';
 import { ExportResult } from '@/app/transfer/ExportResult';
 import { ProgressCard } from '@/app/transfer/ProgressCard';
 import { Button } from '@/components/ui/Button';
@@ -7,6 +8,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Metric } from '@/components/ui/Metric';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
+import { useGetBackupStatusQuery } from '@/lib/store/accountEndpoints';
 import { useCountRidesQuery } from '@/lib/store/rideEndpoints';
 import { useExportRidesMutation } from '@/lib/store/transferEndpoints';
 import { selectExportProgress } from '@/lib/store/transferSlice';
@@ -15,6 +17,8 @@ import type { StackScreenProps } from '@/types/navigation';
 export function ExportScreen({ navigation }: StackScreenProps<'Export'>) {
   const progress = useSelector(selectExportProgress);
   const { data: rideCount } = useCountRidesQuery();
+  const { data: backupStatus } = useGetBackupStatusQuery();
+  const partialExportText = backupStatus && describePartialExport(backupStatus);
   const [exportRides] = useExportRidesMutation();
   const isRunning = progress?.status === 'running';
   // An export that lacks newer rides, or holds deleted ones, is no longer offered.
@@ -76,6 +80,7 @@ export function ExportScreen({ navigation }: StackScreenProps<'Export'>) {
           message={progress.failureMessage}
         />
       )}
+      {partialExportText && <Notice {...partialExportText} />}
       {renderContent()}
     </Screen>
   );

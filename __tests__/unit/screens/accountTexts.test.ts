@@ -1,6 +1,10 @@
 import * as fc from 'fast-check';
 
-import { describeBackup, describeSignOut } from '@/app/account/accountTexts';
+import {
+  describeBackup,
+  describePartialExport,
+  describeSignOut,
+} from '@/app/account/accountTexts';
 
 const REMAINING_COUNTS = [
   'waitingRideCount',
@@ -30,6 +34,7 @@ test('reports success exactly when the backup is idle with nothing remaining', (
       'syncing',
       'stopped',
       'unreachable',
+      'refused',
       'failed',
       'accountDeleted',
     ),
@@ -51,4 +56,11 @@ test('counts waiting and refused rides as not backed up', () => {
   const status = createStatus({ waitingRideCount: 1, refusedRideCount: 1 });
   expect(describeBackup(status).message).toMatch(/^2 rides are not backed up/);
   expect(describeSignOut(status).message).toMatch(/^2 rides are not backed up/);
+});
+
+test('warns of a partial export only during a restore', () => {
+  expect(describePartialExport(createStatus({}))).toBeNull();
+  expect(
+    describePartialExport(createStatus({ pendingDownloadCount: 2 })).message,
+  ).toMatch(/^2 rides are still to be restored/);
 });
