@@ -54,7 +54,9 @@ export type Services = Adapters & {
 
 /** Does no I/O, so an entry point can call it at module scope. */
 export function createServices(adapters: Adapters): Services {
-  const unobservedDatabase = createDatabase(adapters.openConnection);
+  const { vacuumDatabase, ...unobservedDatabase } = createDatabase(
+    adapters.openConnection,
+  );
   const backup = createBackupService(unobservedDatabase, adapters);
   const database = observeTransactions(
     unobservedDatabase,
@@ -79,7 +81,7 @@ export function createServices(adapters: Adapters): Services {
     health: createHealthService(database, adapters),
     account: createAccountService(
       database,
-      { backup, uploader, sensors, transfer },
+      { backup, uploader, sensors, transfer, vacuumDatabase },
       adapters,
     ),
     log: createTrainingLog(database, adapters),

@@ -25,6 +25,8 @@ export type SignInProviders = Partial<Record<ProviderId, SignInProvider>>;
 export interface Identity {
   uid: string;
   providerId: ProviderId;
+  /** The provider and its id for the rider. Unlike `uid`, it is the same after a deletion and a new sign-in. */
+  subject: string;
   email: string | null;
 }
 

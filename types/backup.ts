@@ -6,6 +6,8 @@ export type BackupState =
   | 'idle'
   /** Offline, or the server is slow or down. Retried with backoff. */
   | 'unreachable'
+  /** The server refused a read. Retried with backoff. */
+  | 'refused'
   /** Any other failure, such as a full disk. Retried with backoff. */
   | 'failed'
   /** Firebase Auth no longer has the bound user on this phone. */
@@ -46,8 +48,9 @@ export interface BackupService {
   /**
    * Stores `uid` as the phone's account, gives it the guest's rides and starts a sync, which it does not await.
    * Call it after sign-in and at each launch: until then, nothing is sent.
+   * It also gets the rides kept from a deleted account that had the same `subject`.
    */
-  bindAccount(uid: string): Promise<void>;
+  bindAccount(uid: string, subject?: string): Promise<void>;
   /** Stops syncing. Kept rides still belong to the account. Otherwise its rides, climbs and profile leave the phone. */
   unbindAccount(options: { shouldKeepRides: boolean }): Promise<void>;
   /** Stops syncing, unbinds, and erases every finished ride, climb and event, and the profile. The server is not told. */

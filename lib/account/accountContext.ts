@@ -12,6 +12,7 @@ export interface AccountDependencies {
   uploader: Uploader;
   sensors: SensorService;
   transfer: TransferService;
+  vacuumDatabase(): Promise<void>;
 }
 
 export interface AccountContext

@@ -56,6 +56,7 @@ async function eraseLocalData(context: AccountContext) {
     guestProof: null,
     isLocalErasePending: false,
   });
+  await context.vacuumDatabase().catch(logFailure);
 }
 
 export async function deleteAllData(context: AccountContext): Promise<void> {
@@ -66,9 +67,11 @@ export async function deleteAllData(context: AccountContext): Promise<void> {
       { cause },
     );
   });
-  const { guestProof } = await context.loadState();
+  const { deletionProofs, guestProof } = await context.loadState();
   await context.saveState({
-    deletionProofs: [proof, guestProof].filter((item) => item !== null),
+    deletionProofs: [...deletionProofs, proof, guestProof].filter(
+      (item) => item !== null,
+    ),
     isLocalErasePending: true,
   });
   context.backup.stopSync();

@@ -1,4 +1,5 @@
-import { isNotNull } from 'drizzle-orm';
+import { isNotNull, notInArray } from 'drizzle-orm';
+import type { User } from 'firebase/auth';
 
 import {
   type AccountContext,
@@ -12,7 +13,7 @@ import { selectEntries } from '@/lib/database/eventQueries';
 import { activeRides, events } from '@/lib/database/schema';
 import { limitRequestTime } from '@/lib/firebase/requests';
 import { hasUploadWork } from '@/lib/live/planUpload';
-import type { ProviderId } from '@/types/account';
+import type { Identity, ProviderId } from '@/types/account';
 
 async function assertNoEventRide({ runTransaction }: AccountContext) {
   const eventRideCount = await runTransaction(async (tx) =>
@@ -33,6 +34,19 @@ async function flushEventChanges(context: AccountContext) {
   if (await hasWork()) throw new SignInError('eventChangesUnsent');
 }
 
+function createIdentity(
+  { uid, email, providerData }: User,
+  providerId: ProviderId,
+): Identity {
+  const profile = providerData.find((item) => item.providerId === providerId);
+  return {
+    uid,
+    providerId,
+    email,
+    subject: `${providerId}/${profile?.uid ?? uid}`,
+  };
+}
+
 /** Stores the outcome of a sign-in, which only Firebase Auth knows if the app was killed during it. */
 export async function completeSignIn({
   client,
@@ -45,7 +59,7 @@ export async function completeSignIn({
   const outcome =
     user && !user.isAnonymous
       ? {
-          identity: { uid: user.uid, providerId, email: user.email },
+          identity: createIdentity(user, providerId),
           isEntrySyncPending: true,
           sessionEndCause: null,
         }
@@ -58,7 +72,8 @@ export async function resumeSession(context: AccountContext): Promise<void> {
   const { backup, loadState } = context;
   const { identity, isEntrySyncPending } = await loadState();
   if (!identity) return;
-  if (backup.getState() === 'stopped') await backup.bindAccount(identity.uid);
+  if (backup.getState() === 'stopped')
+    await backup.bindAccount(identity.uid, identity.subject);
   if (isEntrySyncPending) await syncEntries(context).catch(logFailure);
 }
 
@@ -98,9 +113,19 @@ export async function completeSignOut(context: AccountContext): Promise<void> {
   if (!pendingSignOut) return;
   await backup.unbindAccount(pendingSignOut);
   if (!pendingSignOut.shouldKeepRides) transfer.removeExportedFiles();
-  await runTransaction((tx) => tx.delete(events));
-  await client.signOut();
+  // After a session has ended, the rider can claim a bib as a new guest before answering.
+  const user = await client.getUser();
+  const guestUid = user?.isAnonymous ? user.uid : null;
+  await runTransaction(async (tx) => {
+    const guestEventCodes = (await selectEntries(tx))
+      .filter(({ entry }) => entry.uid === guestUid)
+      .map(({ eventCode }) => eventCode);
+    await tx.delete(events).where(notInArray(events.code, guestEventCodes));
+  });
+  if (!guestUid) await client.signOut();
   await context.saveState(SIGNED_OUT_STATE);
+  if (!pendingSignOut.shouldKeepRides)
+    await context.vacuumDatabase().catch(logFailure);
 }
 
 export async function signOut(

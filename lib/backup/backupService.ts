@@ -38,10 +38,10 @@ export function createBackupService(
     stopSync,
     getState: runner.getState,
 
-    async bindAccount(uid) {
+    async bindAccount(uid, subject) {
       stopSync();
       const ownStopCount = stopCount;
-      await database.runTransaction((tx) => bindAccount(tx, uid));
+      await database.runTransaction((tx) => bindAccount(tx, uid, subject));
       if (stopCount !== ownStopCount) return;
       runner.setActiveUid(uid);
       void syncNow();

@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNotNull, isNull, not, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, ne, not, sql } from 'drizzle-orm';
 
 import {
   hasChange,
@@ -30,12 +30,59 @@ async function resetProfileRecord(tx: Transaction) {
     .values({ id: PROFILE_RECORD_ID, kind: 'profile' });
 }
 
-export async function bindAccount(tx: Transaction, uid: string): Promise<void> {
+/** Queues each of the account's records as new, and drops its unfinished downloads. */
+async function markRecordsUnsent(tx: Transaction, uid: string) {
+  const isOwned = eq(backupRecords.ownerUid, uid);
+  await tx
+    .delete(backupRecords)
+    .where(
+      and(
+        isOwned,
+        isNotNull(backupRecords.downloadState),
+        sql`${backupRecords.id} NOT IN (SELECT id FROM ${rides} UNION SELECT id FROM ${segments})`,
+      ),
+    );
+  await tx
+    .update(backupRecords)
+    .set({ isOnServer: false, downloadState: null })
+    .where(isOwned);
+  await tx.run(
+    sql`INSERT OR REPLACE INTO ${backupChanges} (recordId, field) SELECT id, 'id' FROM ${backupRecords} WHERE ${isOwned}`,
+  );
+}
+
+/** A `subject` gets a new uid only after its account was deleted. What the rider kept moves to the new one. */
+async function replaceDeletedAccount(
+  tx: Transaction,
+  uid: string,
+  subject: string,
+) {
+  const deletedAccount = await tx
+    .delete(backupAccounts)
+    .where(
+      and(eq(backupAccounts.subject, subject), ne(backupAccounts.uid, uid)),
+    )
+    .returning()
+    .get();
+  if (!deletedAccount) return;
+  await markRecordsUnsent(tx, deletedAccount.uid);
+  await tx
+    .update(backupRecords)
+    .set({ ownerUid: uid })
+    .where(eq(backupRecords.ownerUid, deletedAccount.uid));
+}
+
+export async function bindAccount(
+  tx: Transaction,
+  uid: string,
+  subject?: string,
+): Promise<void> {
   if ((await selectBoundAccount(tx))?.uid === uid) return;
   await unbindAccount(tx, { shouldKeepRides: true });
+  if (subject) await replaceDeletedAccount(tx, uid, subject);
   await tx
     .insert(backupAccounts)
-    .values({ uid, isBound: true, cursors: {} })
+    .values({ uid, subject, isBound: true, cursors: {} })
     .onConflictDoUpdate({ target: backupAccounts.uid, set: { isBound: true } });
 
   const profileRecord = await selectRecord(tx, PROFILE_RECORD_ID);
@@ -64,23 +111,7 @@ export async function markAccountDeleted(
   uid: string,
 ): Promise<void> {
   await updateBoundAccount(tx, { isDeleted: true, lastSyncedAt: null });
-  const isOwned = eq(backupRecords.ownerUid, uid);
-  await tx
-    .delete(backupRecords)
-    .where(
-      and(
-        isOwned,
-        isNotNull(backupRecords.downloadState),
-        sql`${backupRecords.id} NOT IN (SELECT id FROM ${rides} UNION SELECT id FROM ${segments})`,
-      ),
-    );
-  await tx
-    .update(backupRecords)
-    .set({ isOnServer: false, downloadState: null })
-    .where(isOwned);
-  await tx.run(
-    sql`INSERT OR REPLACE INTO ${backupChanges} (recordId, field) SELECT id, 'id' FROM ${backupRecords} WHERE ${isOwned}`,
-  );
+  await markRecordsUnsent(tx, uid);
 }
 
 export async function unbindAccount(
@@ -90,10 +121,13 @@ export async function unbindAccount(
   const account = await selectBoundAccount(tx);
   if (!account) return;
   const { uid, isDeleted } = account;
-  if (shouldKeepRides && !isDeleted)
-    return updateBoundAccount(tx, { isBound: false });
+  if (shouldKeepRides)
+    return updateBoundAccount(tx, {
+      isBound: false,
+      ...(isDeleted && { isDeleted: false, head: null, cursors: {} }),
+    });
 
-  if (!shouldKeepRides) await eraseAccountData(tx, uid);
+  await eraseAccountData(tx, uid);
   await tx.delete(backupAccounts).where(eq(backupAccounts.uid, uid));
 }
 

@@ -5,6 +5,7 @@ import { downloadNext, pullChanges } from '@/lib/backup/pull';
 import { pushNext } from '@/lib/backup/push';
 import { clearFailures, updateBoundAccount } from '@/lib/backup/records';
 import { selectStatus } from '@/lib/backup/selectStatus';
+import { RefusalError } from '@/lib/backup/sendRequest';
 import type { SyncContext } from '@/lib/backup/syncContext';
 import { SyncError } from '@/lib/backup/SyncError';
 import type { Database } from '@/lib/database/database';
@@ -25,6 +26,12 @@ async function exchangeChanges(context: SyncContext) {
     while ((await pushNext(context)) || (await downloadNext(context)))
       hasTransferred = true;
   } while (hasTransferred);
+}
+
+function classifyFailure(error: unknown): BackupState {
+  if (error instanceof SyncError) return error.state;
+  console.warn('Backup:', error);
+  return error instanceof RefusalError ? 'refused' : 'failed';
 }
 
 /** Runs the syncs of the active account, one at a time. */
@@ -103,8 +110,7 @@ export function createSyncRunner(
     try {
       isComplete = await syncAccount(createContext(activeUid, signal));
     } catch (error) {
-      endState = error instanceof SyncError ? error.state : 'failed';
-      if (endState === 'failed') console.warn('Backup:', error);
+      endState = classifyFailure(error);
     }
     if (signal.aborted) return;
     setState(endState);

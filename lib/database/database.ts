@@ -34,15 +34,13 @@ async function initializeConnection(
  * One connection behind a queue, because a query that runs during another caller's transaction would join it.
  * It opens and migrates on first use. A step that fails is retried on the next use.
  */
-export function createDatabase(
-  openConnection: () => Promise<SqlConnection>,
-): Database {
+export function createDatabase(openConnection: () => Promise<SqlConnection>) {
   const mutex = new Mutex();
   let connection: SqlConnection | undefined;
   let orm: Transaction | undefined;
 
   return {
-    runTransaction: (operation) =>
+    runTransaction: <T>(operation: (tx: Transaction) => Promise<T>) =>
       mutex.runExclusive(async () => {
         connection ??= await openConnection();
         const tx = (orm ??= await initializeConnection(connection));
@@ -53,5 +51,11 @@ export function createDatabase(
           throw error instanceof DrizzleQueryError ? error.cause : error;
         }
       }),
+
+    /** Rewrites the file and empties its write-ahead log, which both keep the bytes of deleted rows. */
+    vacuumDatabase: () =>
+      mutex.runExclusive(() =>
+        connection?.executeScript('VACUUM; PRAGMA wal_checkpoint(TRUNCATE);'),
+      ),
   };
 }

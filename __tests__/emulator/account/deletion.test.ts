@@ -33,6 +33,12 @@ async function createSignedInPhone(providerId = 'google.com') {
   return Object.assign(phone, { uid, ids: [uid, phone.entryId, ...rideIds] });
 }
 
+/** Firebase Auth does this when it cannot refresh the ID token of a deleted or disabled user. */
+async function endAuthSession(phone) {
+  await signOut(phone.backend.getClients().auth);
+  await waitUntil(async () => !(await phone.account.getStatus()).identity);
+}
+
 async function dumpLocalDatabase({ connection }) {
   const tables = await connection.executeQuery(
     "SELECT name FROM sqlite_master WHERE type = 'table'",
@@ -119,6 +125,18 @@ test('erases the phone without a reply, and spares rides recorded before the ret
   expect(await phone.countRides()).toBe(1);
 });
 
+test('keeps an unconfirmed deletion when the guest then deletes all rides', async () => {
+  const phone = await createSignedInPhone();
+  network.failRequests(/deleteAccount/);
+  await phone.account.deleteAllData();
+  await phone.account.deleteAllData();
+  expect((await phone.account.getStatus()).isDeletionPending).toBe(true);
+
+  network.restoreRequests();
+  await phone.account.resumeWork();
+  await expectErased(phone);
+});
+
 test('revokes the Apple token, and only for the same Apple account', async () => {
   const phone = await createSignedInPhone('apple.com');
   const revokeTokens = jest.spyOn(
@@ -166,8 +184,7 @@ test('signs out a second phone, which keeps its rides and writes nothing back', 
 
 test('keeps the rides when Firebase Auth drops the user', async () => {
   const phone = await createSignedInPhone();
-  await signOut(phone.backend.getClients().auth);
-  await waitUntil(async () => !(await phone.account.getStatus()).identity);
+  await endAuthSession(phone);
   expect((await phone.account.getStatus()).sessionEndCause).toBe(
     'unauthenticated',
   );
@@ -175,6 +192,50 @@ test('keeps the rides when Firebase Auth drops the user', async () => {
   await phone.signIn();
   expect((await phone.account.getStatus()).sessionEndCause).toBeNull();
   expect((await phone.backup.getStatus()).backedUpRideCount).toBe(2);
+});
+
+test.each([
+  ['a sync', ({ backup }) => backup.syncNow()],
+  ['Firebase Auth', endAuthSession],
+])(
+  'backs up the rides of a deleted account only for the same provider account (detected by %s)',
+  async (_, detectDeletion) => {
+    const phone = await createAccountPhone();
+    const { testAccountName } = phone;
+    await phone.recordRide();
+    const deletedUid = await phone.signIn();
+    const secondPhone = await createAccountPhone({ testAccountName });
+    await secondPhone.signIn();
+    await secondPhone.account.deleteAllData();
+    await detectDeletion(phone);
+    await phone.account.signOut({ shouldKeepRides: true });
+
+    phone.testAccountName = `other-${testAccountName}`;
+    await phone.signIn();
+    expect(await phone.backup.getStatus()).toMatchObject({
+      backedUpRideCount: 0,
+      otherAccountRideCount: 1,
+    });
+    await phone.account.signOut({ shouldKeepRides: true });
+
+    phone.testAccountName = testAccountName;
+    await phone.signIn();
+    await secondPhone.signIn();
+    expect(await secondPhone.countRides()).toBe(1);
+    expect(await dumpLocalDatabase(phone)).not.toContain(deletedUid);
+  },
+);
+
+test('keeps a bib that is claimed between the end of a session and the sign-out', async () => {
+  const phone = await createSignedInPhone();
+  await endAuthSession(phone);
+  const { event: otherEvent } = await createLiveEvent();
+  await phone.events.lookUpEvent(otherEvent.code);
+  await phone.events.claimBib({ eventCode: otherEvent.code, bib: 5 });
+  const { uid } = phone.getUser();
+
+  await phone.account.signOut({ shouldKeepRides: true });
+  expect([phone.getUser()?.uid, await phone.listBibs()]).toEqual([uid, [5]]);
 });
 
 test('erases a guest entry that is still in conflict', async () => {

@@ -98,6 +98,15 @@ it('reports a failure of the database, and recovers', async () => {
   expect(await phone.sync()).toMatchObject(SYNCED);
 });
 
+it('reports a refused read as a refusal, not as a failure of the phone', async () => {
+  const error = { status: 'PERMISSION_DENIED' };
+  globalThis.fetch.mockResolvedValueOnce(
+    Response.json({ error }, { status: 403 }),
+  );
+  expect(await phone.sync()).toMatchObject({ state: 'refused' });
+  expect(await phone.sync()).toMatchObject(SYNCED);
+});
+
 it('times out a request that is never answered', async () => {
   jest.useFakeTimers();
   phone.onRequest = () => new Promise(() => {});

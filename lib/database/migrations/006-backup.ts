@@ -18,6 +18,7 @@ const IS_TRIM_CHANGED =
 export const CREATE_BACKUP = `
   CREATE TABLE backupAccounts (
     uid TEXT PRIMARY KEY NOT NULL,
+    subject TEXT,
     isBound INTEGER NOT NULL,
     isDeleted INTEGER NOT NULL DEFAULT 0,
     head TEXT,

@@ -13,6 +13,8 @@ const createFlagColumn = () =>
 /** Each account that has data on this phone. At most one is bound. */
 export const backupAccounts = sqliteTable('backupAccounts', {
   uid: text().primaryKey(),
+  /** As in `Identity`. */
+  subject: text(),
   isBound: integer({ mode: 'boolean' }).notNull(),
   isDeleted: createFlagColumn(),
   /** The phone has seen every commit up to this one. Null before the first pull. */
