@@ -3,14 +3,14 @@ import { range, sort, sum } from 'd3-array';
 import type { CleanTrack } from '@/lib/analysis/cleanTrack';
 import { getDistanceM, wrapLongitude } from '@/lib/analysis/geometry';
 import { roundTo } from '@/lib/analysis/numeric';
-import type { Route, RoutePoint } from '@/types/report';
+import type { Route } from '@/types/report';
 import type { LatLon } from '@/types/track';
 
 export const MAX_ROUTE_POINTS = 1000;
 const MIN_MEAN_POINTS_PER_LINE = 5;
 
 /** Twice the triangle's area in square degrees. Nearby triangles rank as they do in square metres. */
-function getTriangleArea(a: RoutePoint, b: RoutePoint, c: RoutePoint): number {
+function getTriangleArea(a: LatLon, b: LatLon, c: LatLon): number {
   return Math.abs(
     wrapLongitude(b.lon - a.lon) * (c.lat - a.lat) -
       wrapLongitude(c.lon - a.lon) * (b.lat - a.lat),
@@ -18,7 +18,11 @@ function getTriangleArea(a: RoutePoint, b: RoutePoint, c: RoutePoint): number {
 }
 
 /** Largest-Triangle-Three-Buckets: keeps both ends, and the sharpest corner of each bucket between them. */
-function simplifyLine(line: RoutePoint[], bucketCount: number): RoutePoint[] {
+function simplifyLine<Point>(
+  line: Point[],
+  bucketCount: number,
+  getPosition: (point: Point) => LatLon,
+): Point[] {
   const lastIndex = line.length - 1;
   if (lastIndex - 1 <= bucketCount) return line;
   const getBucketStart = (bucket: number) =>
@@ -29,10 +33,12 @@ function simplifyLine(line: RoutePoint[], bucketCount: number): RoutePoint[] {
   const points = [line[0]];
   for (let bucket = 0; bucket < bucketCount; bucket++) {
     const endIndex = getBucketStart(bucket + 1);
+    const from = getPosition(points[bucket]);
+    const to = getPosition(line[endIndex]);
     let cornerIndex = 0;
     let maxArea = -1;
     for (let index = getBucketStart(bucket); index < endIndex; index++) {
-      const area = getTriangleArea(points[bucket], line[index], line[endIndex]);
+      const area = getTriangleArea(from, getPosition(line[index]), to);
       if (area <= maxArea) continue;
       maxArea = area;
       cornerIndex = index;
@@ -43,12 +49,16 @@ function simplifyLine(line: RoutePoint[], bucketCount: number): RoutePoint[] {
 }
 
 /** Closes the narrowest breaks, such as those of a unit that pauses at every traffic light. */
-function limitLineCount(route: Route, maxLineCount: number): Route {
+function limitLineCount<Point>(
+  route: Point[][],
+  maxLineCount: number,
+  getPosition: (point: Point) => LatLon,
+): Point[][] {
   if (route.length <= maxLineCount) return route;
   const getBreakWidthM = (index: number) =>
     getDistanceM(
-      route[index - 1][route[index - 1].length - 1],
-      route[index][0],
+      getPosition(route[index - 1].at(-1)!),
+      getPosition(route[index][0]),
     );
   const widestBreaks = sort(
     range(1, route.length),
@@ -61,26 +71,21 @@ function limitLineCount(route: Route, maxLineCount: number): Route {
 }
 
 /** Reduces `route` to at most `maxPointCount` points, in linear time. */
-export function simplifyRoute(route: Route, maxPointCount: number): Route {
+export function simplifyRoute<Point>(
+  route: Point[][],
+  maxPointCount: number,
+  getPosition: (point: Point) => LatLon,
+): Point[][] {
   const lines = limitLineCount(
     route,
     Math.floor(maxPointCount / MIN_MEAN_POINTS_PER_LINE),
+    getPosition,
   );
   const bucketsPerPoint =
     (maxPointCount - 2 * lines.length) / sum(lines, (line) => line.length);
   return lines.map((line) =>
-    simplifyLine(line, Math.floor(bucketsPerPoint * line.length)),
+    simplifyLine(line, Math.floor(bucketsPerPoint * line.length), getPosition),
   );
-}
-
-/** Reports are stored as JSON, where further digits only take space. */
-function roundPoint({ lat, lon, distanceM, gradePct }: RoutePoint): RoutePoint {
-  return {
-    lat: roundTo(lat, 6),
-    lon: roundTo(lon, 6),
-    distanceM: roundTo(distanceM, 1),
-    gradePct: roundTo(gradePct, 1),
-  };
 }
 
 /** The ridden lines, without the drift at stops. A ride that never moved is a single point. */
@@ -92,21 +97,24 @@ export function createRoute({
 }: Pick<CleanTrack, 'segment' | 'distanceM' | 'grade'> & {
   fixes: readonly LatLon[];
 }): Route {
-  const lines: Route = [];
-  fixes.forEach(({ lat, lon }, row) => {
+  const lines: number[][] = [];
+  for (let row = 0; row < fixes.length; row++) {
     if (segment[row] === lines.length) lines.push([]);
-    else if (distanceM[row] === distanceM[row - 1]) return;
-    lines[segment[row]].push({
-      lat,
-      lon,
-      distanceM: distanceM[row],
-      gradePct: 100 * grade[row],
-    });
-  });
+    else if (distanceM[row] === distanceM[row - 1]) continue;
+    lines[segment[row]].push(row);
+  }
   const riddenLines = lines.filter((line) => line.length > 1);
-  const route =
+  const keptLines =
     riddenLines.length > 0
-      ? simplifyRoute(riddenLines, MAX_ROUTE_POINTS)
+      ? simplifyRoute(riddenLines, MAX_ROUTE_POINTS, (row) => fixes[row])
       : lines.slice(-1);
-  return route.map((line) => line.map(roundPoint));
+  // Reports are stored as JSON, where further digits only take space.
+  return keptLines.map((rows) =>
+    rows.map((row) => ({
+      lat: roundTo(fixes[row].lat, 6),
+      lon: roundTo(fixes[row].lon, 6),
+      distanceM: roundTo(distanceM[row], 1),
+      gradePct: roundTo(100 * grade[row], 1),
+    })),
+  );
 }

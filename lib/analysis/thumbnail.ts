@@ -6,7 +6,7 @@ import type { LatLon } from '@/types/track';
 export const MAX_THUMBNAIL_POINTS = 48;
 
 export function createThumbnail(route: Route): LatLon[][] {
-  return simplifyRoute(route, MAX_THUMBNAIL_POINTS).map((line) =>
-    line.map(getLatLon),
+  return simplifyRoute(route, MAX_THUMBNAIL_POINTS, (point) => point).map(
+    (line) => line.map(getLatLon),
   );
 }
