@@ -24,7 +24,15 @@ export const FONT_SIZE = {
   title: 28,
   metric: 30,
   display: 44,
-  hero: 72,
+} as const;
+
+/** Limits on the system's text size. */
+export const MAX_FONT_SCALE = {
+  text: 2,
+  /** Beyond this, a word in a narrow column would break across lines. */
+  column: 1.3,
+  /** For text that is already large, or in a bar that does not scroll. */
+  fixed: 1.25,
 } as const;
 
 /** Each weight of Barlow is its own family, because Android cannot select a weight of a bundled font. */

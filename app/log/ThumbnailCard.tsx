@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Chip, type ChipProps } from '@/components/ui/Chip';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { RADIUS, SPACING } from '@/constants/design';
+import { MAX_FONT_SCALE, RADIUS, SPACING } from '@/constants/design';
 import { METRIC_COLORS, type Metric } from '@/constants/themes';
 import { useTheme } from '@/hooks/useTheme';
 import type { LatLon } from '@/types/track';
@@ -57,7 +57,12 @@ export function ThumbnailCard({
             {figures.map(({ metric, icon, text }) => (
               <View key={metric} style={styles.figure}>
                 <Icon name={icon} color={METRIC_COLORS[metric]} size={16} />
-                <AppText variant="strong">{text}</AppText>
+                <AppText
+                  variant="strong"
+                  maxFontSizeMultiplier={MAX_FONT_SCALE.column}
+                >
+                  {text}
+                </AppText>
               </View>
             ))}
           </View>

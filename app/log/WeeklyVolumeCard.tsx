@@ -8,6 +8,7 @@ import { useMeasuredWidth } from '@/components/charts/useMeasuredWidth';
 import { Button } from '@/components/ui/Button';
 import { TitledCard } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { INERT_PROPS } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/design';
 import { getWeekPageDays } from '@/lib/analysis/log/calendar';
 import { clamp } from '@/lib/analysis/numeric';
@@ -81,6 +82,7 @@ export function WeeklyVolumeCard({
             key={`${width}-${pages.length}`}
             ref={listRef}
             horizontal
+            tabIndex={0}
             pagingEnabled
             showsHorizontalScrollIndicator={false}
             data={pages}
@@ -95,7 +97,7 @@ export function WeeklyVolumeCard({
             windowSize={3}
             onScroll={(event) => trackScroll(event.nativeEvent.contentOffset.x)}
             renderItem={({ item, index }) => (
-              <View aria-hidden={index !== pageIndex}>
+              <View {...(index !== pageIndex && INERT_PROPS)}>
                 <WeekPage
                   days={item}
                   today={overview.today}

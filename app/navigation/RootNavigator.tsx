@@ -1,6 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useIsFocused,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { AccountMonitor } from '@/app/account/AccountMonitor';
@@ -24,6 +30,7 @@ import { SettingsScreen } from '@/app/settings/SettingsScreen';
 import { ExportScreen } from '@/app/transfer/ExportScreen';
 import { ImportScreen } from '@/app/transfer/ImportScreen';
 import { DialogHost } from '@/components/ui/DialogHost';
+import { INERT_PROPS } from '@/components/ui/Touchable';
 import { useTheme } from '@/hooks/useTheme';
 import { selectHasActiveRide } from '@/lib/store/recordingSlice';
 import type { StackParamList, TabParamList } from '@/types/navigation';
@@ -31,10 +38,21 @@ import type { StackParamList, TabParamList } from '@/types/navigation';
 const Stack = createNativeStackNavigator<StackParamList>();
 const Tab = createBottomTabNavigator<TabParamList>();
 
+/** A tab stays mounted behind the selected one. */
+function TabLayout({ children }: { children: ReactNode }) {
+  const isFocused = useIsFocused();
+  return (
+    <View style={StyleSheet.absoluteFill} {...(!isFocused && INERT_PROPS)}>
+      {children}
+    </View>
+  );
+}
+
 function TabNavigator() {
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabLayout>{children}</TabLayout>}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="Ride" component={RideScreen} />

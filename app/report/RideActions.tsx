@@ -94,6 +94,8 @@ export function RideActions({ ride }: { ride: Ride }) {
   );
   return (
     <RowGroup>
+      <SaveToHealthRow rideId={ride.id} />
+      <ExportRideRow ride={ride} />
       <ChoiceRow
         icon="podium"
         label="Bests and ranks"
@@ -106,8 +108,6 @@ export function RideActions({ ride }: { ride: Ride }) {
           }).unwrap()
         }
       />
-      <SaveToHealthRow rideId={ride.id} />
-      <ExportRideRow ride={ride} />
       <Row
         icon="trash-can-outline"
         label="Delete"

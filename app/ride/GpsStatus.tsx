@@ -12,8 +12,7 @@ const QUALITY_NOTICES: Record<FixQuality, NoticeProps> = {
     icon: 'signal-cellular-outline',
     tone: 'textMuted',
     title: 'Looking for GPS…',
-    message:
-      'You can start now. Recording begins as soon as there is a signal.',
+    message: 'No need to wait for it.',
   },
   poor: {
     icon: 'signal-cellular-1',

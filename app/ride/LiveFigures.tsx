@@ -1,68 +1,18 @@
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { LiveFigure, liveFigureStyles } from '@/app/ride/LiveFigure';
 import { SENSOR_TEXTS } from '@/app/sensors/sensorTexts';
 import { useSensorStatuses } from '@/app/sensors/useSensorStatuses';
-import { AppText, type TextVariant } from '@/components/ui/AppText';
+import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { MetricLabel } from '@/components/ui/Metric';
 import { SPACING } from '@/constants/design';
-import { METRIC_COLORS, type Metric } from '@/constants/themes';
 import { useProfile } from '@/hooks/useProfile';
 import { useTheme } from '@/hooks/useTheme';
 import { SENSOR_KINDS } from '@/lib/sensors/sensorProfiles';
 import { formatNumber, getQuantityParts } from '@/lib/text/quantities';
 import { formatStopwatch } from '@/lib/text/time';
 import type { LiveStats } from '@/types/report';
-
-/** Below this width, "10:00:00" does not fit half the screen at the display size. */
-const MIN_DISPLAY_WIDTH = 430;
-/** On a shorter screen the unit follows the number, so that every figure stays in view. */
-const MIN_TALL_HEIGHT = 800;
-
-interface FigureProps {
-  label: string;
-  metric: Metric;
-  value: string;
-  unit?: string;
-  isPrimary?: boolean;
-}
-
-function Figure({ label, metric, value, unit = '', isPrimary }: FigureProps) {
-  const { width, height } = useSafeAreaFrame();
-  const maxDisplayLength = Math.floor((8 * width) / MIN_DISPLAY_WIDTH);
-  const isTall = height >= MIN_TALL_HEIGHT;
-  const unitText = (
-    <AppText
-      variant={isTall ? 'strong' : 'caption'}
-      color="textMuted"
-      style={styles.unit}
-    >{` ${unit}`}</AppText>
-  );
-  const secondaryVariant: TextVariant =
-    isTall && value.length <= maxDisplayLength ? 'display' : 'metric';
-  return (
-    <Card
-      accessible
-      role="group"
-      aria-label={`${label}: ${value} ${unit}`.trim()}
-      style={[styles.figure, isPrimary ? styles.primary : styles.secondary]}
-    >
-      <MetricLabel label={label} color={METRIC_COLORS[metric]} />
-      <AppText
-        variant={isPrimary ? 'hero' : secondaryVariant}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        style={isPrimary && isTall && styles.tallValue}
-      >
-        {value}
-        {!isTall && unitText}
-      </AppText>
-      {isTall && unitText}
-    </Card>
-  );
-}
 
 /** Takes the place of the speed, so that a pause shows at arm's length. */
 function PauseCard({ title }: { title: string }) {
@@ -71,8 +21,7 @@ function PauseCard({ title }: { title: string }) {
     <Card
       aria-hidden
       style={[
-        styles.figure,
-        styles.primary,
+        liveFigureStyles.card,
         {
           backgroundColor: colors.screen,
           borderColor: colors.companion,
@@ -80,7 +29,7 @@ function PauseCard({ title }: { title: string }) {
         },
       ]}
     >
-      <Icon name="pause-circle" color={colors.companion} size={48} />
+      <Icon name="pause-circle" color={colors.companion} size={40} />
       <AppText variant="metric" color="companion">
         {title}
       </AppText>
@@ -95,7 +44,7 @@ function SensorFigures() {
   return (
     <View style={styles.row}>
       {pairedKinds.map((kind) => (
-        <Figure
+        <LiveFigure
           key={kind}
           label={SENSOR_TEXTS[kind].title}
           metric={kind}
@@ -116,36 +65,37 @@ export function LiveFigures({
 }) {
   const { units } = useProfile();
   return (
-    <>
-      {pauseTitle ? (
-        <PauseCard title={pauseTitle} />
-      ) : (
-        <Figure
-          isPrimary
-          label="Speed"
-          metric="speed"
-          {...getQuantityParts('speed', stats.speedMps, units)}
-        />
-      )}
+    <View style={styles.grid}>
+      <View style={[styles.row, styles.speedRow]}>
+        {pauseTitle ? (
+          <PauseCard title={pauseTitle} />
+        ) : (
+          <LiveFigure
+            label="Speed"
+            metric="speed"
+            {...getQuantityParts('speed', stats.speedMps, units)}
+          />
+        )}
+      </View>
       <View style={styles.row}>
-        <Figure
+        <LiveFigure
           label="Distance"
           metric="distance"
           {...getQuantityParts('distance', stats.distanceM, units)}
         />
-        <Figure
+        <LiveFigure
           label="Moving time"
           metric="time"
           value={formatStopwatch(stats.movingTimeS)}
         />
       </View>
       <View style={styles.row}>
-        <Figure
+        <LiveFigure
           label="Average"
           metric="speed"
           {...getQuantityParts('speed', stats.avgSpeedMps, units)}
         />
-        <Figure
+        <LiveFigure
           label="Grade"
           metric="elevation"
           value={formatNumber(stats.gradePct, 1)}
@@ -153,21 +103,13 @@ export function LiveFigures({
         />
       </View>
       <SensorFigures />
-    </>
+    </View>
   );
 }
 
+/** The rows share the free height. At these minimums they fit a 640-point screen under two banners. */
 const styles = StyleSheet.create({
-  row: { flexGrow: 1, flexDirection: 'row', gap: SPACING.md },
-  figure: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 0,
-    paddingHorizontal: SPACING.xs,
-    paddingVertical: SPACING.sm,
-  },
-  primary: { flexGrow: 2 },
-  secondary: { flex: 1 },
-  unit: { letterSpacing: 0 },
-  tallValue: { fontSize: 104 },
+  grid: { flexGrow: 1, gap: SPACING.sm },
+  row: { height: 56, flexGrow: 1, flexDirection: 'row', gap: SPACING.sm },
+  speedRow: { height: 98, flexGrow: 2 },
 });

@@ -36,7 +36,7 @@ export function LiveNotices({ hasWriteFailure, hasSignal }: LiveNoticesProps) {
         icon="signal-cellular-outline"
         tone="warning"
         title="Waiting for a GPS signal"
-        message="Your figures catch up when it’s back."
+        message="Your figures will catch up."
       />
     );
   if (problem)

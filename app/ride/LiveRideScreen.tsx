@@ -13,11 +13,12 @@ import { LiveNotices } from '@/app/ride/LiveNotices';
 import { StaleRidePrompt } from '@/app/ride/StaleRidePrompt';
 import { useEndRide } from '@/app/ride/useEndRide';
 import { ActionDialog } from '@/components/ui/ActionDialog';
-import { AppText } from '@/components/ui/AppText';
+import { AppText, MaxFontScaleContext } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Touchable } from '@/components/ui/Touchable';
+import { MAX_FONT_SCALE, SPACING } from '@/constants/design';
 import { useAction } from '@/hooks/useAction';
 import { useClockTime } from '@/hooks/useClockTime';
 import { useDialog } from '@/hooks/useDialog';
@@ -128,25 +129,30 @@ function RideInProgress({ ride }: { ride: ActiveRide }) {
         </>
       }
     >
-      {ride.eventEntryId && (
-        <EventBanner entryId={ride.eventEntryId} rideId={ride.id} />
-      )}
-      <LiveNotices
-        hasWriteFailure={ride.hasWriteFailure}
-        hasSignal={state !== 'noSignal'}
-      />
-      <LiveGhostGap
-        ride={ride}
-        hasSignal={state !== 'noSignal' && state !== 'notSaving'}
-      />
-      <LiveFigures
-        stats={stats}
-        pauseTitle={isPaused || state === 'autoPaused' ? title : null}
-      />
+      <View style={styles.cards}>
+        <LiveNotices
+          hasWriteFailure={ride.hasWriteFailure}
+          hasSignal={state !== 'noSignal'}
+        />
+        <MaxFontScaleContext value={MAX_FONT_SCALE.fixed}>
+          {ride.eventEntryId && (
+            <EventBanner entryId={ride.eventEntryId} rideId={ride.id} />
+          )}
+          <LiveGhostGap
+            ride={ride}
+            hasSignal={state !== 'noSignal' && state !== 'notSaving'}
+          />
+          <LiveFigures
+            stats={stats}
+            pauseTitle={isPaused || state === 'autoPaused' ? title : null}
+          />
+        </MaxFontScaleContext>
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  cards: { flexGrow: 1, gap: SPACING.sm },
   elapsed: { alignItems: 'flex-end' },
 });

@@ -9,10 +9,11 @@ import { BRAND } from '@/constants/themes';
 import { useTheme } from '@/hooks/useTheme';
 
 const DIAMETER = 164;
+/** They shrink on a short screen, which keeps the ghost's row above the tab bar. */
 const RINGS = [
-  { diameter: 196, opacity: 0.16 },
-  { diameter: 232, opacity: 0.08 },
-];
+  { height: '92%', maxHeight: 196, opacity: 0.16 },
+  { height: '100%', maxHeight: 232, opacity: 0.08 },
+] as const;
 
 export function StartButton({
   isBusy,
@@ -24,11 +25,8 @@ export function StartButton({
   const { colors } = useTheme();
   return (
     <View style={styles.area}>
-      {RINGS.map(({ diameter, opacity }) => (
-        <View
-          key={diameter}
-          style={[styles.ring, { width: diameter, height: diameter, opacity }]}
-        />
+      {RINGS.map((ring) => (
+        <View key={ring.height} style={[styles.ring, ring]} />
       ))}
       <Touchable
         aria-label="Start ride"
@@ -61,12 +59,13 @@ export function StartButton({
 const styles = StyleSheet.create({
   area: {
     flexGrow: 1,
-    minHeight: 236,
+    minHeight: 196,
     alignItems: 'center',
     justifyContent: 'center',
   },
   ring: {
     position: 'absolute',
+    aspectRatio: 1,
     borderRadius: RADIUS.full,
     backgroundColor: BRAND.companion,
   },

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { describeSensorStatus, SENSOR_TEXTS } from '@/app/sensors/sensorTexts';
 import { useSensorStatuses } from '@/app/sensors/useSensorStatuses';
-import { AppText } from '@/components/ui/AppText';
+import { AppText, MaxFontScaleContext } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { RADIUS, SPACING } from '@/constants/design';
+import { MAX_FONT_SCALE, RADIUS, SPACING } from '@/constants/design';
 import { METRIC_COLORS } from '@/constants/themes';
 import { useTheme } from '@/hooks/useTheme';
 import { SENSOR_KINDS } from '@/lib/sensors/sensorProfiles';
@@ -16,50 +16,54 @@ export function SensorChips() {
   const { colors } = useTheme();
   const statuses = useSensorStatuses();
   return (
-    <View style={styles.row}>
-      {SENSOR_KINDS.map((kind) => {
-        const { title, icon } = SENSOR_TEXTS[kind];
-        const statusText = statuses
-          ? describeSensorStatus(kind, statuses[kind])
-          : '…';
-        const isConnected = statuses?.[kind]?.isConnected;
-        return (
-          <Touchable
-            key={kind}
-            aria-label={`${title}: ${statusText}`}
-            onPress={() => navigation.navigate('Sensor', { kind })}
-            style={[
-              styles.chip,
-              {
-                backgroundColor: isConnected
-                  ? colors.card
-                  : colors.screenRaised,
-              },
-            ]}
-          >
-            <Icon
-              name={icon}
-              color={isConnected ? METRIC_COLORS[kind] : colors.onScreenMuted}
-              size={24}
-            />
-            <View style={styles.text}>
-              <AppText
-                variant="label"
-                color={isConnected ? 'textMuted' : 'onScreenMuted'}
-              >
-                {title}
-              </AppText>
+    <MaxFontScaleContext value={MAX_FONT_SCALE.fixed}>
+      <View style={styles.row}>
+        {SENSOR_KINDS.map((kind) => {
+          const { title, icon } = SENSOR_TEXTS[kind];
+          const statusText = statuses
+            ? describeSensorStatus(kind, statuses[kind])
+            : '…';
+          const isConnected = statuses?.[kind]?.isConnected;
+          return (
+            <Touchable
+              key={kind}
+              aria-label={`${title}: ${statusText}`}
+              onPress={() => navigation.navigate('Sensor', { kind })}
+              style={[
+                styles.chip,
+                {
+                  backgroundColor: isConnected
+                    ? colors.card
+                    : colors.screenRaised,
+                },
+              ]}
+            >
+              <View style={styles.titleRow}>
+                <Icon
+                  name={icon}
+                  color={
+                    isConnected ? METRIC_COLORS[kind] : colors.onScreenMuted
+                  }
+                  size={16}
+                />
+                <AppText
+                  variant="label"
+                  color={isConnected ? 'textMuted' : 'onScreenMuted'}
+                >
+                  {title}
+                </AppText>
+              </View>
               <AppText
                 variant="small"
                 color={isConnected ? 'text' : 'onScreen'}
               >
                 {statusText}
               </AppText>
-            </View>
-          </Touchable>
-        );
-      })}
-    </View>
+            </Touchable>
+          );
+        })}
+      </View>
+    </MaxFontScaleContext>
   );
 }
 
@@ -67,12 +71,9 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.md },
   chip: {
     flex: 1,
-    flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: 10,
-    paddingVertical: SPACING.sm,
+    padding: SPACING.sm,
     borderRadius: RADIUS.control,
   },
-  text: { flex: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

@@ -1,11 +1,10 @@
 import { AccountGroup } from '@/app/account/AccountGroup';
 import { DeleteGroup } from '@/app/account/DeleteGroup';
-import { HealthGroup } from '@/app/health/HealthGroup';
 import { SensorsGroup } from '@/app/sensors/SensorsGroup';
 import { AboutGroup } from '@/app/settings/AboutGroup';
 import { APPEARANCE_OPTIONS, UNITS_OPTIONS } from '@/app/settings/options';
 import { RiderSetupGroup } from '@/app/settings/RiderSetupGroup';
-import { FilesGroup } from '@/app/transfer/FilesGroup';
+import { RidesGroup } from '@/app/settings/RidesGroup';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
@@ -25,8 +24,6 @@ export function SettingsScreen() {
     <Screen title="Settings">
       <AccountGroup />
       <RiderSetupGroup />
-      <SensorsGroup />
-      <HealthGroup />
       <RowGroup title="Display">
         <ChoiceRow
           icon="ruler"
@@ -43,7 +40,8 @@ export function SettingsScreen() {
           onSelect={(nextAppearance) => setAppearance(nextAppearance).unwrap()}
         />
       </RowGroup>
-      <FilesGroup />
+      <SensorsGroup />
+      <RidesGroup />
       <DeleteGroup />
       <AboutGroup />
     </Screen>

@@ -1,6 +1,7 @@
+import { createContext, use } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { FONT_FAMILY, FONT_SIZE } from '@/constants/design';
+import { FONT_FAMILY, FONT_SIZE, MAX_FONT_SCALE } from '@/constants/design';
 import type { ThemeColors } from '@/constants/themes';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -11,6 +12,9 @@ interface AppTextProps extends TextProps {
   color?: keyof ThemeColors;
 }
 
+/** Limits the scale of all text in a subtree. */
+export const MaxFontScaleContext = createContext<number>(MAX_FONT_SCALE.text);
+
 export function AppText({
   variant = 'body',
   color = 'text',
@@ -18,11 +22,12 @@ export function AppText({
   ...textProps
 }: AppTextProps) {
   const { colors } = useTheme();
+  const maxScale = use(MaxFontScaleContext);
   // Text that is already large grows less, as it does in the platforms' own type scales.
   const isLarge = variants[variant].fontSize > FONT_SIZE.heading;
   return (
     <Text
-      maxFontSizeMultiplier={isLarge ? 1.25 : 2}
+      maxFontSizeMultiplier={isLarge ? MAX_FONT_SCALE.fixed : maxScale}
       {...textProps}
       style={[styles.text, variants[variant], { color: colors[color] }, style]}
     />
@@ -30,15 +35,11 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
-  text: { fontVariant: ['tabular-nums'] },
+  // Without both limits a browser does not break a long word, as a phone does.
+  text: { fontVariant: ['tabular-nums'], minWidth: 0, maxWidth: '100%' },
 });
 
 const variants = StyleSheet.create({
-  hero: {
-    fontFamily: FONT_FAMILY.heavy,
-    fontSize: FONT_SIZE.hero,
-    letterSpacing: -2,
-  },
   display: {
     fontFamily: FONT_FAMILY.heavy,
     fontSize: FONT_SIZE.display,

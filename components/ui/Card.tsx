@@ -37,10 +37,12 @@ export function TitledCard({
   return (
     <Card role="region" aria-label={title}>
       <View style={styles.header}>
-        <IconBadge name={icon} color={color ?? colors.accent} />
-        <AppText variant="heading" role="heading" style={styles.title}>
-          {title}
-        </AppText>
+        <View style={styles.titleRow}>
+          <IconBadge name={icon} color={color ?? colors.accent} />
+          <AppText variant="heading" role="heading" style={styles.title}>
+            {title}
+          </AppText>
+        </View>
         {accessory}
       </View>
       {children}
@@ -61,5 +63,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 10,
   },
-  title: { flexGrow: 1, flexShrink: 1 },
+  titleRow: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+  },
+  title: { flexShrink: 1 },
 });

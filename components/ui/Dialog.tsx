@@ -1,6 +1,5 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import {
-  BackHandler,
   KeyboardAvoidingView,
   Platform,
   ScrollView,
@@ -15,6 +14,8 @@ import type { Tone } from '@/components/ui/Chip';
 import { IconBadge, type IconName } from '@/components/ui/Icon';
 import { SPACING } from '@/constants/design';
 import { useDialog } from '@/hooks/useDialog';
+import { useDialogFocus } from '@/hooks/useDialogFocus';
+import { useDismissKey } from '@/hooks/useDismissKey';
 import { useTheme } from '@/hooks/useTheme';
 
 export interface DialogProps {
@@ -32,21 +33,11 @@ export function Dialog({
   message,
   children,
 }: DialogProps & { children: ReactNode }) {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const { closeDialog } = useDialog();
   const { top, bottom } = useSafeAreaInsets();
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        closeDialog();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [closeDialog]);
+  const titleRef = useDialogFocus();
+  useDismissKey(closeDialog);
 
   return (
     <KeyboardAvoidingView
@@ -63,14 +54,26 @@ export function Dialog({
           aria-modal
           aria-label={title}
           onAccessibilityEscape={closeDialog}
-          style={styles.card}
+          style={[
+            styles.card,
+            // In dark mode the scrim alone does not separate the dialog from the cards behind it.
+            isDark && { boxShadow: `0 0 0 1px ${colors.border}` },
+          ]}
         >
           <View style={[styles.toneBar, { backgroundColor: colors[tone] }]} />
           <View style={styles.introduction}>
             <IconBadge name={icon} color={colors[tone]} size={52} />
-            <AppText variant="heading" role="heading" style={styles.text}>
-              {title}
-            </AppText>
+            <View
+              ref={titleRef}
+              accessible
+              role="heading"
+              tabIndex={Platform.select({ web: -1 })}
+              style={styles.title}
+            >
+              <AppText variant="heading" style={styles.text}>
+                {title}
+              </AppText>
+            </View>
             {message && (
               <AppText color="textMuted" style={styles.text}>
                 {message}
@@ -104,5 +107,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     marginBottom: SPACING.sm,
   },
-  text: { textAlign: 'center', maxWidth: '100%' },
+  title: { maxWidth: '100%', outlineStyle: 'solid', outlineWidth: 0 },
+  text: { textAlign: 'center' },
 });

@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { INERT_PROPS } from '@/components/ui/Touchable';
 import { DialogContext, type DialogControls } from '@/hooks/useDialog';
 
 interface OpenDialog {
@@ -28,7 +29,7 @@ export function DialogHost({ children }: { children: ReactNode }) {
   );
   return (
     <>
-      <View style={styles.screens} aria-hidden={dialog !== null}>
+      <View style={styles.screens} {...(dialog && INERT_PROPS)}>
         <DialogContext value={screenControls}>{children}</DialogContext>
       </View>
       {dialog && (

@@ -1,8 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText, type TextVariant } from '@/components/ui/AppText';
-import { SPACING } from '@/constants/design';
+import {
+  AppText,
+  MaxFontScaleContext,
+  type TextVariant,
+} from '@/components/ui/AppText';
+import { MAX_FONT_SCALE, SPACING } from '@/constants/design';
 
 interface MetricProps {
   label: string;
@@ -20,6 +24,8 @@ const VALUE_VARIANTS: Record<'large' | 'small', TextVariant> = {
 
 /** Two longer values, such as "11:06:40", would touch on a narrow phone. */
 const MAX_FULL_SIZE_LENGTH = 7;
+/** Grows with the text size, so that a narrow phone gets one column. */
+const LARGE_WIDTH = 120;
 
 /** A heavy number over a small label, read as one phrase by a screen reader. */
 export function Metric({
@@ -29,33 +35,37 @@ export function Metric({
   color,
   size = 'large',
 }: MetricProps) {
+  const { fontScale } = useWindowDimensions();
+  const minWidth = LARGE_WIDTH * Math.min(fontScale, MAX_FONT_SCALE.fixed);
   return (
     <View
       accessible
       role="group"
       aria-label={`${label}: ${value} ${unit}`.trim()}
-      style={styles[size]}
+      style={[styles[size], size === 'large' && { minWidth }]}
     >
-      <AppText
-        variant={VALUE_VARIANTS[size]}
-        style={
-          size === 'large' &&
-          value.length > MAX_FULL_SIZE_LENGTH &&
-          styles.longValue
-        }
-      >
-        {value}
-        {unit !== '' && (
-          <AppText
-            variant={size === 'large' ? 'strong' : 'caption'}
-            color="textMuted"
-            style={styles.unit}
-          >
-            {` ${unit}`}
-          </AppText>
-        )}
-      </AppText>
-      <MetricLabel label={label} color={color} />
+      <MaxFontScaleContext value={MAX_FONT_SCALE.column}>
+        <AppText
+          variant={VALUE_VARIANTS[size]}
+          style={
+            size === 'large' &&
+            value.length > MAX_FULL_SIZE_LENGTH &&
+            styles.longValue
+          }
+        >
+          {value}
+          {unit !== '' && (
+            <AppText
+              variant={size === 'large' ? 'strong' : 'caption'}
+              color="textMuted"
+              style={styles.unit}
+            >
+              {` ${unit}`}
+            </AppText>
+          )}
+        </AppText>
+        <MetricLabel label={label} color={color} />
+      </MaxFontScaleContext>
     </View>
   );
 }
@@ -82,7 +92,7 @@ export function MetricGrid({ children }: { children: ReactNode }) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.lg },
   large: { width: '50%' },
-  small: { flexGrow: 1, minWidth: '33%' },
+  small: { flexGrow: 1, minWidth: '33%', paddingRight: SPACING.xs },
   longValue: { fontSize: 25, lineHeight: 36 },
   unit: { letterSpacing: 0 },
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },

@@ -74,9 +74,13 @@ export function Row({
         <AppText variant="strong" color={isDestructive ? 'error' : 'text'}>
           {label}
         </AppText>
-        {value && <AppText color="textMuted">{value}</AppText>}
+        {value && (
+          <AppText color="textMuted" numberOfLines={2}>
+            {value}
+          </AppText>
+        )}
       </View>
-      <Icon name="chevron-right" color={colors.textMuted} />
+      {!isDestructive && <Icon name="chevron-right" color={colors.textMuted} />}
     </Touchable>
   );
 }

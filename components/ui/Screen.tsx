@@ -8,9 +8,9 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from '@/components/ui/AppText';
+import { AppText, MaxFontScaleContext } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { SPACING, TAB_BAR_HEIGHT } from '@/constants/design';
+import { MAX_FONT_SCALE, SPACING, TAB_BAR_HEIGHT } from '@/constants/design';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -69,16 +69,22 @@ export function ScreenFrame({
           color="onScreen"
           role="heading"
           numberOfLines={1}
+          allowFontScaling={false}
+          adjustsFontSizeToFit
           style={styles.title}
         >
           {title}
         </AppText>
-        {trailing}
+        <MaxFontScaleContext value={MAX_FONT_SCALE.fixed}>
+          {trailing}
+        </MaxFontScaleContext>
       </View>
       {children}
       {footer && (
         <View style={[styles.footer, { paddingBottom: bottomInset }]}>
-          {footer}
+          <MaxFontScaleContext value={MAX_FONT_SCALE.fixed}>
+            {footer}
+          </MaxFontScaleContext>
         </View>
       )}
     </KeyboardAvoidingView>
@@ -90,6 +96,7 @@ export function Screen({ children, ...frameProps }: ScreenProps) {
   return (
     <ScreenFrame {...frameProps}>
       <ScrollView
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={
           frameProps.footer ? styles.content : contentStyle

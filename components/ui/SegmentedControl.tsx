@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import type { RadioGroupProps } from '@/components/ui/RadioGroup';
 import { Touchable } from '@/components/ui/Touchable';
-import { RADIUS, SPACING } from '@/constants/design';
+import { MAX_FONT_SCALE, RADIUS, SPACING } from '@/constants/design';
 import { useTheme } from '@/hooks/useTheme';
 import { playHaptic } from '@/lib/haptics';
 
@@ -58,7 +58,7 @@ export function SegmentedControl<Value extends string>({
             <AppText
               variant="strong"
               color={isSelected ? selectedText : text}
-              maxFontSizeMultiplier={1.25}
+              maxFontSizeMultiplier={MAX_FONT_SCALE.fixed}
               style={styles.label}
             >
               {options[value].label}
@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.control,
   },
   label: { textAlign: 'center' },

@@ -1,12 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
-import { SPACING } from '@/constants/design';
+import { AppText, MaxFontScaleContext } from '@/components/ui/AppText';
+import { MAX_FONT_SCALE, SPACING } from '@/constants/design';
 import { useTheme } from '@/hooks/useTheme';
-
-/** Beyond this scale a number would break across lines. */
-const MAX_FONT_SCALE = 1.4;
 
 interface TableProps {
   label: string;
@@ -23,52 +20,50 @@ export function Table({ label, columns, rows }: TableProps) {
       alignItems: columnIndex === 0 ? 'stretch' : 'flex-end',
     }) as const;
   return (
-    <View role="table" aria-label={label}>
-      <View role="row" style={styles.row}>
-        {columns.map(({ title }, columnIndex) => (
-          <View
-            key={title}
-            role="columnheader"
-            style={getCellStyle(columnIndex)}
-          >
-            <AppText
-              variant="label"
-              color="textMuted"
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-            >
-              {title}
-            </AppText>
-          </View>
-        ))}
-      </View>
-      {rows.map((cells, rowIndex) => (
-        <View
-          key={rowIndex}
-          accessible
-          role="row"
-          style={[styles.row, styles.bodyRow, { borderColor: colors.border }]}
-        >
-          {cells.map((cell, columnIndex) => (
+    <MaxFontScaleContext value={MAX_FONT_SCALE.column}>
+      <View role="table" aria-label={label}>
+        <View role="row" style={styles.row}>
+          {columns.map(({ title }, columnIndex) => (
             <View
-              key={columnIndex}
-              role="cell"
+              key={title}
+              role="columnheader"
               style={getCellStyle(columnIndex)}
             >
-              {typeof cell === 'string' ? (
-                <AppText
-                  variant="strong"
-                  maxFontSizeMultiplier={MAX_FONT_SCALE}
-                >
-                  {cell}
-                </AppText>
-              ) : (
-                cell
-              )}
+              <AppText variant="label" color="textMuted">
+                {title}
+              </AppText>
             </View>
           ))}
         </View>
-      ))}
-    </View>
+        {rows.map((cells, rowIndex) => (
+          <View
+            key={rowIndex}
+            accessible
+            role="row"
+            style={[styles.row, styles.bodyRow, { borderColor: colors.border }]}
+          >
+            {cells.map((cell, columnIndex) => (
+              <View
+                key={columnIndex}
+                role="cell"
+                style={getCellStyle(columnIndex)}
+              >
+                {typeof cell === 'string' ? (
+                  <AppText
+                    variant="strong"
+                    style={columnIndex > 0 && styles.number}
+                  >
+                    {cell}
+                  </AppText>
+                ) : (
+                  cell
+                )}
+              </View>
+            ))}
+          </View>
+        ))}
+      </View>
+    </MaxFontScaleContext>
   );
 }
 
@@ -79,5 +74,6 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     paddingVertical: SPACING.sm,
   },
+  number: { textAlign: 'right' },
   bodyRow: { borderTopWidth: 1 },
 });

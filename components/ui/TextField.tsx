@@ -2,7 +2,13 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { ErrorText } from '@/components/ui/ErrorText';
-import { FONT_FAMILY, FONT_SIZE, RADIUS, SPACING } from '@/constants/design';
+import {
+  FONT_FAMILY,
+  FONT_SIZE,
+  MAX_FONT_SCALE,
+  RADIUS,
+  SPACING,
+} from '@/constants/design';
 import { useTheme } from '@/hooks/useTheme';
 
 export interface TextFieldProps extends TextInputProps {
@@ -26,7 +32,7 @@ export function TextField({
         aria-label={label}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         placeholderTextColor={colors.textMuted}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.text}
         {...inputProps}
         style={[
           styles.input,

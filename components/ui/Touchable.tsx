@@ -13,6 +13,9 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
+/** Hides a view's controls from screen readers, and from a browser's Tab key. */
+export const INERT_PROPS = { 'aria-hidden': true, inert: true };
+
 /** The base of every control: a label, a role, a thumb-sized target and pressed feedback. */
 export function Touchable({
   style,

@@ -8,7 +8,8 @@ export function formatGapSize(gapS: number): string {
 
 /** A negative `gapS` is ahead of the ghost. */
 export function describeGap(gapS: number) {
-  if (Math.abs(gapS) < 0.5) return { text: 'Level', color: 'text' } as const;
+  if (Math.abs(gapS) < 0.5)
+    return { text: 'Side by side', color: 'text' } as const;
   const size = formatGapSize(gapS);
   return gapS < 0
     ? ({ text: `−${size} ahead`, color: 'success' } as const)

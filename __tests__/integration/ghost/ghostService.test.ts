@@ -105,7 +105,7 @@ test('listCandidates pages through nearby starts first, each group newest first'
 
 test.each([
   [-12.4, '−12 s ahead'],
-  [-0.4, 'Level'],
+  [-0.4, 'Side by side'],
   [59.6, '+1:00 behind'],
 ])('describeGap(%p) is %p', (gapS, expected) => {
   expect(describeGap(gapS).text).toBe(expected);

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 
+import { AutoSaveRow } from '@/app/health/AutoSaveRow';
 import { formatPercentage } from '@/app/transfer/describeTransfer';
 import { Row, RowGroup } from '@/components/ui/RowGroup';
 import {
@@ -16,12 +17,15 @@ const formatStatus = (progress?: TransferProgress) =>
       ? 'Stopped'
       : undefined;
 
-export function FilesGroup() {
+export function RidesGroup() {
   const navigation = useNavigation();
   const importProgress = useSelector(selectImportProgress);
   const exportProgress = useSelector(selectExportProgress);
   return (
-    <RowGroup title="Ride files">
+    <RowGroup
+      title="Your rides"
+      footnote="With the switch on, each ride that you record becomes a workout, with its route and heart rate. Save any other ride from its report."
+    >
       <Row
         icon="tray-arrow-down"
         label="Import rides"
@@ -34,6 +38,7 @@ export function FilesGroup() {
         value={formatStatus(exportProgress)}
         onPress={() => navigation.navigate('Export')}
       />
+      <AutoSaveRow />
     </RowGroup>
   );
 }

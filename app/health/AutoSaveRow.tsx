@@ -3,8 +3,7 @@ import { StyleSheet, Switch, View } from 'react-native';
 import { useHealthAction } from '@/app/health/useHealthAction';
 import { AppText } from '@/components/ui/AppText';
 import { IconBadge } from '@/components/ui/Icon';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Touchable } from '@/components/ui/Touchable';
+import { INERT_PROPS, Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/design';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
@@ -13,7 +12,7 @@ import { useGetHealthSettingsQuery } from '@/lib/store/healthEndpoints';
 /** Android and react-native-web both default to teal, and each has its own prop. */
 const THUMB_COLORS = { thumbColor: 'white', activeThumbColor: 'white' };
 
-export function HealthGroup() {
+export function AutoSaveRow() {
   const { health, healthStore } = useServices();
   const { colors } = useTheme();
   const isEnabled =
@@ -21,32 +20,27 @@ export function HealthGroup() {
   const { runAction, isBusy } = useHealthAction('The setting wasn’t changed');
   const label = `Save rides to ${healthStore.name}`;
   return (
-    <RowGroup
-      title="Health store"
-      footnote="Saves each new ride that you record as a workout, with its route and heart rate. Save any other ride from its report."
+    <Touchable
+      role="switch"
+      aria-label={label}
+      aria-checked={isEnabled}
+      aria-busy={isBusy}
+      onPress={() => runAction(() => health.setAutoSave(!isEnabled))}
+      style={styles.row}
     >
-      <Touchable
-        role="switch"
-        aria-label={label}
-        aria-checked={isEnabled}
-        aria-busy={isBusy}
-        onPress={() => runAction(() => health.setAutoSave(!isEnabled))}
-        style={styles.row}
-      >
-        <IconBadge name="heart-plus-outline" color={colors.accent} size={38} />
-        <AppText variant="strong" style={styles.label}>
-          {label}
-        </AppText>
-        {/* The whole row is the control. */}
-        <View aria-hidden style={styles.indicator}>
-          <Switch
-            {...THUMB_COLORS}
-            value={isEnabled}
-            trackColor={{ false: colors.textMuted, true: colors.accent }}
-          />
-        </View>
-      </Touchable>
-    </RowGroup>
+      <IconBadge name="heart-plus-outline" color={colors.accent} size={38} />
+      <AppText variant="strong" style={styles.label}>
+        {label}
+      </AppText>
+      {/* The whole row is the control. */}
+      <View {...INERT_PROPS} style={styles.indicator}>
+        <Switch
+          {...THUMB_COLORS}
+          value={isEnabled}
+          trackColor={{ false: colors.textMuted, true: colors.accent }}
+        />
+      </View>
+    </Touchable>
   );
 }
 
