@@ -8,3 +8,5 @@ export const ORGANISER_LOGIN: Login = {
   email: 'organiser@example.com',
   password: 'test-organiser',
 };
+
+export const DEV_EVENT_CODE = 'AB12CD';

@@ -1,4 +1,4 @@
-import { Select, Switch } from '@/dev/panel/controls';
+import { Section, Select, Switch } from '@/dev/panel/controls';
 import { useWorldField } from '@/dev/panel/useWorld';
 import type { Simulator } from '@/dev/simulator/startSimulator';
 
@@ -15,8 +15,7 @@ export function DeviceSection({ simulator }: { simulator: Simulator }) {
   }
 
   return (
-    <fieldset>
-      <legend>Device</legend>
+    <Section title="Phone" hint="Try these during a ride.">
       <Select
         label="Screen width"
         options={[
@@ -43,6 +42,6 @@ export function DeviceSection({ simulator }: { simulator: Simulator }) {
       <button className="button destructive" onClick={confirmErase}>
         Erase app data
       </button>
-    </fieldset>
+    </Section>
   );
 }

@@ -1,15 +1,14 @@
 import { useState } from 'react';
 
 import { browserFileAdapters } from '@/dev/fakes/browserFiles';
-import { Select } from '@/dev/panel/controls';
+import { Section, Select } from '@/dev/panel/controls';
 
 const { mediaStore } = browserFileAdapters;
 
 export function FilesSection() {
   const [failureMode, setFailureMode] = useState(mediaStore.failureMode);
   return (
-    <fieldset>
-      <legend>Files</legend>
+    <Section title="Exported files" hint="Exports arrive as downloads.">
       <Select
         label="Media store"
         options={[
@@ -23,6 +22,6 @@ export function FilesSection() {
           setFailureMode(nextMode);
         }}
       />
-    </fieldset>
+    </Section>
   );
 }

@@ -1,12 +1,14 @@
-import { Select, Switch } from '@/dev/panel/controls';
+import { Section, Select, Switch } from '@/dev/panel/controls';
 import { useWorldField } from '@/dev/panel/useWorld';
 import type { World } from '@/dev/simulator/World';
 
 export function HealthSection({ world }: { world: World }) {
   const { value: workouts } = useWorldField(world, 'healthWorkouts');
   return (
-    <fieldset>
-      <legend>Health store</legend>
+    <Section
+      title="Health store"
+      hint="Workouts that the app saves are listed here."
+    >
       <Select
         label="Health access"
         options={[
@@ -33,6 +35,6 @@ export function HealthSection({ world }: { world: World }) {
           ))}
         </ol>
       )}
-    </fieldset>
+    </Section>
   );
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { addSampleHistory } from '@/dev/history/addSampleHistory';
 import { HISTORY_PLANS, type HistoryPlan } from '@/dev/history/generateHistory';
+import { Section } from '@/dev/panel/controls';
 import { useAction } from '@/hooks/useAction';
 import type { Services } from '@/lib/services';
 import { formatCount } from '@/lib/text/quantities';
@@ -30,8 +31,10 @@ export function HistorySection({ services }: { services: Services }) {
   );
 
   return (
-    <fieldset>
-      <legend>Add sample history</legend>
+    <Section
+      title="Add sample history"
+      hint="Fills the Log with generated rides."
+    >
       <div className="row">
         {renderButton('A season', HISTORY_PLANS.season)}
         {renderButton('5,000 rides', HISTORY_PLANS.lifetime)}
@@ -43,6 +46,6 @@ export function HistorySection({ services }: { services: Services }) {
         </>
       )}
       {failureMessage && <p role="alert">{failureMessage}</p>}
-    </fieldset>
+    </Section>
   );
 }

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 
-import { Select, Switch } from '@/dev/panel/controls';
+import { Section, Select, Switch } from '@/dev/panel/controls';
 import { useWorldField } from '@/dev/panel/useWorld';
 import type { World } from '@/dev/simulator/World';
 
@@ -15,14 +15,13 @@ export function LocationSection({ world }: { world: World }) {
   }, [isSettingsOpen]);
 
   return (
-    <fieldset
+    <Section
+      title={isSettingsOpen ? 'Location · opened by the app' : 'Location'}
+      hint="The phone’s own settings, and its GPS signal."
       ref={sectionRef}
       data-highlighted={isSettingsOpen}
       onBlur={() => world.update({ isSettingsOpen: false })}
     >
-      <legend>
-        {isSettingsOpen ? 'Location · opened by the app' : 'Location'}
-      </legend>
       <Select
         label="Permission"
         options={[
@@ -59,6 +58,6 @@ export function LocationSection({ world }: { world: World }) {
         label="Location services"
         {...useWorldField(world, 'isServiceEnabled')}
       />
-    </fieldset>
+    </Section>
   );
 }

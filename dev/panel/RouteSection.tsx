@@ -1,7 +1,6 @@
 import { useState, useSyncExternalStore, type ChangeEvent } from 'react';
 
-import { Select, Switch } from '@/dev/panel/controls';
-import { RouteProgress } from '@/dev/panel/RouteProgress';
+import { Section, Select, Switch } from '@/dev/panel/controls';
 import { useWorldField } from '@/dev/panel/useWorld';
 import {
   BUILT_IN_ROUTES,
@@ -50,8 +49,11 @@ export function RouteSection({ simulator }: { simulator: Simulator }) {
   }
 
   return (
-    <fieldset aria-busy={isLoading}>
-      <legend>Ride</legend>
+    <Section
+      title="Ride"
+      hint="Press Start on the phone to ride this route."
+      aria-busy={isLoading}
+    >
       <Select<BuiltInRouteId | null>
         label="Route"
         value={customRouteName ? null : routeId}
@@ -79,6 +81,15 @@ export function RouteSection({ simulator }: { simulator: Simulator }) {
           onChange={(factor) => simulator.selectRoute(routeId, factor)}
         />
       )}
+      <Select
+        label="Playback speed"
+        options={PLAYBACK_RATES.filter((rate) => rate <= maxRate).map(
+          (rate) => [rate, `${rate}×`],
+        )}
+        value={Math.min(playbackRate.value, maxRate)}
+        onChange={playbackRate.onChange}
+      />
+      <Switch label="Freeze time" {...useWorldField(world, 'isFrozen')} />
       <label className="button">
         Load a GPX, TCX, FIT or trace file
         <input
@@ -89,16 +100,6 @@ export function RouteSection({ simulator }: { simulator: Simulator }) {
         />
       </label>
       {fileError && <p role="alert">{fileError}</p>}
-      <Select
-        label="Playback speed"
-        options={PLAYBACK_RATES.filter((rate) => rate <= maxRate).map(
-          (rate) => [rate, `${rate}×`],
-        )}
-        value={Math.min(playbackRate.value, maxRate)}
-        onChange={playbackRate.onChange}
-      />
-      <Switch label="Freeze time" {...useWorldField(world, 'isFrozen')} />
-      <RouteProgress simulator={simulator} />
-    </fieldset>
+    </Section>
   );
 }

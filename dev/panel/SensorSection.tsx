@@ -1,11 +1,10 @@
-import { Select, Switch } from '@/dev/panel/controls';
+import { Section, Select, Switch } from '@/dev/panel/controls';
 import { useWorldField } from '@/dev/panel/useWorld';
 import type { World } from '@/dev/simulator/World';
 
 export function SensorSection({ world }: { world: World }) {
   return (
-    <fieldset>
-      <legend>Sensors</legend>
+    <Section title="Sensors" hint="Pair them on the Ride tab.">
       <Select
         label="Bluetooth"
         options={[
@@ -24,6 +23,6 @@ export function SensorSection({ world }: { world: World }) {
         label="Cadence sensor in range"
         {...useWorldField(world, 'isCadenceInRange')}
       />
-    </fieldset>
+    </Section>
   );
 }

@@ -1,12 +1,14 @@
-import { Select } from '@/dev/panel/controls';
+import { Section, Select } from '@/dev/panel/controls';
 import { useWorldField } from '@/dev/panel/useWorld';
 import type { World } from '@/dev/simulator/World';
 
 export function SignInSection({ world }: { world: World }) {
   const { value, onChange } = useWorldField(world, 'testAccountName');
   return (
-    <fieldset>
-      <legend>Apple and Google</legend>
+    <Section
+      title="Apple and Google"
+      hint="Sign in from Settings. The same account in another browser is a second phone."
+    >
       <label className="row">
         Test account
         <input
@@ -25,6 +27,6 @@ export function SignInSection({ world }: { world: World }) {
         ]}
         {...useWorldField(world, 'signInOutcome')}
       />
-    </fieldset>
+    </Section>
   );
 }

@@ -7,12 +7,14 @@ import { useColorScheme } from 'react-native';
 import { App } from '@/app/App';
 import { THEMES } from '@/constants/themes';
 import { DeviceSection } from '@/dev/panel/DeviceSection';
+import { EventSection } from '@/dev/panel/EventSection';
 import { FilesSection } from '@/dev/panel/FilesSection';
 import { HealthSection } from '@/dev/panel/HealthSection';
 import { HistorySection } from '@/dev/panel/HistorySection';
 import { LocationSection } from '@/dev/panel/LocationSection';
 import { NotificationSection } from '@/dev/panel/NotificationSection';
 import { PhoneFrame } from '@/dev/panel/PhoneFrame';
+import { RouteProgress } from '@/dev/panel/RouteProgress';
 import { RouteSection } from '@/dev/panel/RouteSection';
 import { SensorSection } from '@/dev/panel/SensorSection';
 import { SignInSection } from '@/dev/panel/SignInSection';
@@ -56,22 +58,35 @@ export function NoticePage({
 }
 
 export function SimulatorPage({ simulator }: { simulator: Simulator }) {
+  const { world, services } = simulator;
   return (
     <Page>
-      <PhoneFrame world={simulator.world}>
-        <App services={simulator.services} />
+      <PhoneFrame world={world}>
+        <App services={services} />
       </PhoneFrame>
       <section className="panel" aria-label="Simulator">
-        <h1>Simulator</h1>
-        <RouteSection simulator={simulator} />
-        <NotificationSection world={simulator.world} />
-        <LocationSection world={simulator.world} />
-        <SensorSection world={simulator.world} />
-        <HealthSection world={simulator.world} />
-        <SignInSection world={simulator.world} />
-        <HistorySection services={simulator.services} />
-        <FilesSection />
-        <DeviceSection simulator={simulator} />
+        <header>
+          <h1>Simulator</h1>
+          <RouteProgress simulator={simulator} />
+        </header>
+        <div className="columns">
+          <div>
+            <RouteSection simulator={simulator} />
+            <NotificationSection world={world} />
+            <HistorySection services={services} />
+            {services.backend && (
+              <EventSection siteUrl={services.backend.siteUrl} />
+            )}
+            <SignInSection world={world} />
+          </div>
+          <div>
+            <DeviceSection simulator={simulator} />
+            <LocationSection world={world} />
+            <SensorSection world={world} />
+            <HealthSection world={world} />
+            <FilesSection />
+          </div>
+        </div>
       </section>
     </Page>
   );

@@ -1,4 +1,19 @@
-import { useId } from 'react';
+import { useId, type ComponentProps } from 'react';
+
+export function Section({
+  title,
+  hint,
+  children,
+  ...fieldsetProps
+}: ComponentProps<'fieldset'> & { title: string; hint: string }) {
+  return (
+    <fieldset {...fieldsetProps}>
+      <legend>{title}</legend>
+      <p className="hint">{hint}</p>
+      {children}
+    </fieldset>
+  );
+}
 
 interface ControlProps<Value> {
   label: string;

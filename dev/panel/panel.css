@@ -3,8 +3,9 @@
   flex: 1;
   align-items: center;
   justify-content: center;
-  gap: 0 40px;
+  gap: 0 clamp(20px, 3vw, 40px);
   min-width: 0;
+  padding: 0 16px;
   background: light-dark(var(--raised), var(--screen));
   color: var(--text);
   font:
@@ -47,12 +48,22 @@
   width: 360px;
   max-width: calc(100% - 24px);
   max-height: 100dvh;
-  padding: 16px 0;
+  padding-bottom: 16px;
   overflow-y: auto;
+  scroll-padding-top: 120px;
+  scrollbar-width: thin;
+}
+
+.panel header {
+  position: sticky;
+  top: 0;
+  z-index: 1;
+  padding: 12px 0 4px;
+  background: light-dark(var(--raised), var(--screen));
 }
 
 .panel h1 {
-  margin: 0;
+  margin: 0 0 8px;
   font:
     28px PanelBold,
     sans-serif;
@@ -60,7 +71,7 @@
 
 .panel fieldset {
   min-width: 0;
-  margin: 12px 0 0;
+  margin: 0 0 12px;
   padding: 14px 16px 10px;
   border: 0;
   border-radius: 20px;
@@ -71,15 +82,28 @@
   float: left;
   width: 100%;
   padding: 0 0 2px;
-  color: var(--textMuted);
   font:
-    12px PanelBold,
+    18px PanelBold,
     sans-serif;
-  letter-spacing: 0.08em;
-  text-transform: uppercase;
+}
+
+.panel .hint {
+  clear: both;
+  margin: 0 0 6px;
+  color: var(--textMuted);
+  font-size: 14px;
+}
+
+.panel .credential {
+  margin: 8px 0;
+}
+
+.panel code {
+  user-select: all;
 }
 
 .panel .row,
+.panel .credential,
 .panel .progress-caption {
   display: flex;
   clear: both;
@@ -164,11 +188,22 @@
   cursor: not-allowed;
 }
 
-@media (max-width: 860px) {
+@media (min-width: 1200px) {
+  .panel:has(.columns) {
+    width: 720px;
+  }
+  .panel .columns {
+    display: grid;
+    grid-template-columns: 1fr 1fr;
+    gap: 12px;
+  }
+}
+
+@media (max-width: 740px) {
   .page {
     flex-direction: column;
     justify-content: start;
-    padding-top: 14px;
+    padding: 14px 0 0;
     overflow-y: auto;
   }
   .panel {

@@ -112,3 +112,20 @@
     box-shadow: none;
   }
 }
+
+/* Barlow has no Greek or Cyrillic. A phone falls back to its sans-serif font, but a browser to a serif. */
+@font-face {
+  font-family: Barlow_500Medium;
+  src: local('Arial'), local('Liberation Sans');
+  unicode-range: U+0370-052F;
+}
+@font-face {
+  font-family: Barlow_600SemiBold;
+  src: local('Arial'), local('Liberation Sans');
+  unicode-range: U+0370-052F;
+}
+@font-face {
+  font-family: Barlow_700Bold;
+  src: local('Arial Bold'), local('Liberation Sans Bold');
+  unicode-range: U+0370-052F;
+}

@@ -1,6 +1,6 @@
 import { createOrganiser } from '@/dev/firebase/accounts';
 import { createEventInput } from '@/dev/firebase/sampleEvent';
-import { ORGANISER_LOGIN } from '@/dev/firebase/testLogin';
+import { DEV_EVENT_CODE, ORGANISER_LOGIN } from '@/dev/firebase/testLogin';
 import { SIMULATED_RIDER } from '@/dev/simulator/startSimulatedRider';
 import type { CallError } from '@/lib/contracts/failures';
 import {
@@ -10,8 +10,6 @@ import {
   type Roster,
 } from '@/lib/contracts/organiserCalls';
 import { callFunction } from '@/lib/firebase/callFunction';
-
-export const DEV_EVENT_CODE = 'AB12CD';
 
 /** Creates the test login and its event. Emulators that are reused may hold both already. */
 export async function seedDevData(): Promise<Roster['teamCodes']> {

@@ -14,11 +14,11 @@ import {
   findEmulatorProblems,
   startEmulators,
 } from '@/dev/firebase/startEmulators';
-import { ORGANISER_LOGIN } from '@/dev/firebase/testLogin';
+import { DEV_EVENT_CODE, ORGANISER_LOGIN } from '@/dev/firebase/testLogin';
 import { EXPO_CLI_PATH, OFFLINE_EXPO_ENV } from '@/dev/scripts/expoCli';
 import { isPortInUse } from '@/dev/scripts/isPortInUse';
 import { openBrowser } from '@/dev/scripts/openBrowser';
-import { DEV_EVENT_CODE, seedDevData } from '@/dev/scripts/seedDevData';
+import { seedDevData } from '@/dev/scripts/seedDevData';
 import { serveSiteSource } from '@/dev/scripts/serveSite';
 import {
   SIMULATED_RIDER,
