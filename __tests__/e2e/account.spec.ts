@@ -23,9 +23,8 @@ import {
 import { SimulatorPanel } from './simulatorPanel';
 
 const test = base.extend({
-  secondPhone: async ({ browser, browserErrors }, provide) => {
+  secondPhone: async ({ browser }, provide) => {
     const context = await browser.newContext();
-    browserErrors.watchContext(context);
     const page = await context.newPage();
     await page.goto('/');
     await provide(page.getByRole('region', { name: 'Phone', exact: true }));

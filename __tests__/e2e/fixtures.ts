@@ -23,16 +23,22 @@ export const test = base.extend<{
   event: CyclingEvent;
   supporter: Page;
 }>({
-  browserErrors: async ({}, provide) => {
-    const errors = new BrowserErrors();
-    await provide(errors);
-    expect(
-      errors.getUnexpectedErrors(),
-      'console errors and uncaught exceptions',
-    ).toEqual([]);
-  },
-  page: async ({ page, browserErrors }, provide) => {
-    browserErrors.watchContext(page.context());
+  /** Runs for every test, and covers each context that the test opens. */
+  browserErrors: [
+    async ({ browser }, provide) => {
+      const errors = new BrowserErrors();
+      const watchContext = (context) => errors.watchContext(context);
+      browser.on('context', watchContext);
+      await provide(errors);
+      browser.off('context', watchContext);
+      expect(
+        errors.getUnexpectedErrors(),
+        'console errors and uncaught exceptions',
+      ).toEqual([]);
+    },
+    { auto: true },
+  ],
+  page: async ({ page }, provide) => {
     await page.goto('/');
     await provide(page);
   },
@@ -45,12 +51,11 @@ export const test = base.extend<{
   event: async ({ organiser, timezoneId }, provide) =>
     provide(await seedEvent(organiser, { timeZone: timezoneId })),
   /** A blank, phone-sized page in a context of its own. Relative URLs lead to the web pages. */
-  supporter: async ({ browser, browserErrors, siteUrl }, provide) => {
+  supporter: async ({ browser, siteUrl }, provide) => {
     const context = await browser.newContext({
       baseURL: siteUrl,
       viewport: { width: 390, height: 844 },
     });
-    browserErrors.watchContext(context);
     await provide(await context.newPage());
     await context.close();
   },
