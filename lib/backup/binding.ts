@@ -1,4 +1,14 @@
-import { and, eq, inArray, isNotNull, isNull, ne, not, sql } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  inArray,
+  isNotNull,
+  isNull,
+  ne,
+  not,
+  or,
+  sql,
+} from 'drizzle-orm';
 
 import {
   hasChange,
@@ -131,14 +141,17 @@ export async function unbindAccount(
   await tx.delete(backupAccounts).where(eq(backupAccounts.uid, uid));
 }
 
+/** The unsent deletions of a signed-out account stay queued, since its backup remains. */
 export async function eraseLocalData(tx: Transaction): Promise<void> {
+  const account = await selectBoundAccount(tx);
+  const isOwned = account && eq(backupRecords.ownerUid, account.uid);
+  await tx.delete(backupRecords).where(or(isOwned, not(hasChange(isDeletion))));
   const tables = [
     rides,
     segments,
     deletedRides,
     events,
     profiles,
-    backupRecords,
     backupAccounts,
   ];
   for (const table of tables) await tx.delete(table);

@@ -148,6 +148,16 @@ it('erases the rows of every table that a new phone has empty', async () => {
   );
 });
 
+it("sends a signed-out account's deletion after the guest has erased the phone", async () => {
+  const { uid, rideId, first: phone } = await createPhonePair();
+  await phone.backup.unbindAccount({ shouldKeepRides: true });
+  await phone.rides.deleteRide(rideId);
+  await phone.backup.eraseLocalData();
+
+  expect(await phone.signIn(uid)).toMatchObject(SYNCED);
+  expect(await phone.listRideIds()).toEqual([]);
+});
+
 it('stores no reply that arrives after the phone was erased', async () => {
   const { first, second } = await createPhonePair();
   await first.addRide(1);
