@@ -21,6 +21,17 @@ const PEER_IMPORTS = {
   message: 'This library is AGPL, so only bench/ may import it.',
 };
 
+/** Node and Chromium have these, so no test fails where a phone would throw. */
+const HERMES_UNSUPPORTED_SELECTORS = [
+  'MemberExpression[property.name=/^(toSorted|fromAsync|formatRange|throwIfAborted)$/]',
+  'MemberExpression[object.name=/^(crypto|Buffer|Iterator)$/]',
+  'MemberExpression[object.name=Intl][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+  // Iterator helpers.
+  'MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!=Object][property.name=/^(map|flatMap|filter|find|some|every|reduce|forEach|take|drop|toArray)$/]',
+  // Expo's decoder reads only UTF-8.
+  'NewExpression[callee.name=TextDecoder] > Literal[value!="utf-8"]',
+];
+
 const restrictImports = (...patterns) => ({
   'no-restricted-imports': ['error', { patterns: [PEER_IMPORTS, ...patterns] }],
 });
@@ -42,6 +53,18 @@ module.exports = defineConfig([
   {
     files: ['lib/{analysis,formats,contracts,drawing,text}/**', 'constants/**'],
     rules: restrictImports(DEV_IMPORTS, NATIVE_IMPORTS, IMPURE_IMPORTS),
+  },
+  {
+    files: ['index.ts', '{app,components,constants,hooks,lib}/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...HERMES_UNSUPPORTED_SELECTORS.map((selector) => ({
+          selector,
+          message: "React Native's runtime does not support this API.",
+        })),
+      ],
+    },
   },
   { files: ['index.ts', 'lib/native/**'], rules: restrictImports(DEV_IMPORTS) },
   {
