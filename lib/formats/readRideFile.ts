@@ -13,11 +13,13 @@ import {
 } from '@/lib/formats/trackFile';
 import type { PortableRide } from '@/types/files';
 
+const MAX_SPORT_LENGTH = 40;
+
 function assertNotOtherSport(sport: string | null): void {
   if (!sport || classifySport(sport) !== 'other') return;
   throw new RideFileError(
     'otherSport',
-    `The file's sport is ${sport.toLowerCase().replaceAll('_', ' ')}, not cycling.`,
+    `The file's sport is ${sport.slice(0, MAX_SPORT_LENGTH).toLowerCase().replaceAll('_', ' ')}, not cycling.`,
   );
 }
 

@@ -28,6 +28,8 @@ export interface TrackFile {
 }
 
 const MIN_PAUSE_MS = 10_000;
+/** Up to this, `roundFix` makes a coordinate 0. */
+const MAX_ZERO_DEG = 5e-8;
 
 export const createFilePoint = (): FilePoint => ({
   t: null,
@@ -44,7 +46,8 @@ export const createFilePoint = (): FilePoint => ({
 
 /** Devices without a satellite fix write 0, 0 or a value out of range. */
 export const hasPosition = ({ lat, lon }: FilePoint) =>
-  isValidPosition(lat, lon) && (lat !== 0 || lon !== 0);
+  isValidPosition(lat, lon) &&
+  (Math.abs(lat) > MAX_ZERO_DEG || Math.abs(lon) > MAX_ZERO_DEG);
 
 /**
  * Appends the first point of a segment. Files also start a segment at each lap, so the break is a

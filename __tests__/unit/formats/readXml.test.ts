@@ -158,6 +158,18 @@ describe('GPX', () => {
     );
   });
 
+  test('leaves out a position that rounds to 0, 0', () => {
+    const edited = xml.replace('lat="45" lon="-5.5"', 'lat="0" lon="1e-9"');
+    expect(readXml(edited).fixes).toEqual(fixes.slice(1));
+  });
+
+  test('shortens a long sport in its error', () => {
+    const sport = 'run '.repeat(1000);
+    expect(() => readXml(formatGpx({ sport, segments: [fixes] }))).toThrow(
+      /^.{1,100}$/,
+    );
+  });
+
   test('ignores a route beside the track', () => {
     expect(
       readXml(xml.replace('<trk>', '<rte><rtept lat="1" lon="2"/></rte><trk>'))
