@@ -41,8 +41,10 @@ export interface BackupStatus extends BackupCounts {
   lastSyncedAt: number | null;
 }
 
-/** `hasChangedLocalData`: rides, climbs or the profile were written, so cached reads are outdated. */
-export type BackupListener = (event: { hasChangedLocalData: boolean }) => void;
+export interface BackupEvent {
+  /** Rides, climbs or the profile were written, so cached reads are outdated. */
+  hasChangedLocalData: boolean;
+}
 
 export interface BackupService {
   /**
@@ -67,7 +69,7 @@ export interface BackupService {
   /** Reads the database, so it is true even when stopped or offline. */
   getStatus(): Promise<BackupStatus>;
   /** `listener` runs whenever the status may have changed. */
-  subscribe(listener: BackupListener): () => void;
+  subscribe(listener: (event: BackupEvent) => void): () => void;
 }
 
 export type RecordKind = 'profile' | 'ride' | 'climb';

@@ -16,6 +16,7 @@ import {
   signOut,
 } from '@/lib/account/session';
 import { retryTransfer, syncEntries } from '@/lib/account/syncEntries';
+import { createEmitter } from '@/lib/async/emitter';
 import {
   selectAccountState,
   updateAccountState,
@@ -47,7 +48,7 @@ export function createAccountService(
 ): AccountService {
   const { backup, uploader } = dependencies;
   const mutex = new Mutex();
-  const listeners = new Set<() => void>();
+  const updates = createEmitter();
   const context: AccountContext = {
     ...adapters,
     ...dependencies,
@@ -56,7 +57,7 @@ export function createAccountService(
     loadState: () => runTransaction(selectAccountState),
     async saveState(changes) {
       await runTransaction((tx) => updateAccountState(tx, changes));
-      listeners.forEach((listener) => listener());
+      updates.emit();
     },
   };
   let isWatchingUser = false;
@@ -112,9 +113,6 @@ export function createAccountService(
       return { identity, sessionEndCause, conflicts, isDeletionPending };
     },
 
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    subscribe: updates.subscribe,
   };
 }

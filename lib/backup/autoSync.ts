@@ -36,7 +36,7 @@ export function createAutoSync(
     void runner.requestSync({ shouldRetryFailures: true });
 
   const subscriptions = [
-    runner.subscribeToOutcomes((isComplete) => {
+    runner.subscribeToOutcomes(({ isComplete }) => {
       clearTimeout(retryTimer);
       if (isComplete) {
         retryDelayMs = MIN_RETRY_DELAY_MS;

@@ -1,3 +1,4 @@
+import { createEmitter } from '@/lib/async/emitter';
 import { createAutoSync } from '@/lib/backup/autoSync';
 import {
   bindAccount,
@@ -7,17 +8,15 @@ import {
 import { selectStatus } from '@/lib/backup/selectStatus';
 import { createSyncRunner } from '@/lib/backup/syncRunner';
 import type { Database, Transaction } from '@/lib/database/database';
-import type { BackupListener, BackupService } from '@/types/backup';
+import type { BackupEvent, BackupService } from '@/types/backup';
 import type { Adapters } from '@/types/services';
 
 export function createBackupService(
   database: Database,
   adapters: Adapters,
 ): BackupService {
-  const listeners = new Set<BackupListener>();
-  const notifyListeners: BackupListener = (event) =>
-    listeners.forEach((listener) => listener(event));
-  const runner = createSyncRunner(database, adapters, notifyListeners);
+  const changes = createEmitter<BackupEvent>();
+  const runner = createSyncRunner(database, adapters, changes.emit);
   const syncNow = () => runner.requestSync({ shouldRetryFailures: true });
   let autoSync: ReturnType<typeof createAutoSync> | undefined;
   let stopCount = 0;
@@ -30,7 +29,7 @@ export function createBackupService(
   async function stopAndWrite(operation: (tx: Transaction) => Promise<void>) {
     stopSync();
     await database.runTransaction(operation);
-    notifyListeners({ hasChangedLocalData: true });
+    changes.emit({ hasChangedLocalData: true });
   }
 
   return {
@@ -69,9 +68,6 @@ export function createBackupService(
       state: runner.getState(),
     }),
 
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    subscribe: changes.subscribe,
   };
 }

@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 
+import { createEmitter } from '@/lib/async/emitter';
 import { createBackupClient } from '@/lib/backup/backupClient';
 import { downloadNext, pullChanges } from '@/lib/backup/pull';
 import { pushNext } from '@/lib/backup/push';
@@ -9,7 +10,7 @@ import { RefusalError } from '@/lib/backup/sendRequest';
 import type { SyncContext } from '@/lib/backup/syncContext';
 import { SyncError } from '@/lib/backup/SyncError';
 import type { Database } from '@/lib/database/database';
-import type { BackupListener, BackupState } from '@/types/backup';
+import type { BackupEvent, BackupState } from '@/types/backup';
 import type { Adapters } from '@/types/services';
 
 /** During a restore, the screens reload their rides at most this often. */
@@ -38,10 +39,10 @@ function classifyFailure(error: unknown): BackupState {
 export function createSyncRunner(
   database: Database,
   { backend, clock, createId }: Adapters,
-  notifyListeners: BackupListener,
+  onChange: (event: BackupEvent) => void,
 ) {
   const mutex = new Mutex();
-  const outcomeListeners = new Set<(isComplete: boolean) => void>();
+  const outcomes = createEmitter<{ isComplete: boolean }>();
   let activeUid: string | null = null;
   let state: BackupState = 'stopped';
   let controller = new AbortController();
@@ -59,7 +60,7 @@ export function createSyncRunner(
       hasUnpublishedData = false;
       dataPublishedAt = performance.now();
     }
-    notifyListeners({ hasChangedLocalData });
+    onChange({ hasChangedLocalData });
   }
 
   function setState(nextState: BackupState) {
@@ -114,8 +115,7 @@ export function createSyncRunner(
     }
     if (signal.aborted) return;
     setState(endState);
-    if (endState !== 'accountDeleted')
-      outcomeListeners.forEach((listener) => listener(isComplete));
+    if (endState !== 'accountDeleted') outcomes.emit({ isComplete });
   }
 
   return {
@@ -137,9 +137,6 @@ export function createSyncRunner(
       return (queuedSync ??= mutex.runExclusive(runSync));
     },
 
-    subscribeToOutcomes(listener: (isComplete: boolean) => void) {
-      outcomeListeners.add(listener);
-      return () => void outcomeListeners.delete(listener);
-    },
+    subscribeToOutcomes: outcomes.subscribe,
   };
 }

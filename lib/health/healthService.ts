@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 
+import { createEmitter } from '@/lib/async/emitter';
 import type { Database } from '@/lib/database/database';
 import { createWorkout } from '@/lib/health/createWorkout';
 import {
@@ -41,15 +42,14 @@ export function createHealthService(
   { clock, healthStore }: Pick<Adapters, 'clock' | 'healthStore'>,
 ): HealthService {
   const mutex = new Mutex();
-  const listeners = new Set<() => void>();
+  const updates = createEmitter();
   let savingRideId: string | null = null;
 
-  const notifyListeners = () => listeners.forEach((listener) => listener());
   const getSettings = () => runTransaction(selectHealthSettings);
 
   async function changeSettings(changes: Partial<HealthSettings>) {
     await runTransaction((tx) => updateHealthSettings(tx, changes));
-    notifyListeners();
+    updates.emit();
   }
 
   async function confirmAccess(access: HealthAccess): Promise<boolean> {
@@ -61,7 +61,7 @@ export function createHealthService(
   /** Resolves with false if there is nothing to save. */
   async function writeWorkout(rideId: string): Promise<boolean> {
     savingRideId = rideId;
-    notifyListeners();
+    updates.emit();
     try {
       const attempt = await runTransaction((tx) =>
         beginAttempt(tx, rideId, clock.now()),
@@ -78,7 +78,7 @@ export function createHealthService(
       return isSaved;
     } finally {
       savingRideId = null;
-      notifyListeners();
+      updates.emit();
     }
   }
 
@@ -124,9 +124,6 @@ export function createHealthService(
     flushSaveQueue: () =>
       mutex.runExclusive(writeQueuedWorkouts).catch(logFailure),
 
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    subscribe: updates.subscribe,
   };
 }

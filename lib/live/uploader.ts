@@ -1,3 +1,4 @@
+import { createEmitter } from '@/lib/async/emitter';
 import type { Database } from '@/lib/database/database';
 import { selectEntries } from '@/lib/database/eventQueries';
 import { enqueuePositions } from '@/lib/live/enqueuePositions';
@@ -9,7 +10,9 @@ import { createStepRunner } from '@/lib/live/stepRunner';
 import type { Recorder } from '@/lib/recording/recorder';
 import type { Adapters } from '@/types/services';
 
-type UploadListener = (status: { hasWork: boolean }) => void;
+interface UploadStatus {
+  hasWork: boolean;
+}
 
 export interface Uploader {
   /**
@@ -20,7 +23,7 @@ export interface Uploader {
   /** Flushes if there is work and one position interval has passed. Otherwise it does no I/O. */
   flushIfDue(): void;
   /** `listener` runs whenever the stored state of an entry may have changed. */
-  subscribe(listener: UploadListener): () => void;
+  subscribe(listener: (status: UploadStatus) => void): () => void;
 }
 
 /** Follows the recorder, which never waits for it. Like the recorder, it needs no React tree, store or timer. */
@@ -31,7 +34,7 @@ export function createUploader(
 ): Uploader {
   const { clock, createId, network, notifier } = adapters;
   const sampleRide = createRideSampler();
-  const listeners = new Set<UploadListener>();
+  const statuses = createEmitter<UploadStatus>();
   /** Defined while there is work. */
   let unsubscribeFromNetwork: (() => void) | undefined;
   let hasWork = false;
@@ -57,7 +60,7 @@ export function createUploader(
       unsubscribeFromNetwork?.();
       unsubscribeFromNetwork = undefined;
     }
-    for (const listener of listeners) listener({ hasWork });
+    statuses.emit({ hasWork });
   }
 
   const runSteps = createStepRunner(
@@ -107,9 +110,6 @@ export function createUploader(
   return {
     flushUploadQueue,
     flushIfDue,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    subscribe: statuses.subscribe,
   };
 }

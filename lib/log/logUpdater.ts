@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { eq } from 'drizzle-orm';
 
+import { createEmitter } from '@/lib/async/emitter';
 import type { Database } from '@/lib/database/database';
 import { logTasks } from '@/lib/database/schema';
 import { deriveBestEfforts, updatePbFlags } from '@/lib/log/deriveBestEfforts';
@@ -20,14 +21,12 @@ const BATCH_DURATION_MS = 80;
 /** A shorter update publishes no progress, so that the screen does not flicker. */
 const PROGRESS_INTERVAL_MS = 400;
 
-type ProgressListener = (progress: LogProgress) => void;
-
 /** Works through the stored task queue. A kill loses one batch at most, which the next update repeats. */
 export interface LogUpdater {
   /** Resolves once the derived rows are current, except for failures, which `subscribe` reports. Never rejects. */
   updateLog(): Promise<void>;
   /** `listener` runs during a long update, and with `pendingTaskCount` 0 at the end of every update. */
-  subscribe(listener: ProgressListener): () => void;
+  subscribe(listener: (progress: LogProgress) => void): () => void;
 }
 
 const hasFailed = eq(logTasks.hasFailed, true);
@@ -35,9 +34,7 @@ const logFailure = (error: unknown) => console.warn('Log update:', error);
 
 export function createLogUpdater({ runTransaction }: Database): LogUpdater {
   const mutex = new Mutex();
-  const listeners = new Set<ProgressListener>();
-  const publishProgress = (progress: LogProgress) =>
-    listeners.forEach((listener) => listener(progress));
+  const progress = createEmitter<LogProgress>();
 
   /** Resolves with the number of tasks that it ended, which is 0 only for an empty queue. */
   async function runBatch(): Promise<number> {
@@ -94,7 +91,7 @@ export function createLogUpdater({ runTransaction }: Database): LogUpdater {
         const pendingTaskCount = await runTransaction(async (tx) =>
           tx.$count(logTasks, isPending),
         );
-        publishProgress({
+        progress.emit({
           completedTaskCount,
           pendingTaskCount,
           hasFailure: false,
@@ -112,16 +109,13 @@ export function createLogUpdater({ runTransaction }: Database): LogUpdater {
           logFailure(error);
           return true;
         });
-        publishProgress({
+        progress.emit({
           completedTaskCount: 0,
           pendingTaskCount: 0,
           hasFailure,
         });
       }),
 
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    subscribe: progress.subscribe,
   };
 }

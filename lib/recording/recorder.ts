@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 
+import { createEmitter } from '@/lib/async/emitter';
 import type { Database } from '@/lib/database/database';
 import { Recording } from '@/lib/recording/Recording';
 import type { SensorService } from '@/lib/sensors/sensorService';
@@ -9,8 +10,6 @@ import type { Adapters } from '@/types/services';
 
 /** A registered task can stop delivering. After this long without a delivery it is restarted. */
 const DELIVERY_TIMEOUT_MS = 10_000;
-
-type RideListener = (ride: ActiveRide | null) => void;
 
 /** Calls take effect one at a time, in call order. Repeating a command changes nothing. */
 export interface Recorder {
@@ -31,7 +30,7 @@ export interface Recorder {
    * `listener` runs after each command and each delivery, once its fixes are stored, and is not awaited.
    * To follow the fixes, keep an index and call `selectFixesFrom` when `fixCount` passes it.
    */
-  subscribe(listener: RideListener): () => void;
+  subscribe(listener: (ride: ActiveRide | null) => void): () => void;
 }
 
 const logFailure = (error: unknown) => console.warn('Recorder:', error);
@@ -47,7 +46,7 @@ export function createRecorder(
   }: Pick<Adapters, 'clock' | 'location' | 'createId'>,
 ): Recorder {
   const mutex = new Mutex();
-  const listeners = new Set<RideListener>();
+  const snapshots = createEmitter<ActiveRide | null>();
   /** Holds more than one delivery only while the active ride cannot be loaded. */
   const pendingDeliveries: [locations: RawLocation[], receivedAt: number][] =
     [];
@@ -74,13 +73,7 @@ export function createRecorder(
     if (!recording && !snapshot) return;
     snapshot = recording?.getSnapshot() ?? null;
     void sensors.setDemand('recorder', snapshot?.isStale === false);
-    for (const listener of listeners) {
-      try {
-        listener(snapshot);
-      } catch (error) {
-        logFailure(error);
-      }
-    }
+    snapshots.emit(snapshot);
   }
 
   function runCommand<T>(command: (now: number) => Promise<T> | T): Promise<T> {
@@ -181,9 +174,14 @@ export function createRecorder(
 
     getActiveRide: () => snapshot,
 
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    subscribe: (listener) =>
+      snapshots.subscribe((ride) => {
+        // A listener that throws must fail neither the command nor the other listeners.
+        try {
+          listener(ride);
+        } catch (error) {
+          logFailure(error);
+        }
+      }),
   };
 }
