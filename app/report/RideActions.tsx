@@ -8,7 +8,7 @@ import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { InputDialog } from '@/components/ui/InputDialog';
 import { Row, RowGroup } from '@/components/ui/RowGroup';
 import { useDialog } from '@/hooks/useDialog';
-import { MIN_TRIM_SPAN } from '@/lib/analysis/trimPreview';
+import { MIN_TRIM_SPAN } from '@/lib/analysis/trimRange';
 import { rideNameSchema } from '@/lib/contracts/inputs';
 import {
   useDeleteRideMutation,

@@ -1,4 +1,4 @@
-import { MIN_TRIM_SPAN } from '@/lib/analysis/trimPreview';
+import { MIN_TRIM_SPAN } from '@/lib/analysis/trimRange';
 import type { TrimRange } from '@/types/report';
 import type { Ride } from '@/types/ride';
 

@@ -8,11 +8,10 @@ import {
 import { clamp, createInterpolator, getTotal } from '@/lib/analysis/numeric';
 import { AUTO_PAUSE_DELAY_S } from '@/lib/analysis/odometer';
 import { createRoute } from '@/lib/analysis/route';
+import { MIN_TRIM_SPAN } from '@/lib/analysis/trimRange';
 import type { RideTotals, Route, TrimRange } from '@/types/report';
 import type { Fix } from '@/types/track';
 
-/** The least `trimEndIdx - trimStartIdx`. */
-export const MIN_TRIM_SPAN = 10;
 const MAX_PROFILE_POINTS = 300;
 
 /** An `idx` indexes the untrimmed fixes. A `fraction` is a share of the clock time without pauses. */

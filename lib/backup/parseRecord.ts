@@ -1,11 +1,11 @@
 import { isValidPosition } from '@/lib/analysis/geometry';
+import { assertTrimRange } from '@/lib/analysis/trimRange';
 import {
   climbDocumentSchema,
   rideDocumentSchema,
   type ClimbDocument,
   type RideDocument,
 } from '@/lib/contracts/backup';
-import { assertTrimRange } from '@/lib/database/finishedRides';
 import { decodeFixBatch } from '@/lib/database/fixCodec';
 import type { DocumentFields } from '@/types/backup';
 import type { Fix } from '@/types/track';

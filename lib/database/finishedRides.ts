@@ -5,7 +5,7 @@ import {
   computeRideReportInSteps,
 } from '@/lib/analysis/rideReport';
 import { createThumbnail } from '@/lib/analysis/thumbnail';
-import { MIN_TRIM_SPAN } from '@/lib/analysis/trimPreview';
+import { assertTrimRange, trimFixes } from '@/lib/analysis/trimRange';
 import type { Transaction } from '@/lib/database/database';
 import { insertFixBatches, selectFixes } from '@/lib/database/fixBatches';
 import { selectSetup } from '@/lib/database/profileRepository';
@@ -27,28 +27,6 @@ interface NewRide extends RideOptions {
   trimRange?: TrimRange;
   isExcluded?: boolean;
 }
-
-export function assertTrimRange(
-  { trimStartIdx, trimEndIdx }: TrimRange,
-  fixCount: number,
-) {
-  if (trimStartIdx === 0 && trimEndIdx === fixCount - 1) return;
-  const isFixIndex = (index: number) =>
-    Number.isInteger(index) && index >= 0 && index < fixCount;
-  if (!isFixIndex(trimStartIdx) || !isFixIndex(trimEndIdx)) {
-    throw new RangeError(
-      `trimStartIdx (${trimStartIdx}) and trimEndIdx (${trimEndIdx}) must be integers in [0, ${fixCount - 1}]`,
-    );
-  }
-  if (trimEndIdx - trimStartIdx < MIN_TRIM_SPAN) {
-    throw new RangeError(
-      `trimEndIdx (${trimEndIdx}) - trimStartIdx (${trimStartIdx}) must be >= ${MIN_TRIM_SPAN}`,
-    );
-  }
-}
-
-const trimFixes = (fixes: Fix[], { trimStartIdx, trimEndIdx }: TrimRange) =>
-  fixes.slice(trimStartIdx, trimEndIdx + 1);
 
 async function analyzeFixes(tx: Transaction, fixes: Fix[], setup: RiderSetup) {
   const report = await runInSlices(tx, computeRideReportInSteps(fixes, setup));

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { MIN_TRIM_SPAN } from '@/lib/analysis/trimPreview';
+import { MIN_TRIM_SPAN } from '@/lib/analysis/trimRange';
 import {
   bikeWeightKgSchema,
   riderWeightKgSchema,

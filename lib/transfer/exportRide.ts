@@ -1,3 +1,4 @@
+import { trimFixes } from '@/lib/analysis/trimRange';
 import type { Database, Transaction } from '@/lib/database/database';
 import { requireRide } from '@/lib/database/finishedRides';
 import { selectFixes } from '@/lib/database/fixBatches';
@@ -41,7 +42,7 @@ export async function loadPortableRide(
     isExcluded,
     setup: { riderWeightKg, bikeWeightKg, bikeType },
     ...(isTrimApplied
-      ? { fixes: fixes.slice(trimStartIdx, trimEndIdx + 1) }
+      ? { fixes: trimFixes(fixes, row) }
       : { fixes, trimRange: { trimStartIdx, trimEndIdx } }),
   };
 }

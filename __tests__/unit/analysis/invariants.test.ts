@@ -12,7 +12,8 @@ import {
 } from '@/__tests__/unit/analysis/testSupport';
 import { offsetPosition } from '@/dev/routes/offsetPosition';
 import { MAX_SERIES_POINTS } from '@/lib/analysis/series';
-import { createTrimPreview, MIN_TRIM_SPAN } from '@/lib/analysis/trimPreview';
+import { createTrimPreview } from '@/lib/analysis/trimPreview';
+import { MIN_TRIM_SPAN } from '@/lib/analysis/trimRange';
 
 const FAULTS = [
   (fix) => offsetPosition(fix, 60, 0),
