@@ -25,7 +25,10 @@ import { useDialog } from '@/hooks/useDialog';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 import { playHaptic } from '@/lib/haptics';
-import { getLiveDisplay, type LiveState } from '@/lib/recording/liveDisplay';
+import {
+  getLiveDisplay,
+  type RecordingState,
+} from '@/lib/recording/liveDisplay';
 import { selectActiveRide } from '@/lib/store/recordingSlice';
 import { formatStopwatch } from '@/lib/text/time';
 import type { ActiveRide } from '@/types/ride';
@@ -36,7 +39,7 @@ const STATE_HEADERS = {
   paused: { title: 'Paused', icon: 'pause-circle' },
   notSaving: { title: 'Not saving', icon: 'content-save-alert' },
   noSignal: { title: 'No GPS', icon: 'crosshairs-question' },
-} as const satisfies Record<LiveState, unknown>;
+} as const satisfies Record<RecordingState, unknown>;
 
 export function LiveRideScreen() {
   const ride = useSelector(selectActiveRide);

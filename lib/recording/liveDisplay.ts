@@ -3,10 +3,10 @@ import type { ActiveRide } from '@/types/ride';
 
 export const SIGNAL_TIMEOUT_MS = 15_000;
 
-export type LiveState =
+export type RecordingState =
   'recording' | 'autoPaused' | 'paused' | 'noSignal' | 'notSaving';
 
-function getLiveState(ride: ActiveRide, nowMs: number): LiveState {
+function getRecordingState(ride: ActiveRide, nowMs: number): RecordingState {
   if (ride.status === 'paused') return 'paused';
   if (ride.hasWriteFailure) return 'notSaving';
   const silenceMs =
@@ -20,8 +20,8 @@ function getLiveState(ride: ActiveRide, nowMs: number): LiveState {
 export function getLiveDisplay(
   ride: ActiveRide,
   nowMs: number,
-): { state: LiveState; stats: LiveStats } {
-  const state = getLiveState(ride, nowMs);
+): { state: RecordingState; stats: LiveStats } {
+  const state = getRecordingState(ride, nowMs);
   const runningMs =
     state === 'paused'
       ? 0
