@@ -1,6 +1,8 @@
 export type Units = 'metric' | 'imperial';
 
-export type BikeType = 'road' | 'gravel' | 'mountain' | 'timeTrial';
+export const BIKE_TYPES = ['road', 'gravel', 'mountain', 'timeTrial'] as const;
+
+export type BikeType = (typeof BIKE_TYPES)[number];
 
 /** The inputs of the power estimate. Each ride keeps the values that applied when it was ridden. */
 export interface RiderSetup {

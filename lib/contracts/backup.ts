@@ -11,6 +11,7 @@ import {
   MAX_NAME_LENGTH,
   riderWeightKgSchema,
 } from '@/lib/contracts/inputs';
+import { BIKE_TYPES } from '@/types/profile';
 
 export const getProfilePath = (uid: string) => `profiles/${uid}`;
 
@@ -42,7 +43,7 @@ const latLonSchema = z.object({
 const setupSchema = z.object({
   riderWeightKg: z.nullable(riderWeightKgSchema),
   bikeWeightKg: bikeWeightKgSchema,
-  bikeType: z.enum(['road', 'gravel', 'mountain', 'timeTrial']),
+  bikeType: z.enum(BIKE_TYPES),
 });
 
 export const settingsSchema = z.extend(setupSchema, {

@@ -8,6 +8,7 @@ import {
 import { MAX_UTC_OFFSET_MINUTES } from '@/lib/formats/limits';
 import type { FileTrack } from '@/lib/formats/trackFile';
 import type { PortableRide } from '@/types/files';
+import { BIKE_TYPES } from '@/types/profile';
 
 const numberSchema = z.string().min(1).transform(Number);
 
@@ -23,7 +24,7 @@ const setupSchema = z.object({
     .nullable()
     .default(null),
   bikeWeightKg: numberSchema.pipe(bikeWeightKgSchema),
-  bikeType: z.enum(['road', 'gravel', 'mountain', 'timeTrial']),
+  bikeType: z.enum(BIKE_TYPES),
 });
 
 const trimRangeSchema = z
