@@ -37,7 +37,7 @@ const COMPRESSED_TIMESTAMP_FLAG = 0x80;
 const DEFINITION_FLAG = 0x40;
 const DEVELOPER_DATA_FLAG = 0x20;
 const TIMESTAMP_FIELD_NUMBER = 253;
-const CRC_SIZE = 2;
+const CRC_BYTES = 2;
 
 export const isFit = (bytes: Uint8Array) =>
   bytes[0] >= 12 && String.fromCharCode(...bytes.subarray(8, 12)) === '.FIT';
@@ -147,6 +147,6 @@ export function decodeFit(
     // The data size stays 0 until the device closes the file.
     const dataSize = createDataView(file).getUint32(4, true) || file.length;
     decodeRecords(file.subarray(headerSize, headerSize + dataSize), visit);
-    file = file.subarray(headerSize + dataSize + CRC_SIZE);
+    file = file.subarray(headerSize + dataSize + CRC_BYTES);
   }
 }

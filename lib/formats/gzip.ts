@@ -7,8 +7,8 @@ import { assertFileSize } from '@/lib/formats/limits';
 import { RideFileError } from '@/lib/formats/RideFileError';
 
 // DEFLATE expands about 1,000 times at most, so one chunk overshoots the size limit by under 17 MB.
-const INPUT_CHUNK_SIZE = 16_384;
-const TRAILER_SIZE = 8;
+const INPUT_CHUNK_BYTES = 16_384;
+const TRAILER_BYTES = 8;
 const MEMBER_HEADER = Uint8Array.of(0x1f, 0x8b, 8, 0, 0, 0, 0, 0, 0, 0);
 
 const createCorruptGzipError = () =>
@@ -32,13 +32,13 @@ export function* decompressGzip(bytes: Uint8Array): Coroutine<Uint8Array> {
   stream.onmember = (offset) => {
     isCrcWrong ||=
       offset <= bytes.length &&
-      crc !== createDataView(bytes).getInt32(offset - TRAILER_SIZE, true);
+      crc !== createDataView(bytes).getInt32(offset - TRAILER_BYTES, true);
     crc = 0;
   };
 
-  for (let offset = 0; offset < bytes.length; offset += INPUT_CHUNK_SIZE) {
+  for (let offset = 0; offset < bytes.length; offset += INPUT_CHUNK_BYTES) {
     try {
-      stream.push(bytes.subarray(offset, offset + INPUT_CHUNK_SIZE));
+      stream.push(bytes.subarray(offset, offset + INPUT_CHUNK_BYTES));
     } catch {
       throw createCorruptGzipError();
     }

@@ -9,14 +9,14 @@ import { RideFileError } from '@/lib/formats/RideFileError';
 import type { TrackFile } from '@/lib/formats/trackFile';
 import { findRootName } from '@/lib/formats/xml';
 
-const TEXT_CHUNK_SIZE = 65_536;
+const TEXT_CHUNK_BYTES = 65_536;
 
 function* decodeText(bytes: Uint8Array): Coroutine<string> {
   const decoder = new TextDecoder();
   const chunks: string[] = [];
-  for (let offset = 0; offset < bytes.length; offset += TEXT_CHUNK_SIZE) {
+  for (let offset = 0; offset < bytes.length; offset += TEXT_CHUNK_BYTES) {
     chunks.push(
-      decoder.decode(bytes.subarray(offset, offset + TEXT_CHUNK_SIZE), {
+      decoder.decode(bytes.subarray(offset, offset + TEXT_CHUNK_BYTES), {
         stream: true,
       }),
     );

@@ -5,7 +5,7 @@ import { writeGpx } from '@/lib/formats/writeGpx';
 import {
   deflateFile,
   type DeflatedFile,
-  getArchivedSize,
+  countArchivedBytes,
   writeZip,
 } from '@/lib/formats/zip/writeZip';
 import { loadPortableRide } from '@/lib/transfer/exportRide';
@@ -22,11 +22,11 @@ import {
 import type { ExportedArchive, ExportProgress } from '@/types/files';
 
 /** `MediaStore.put` takes a whole file, so this bounds the memory of an export too. */
-const MAX_ARCHIVE_SIZE = 20e6;
+const MAX_ARCHIVE_BYTES = 20e6;
 
 export interface ExportOptions extends JobControls<ExportProgress> {
-  /** In bytes. A single larger ride gets an archive of its own. */
-  maxArchiveSize?: number;
+  /** A single larger ride gets an archive of its own. */
+  maxArchiveBytes?: number;
 }
 
 /** Writes every ride as GPX into ZIP archives, newest first. */
@@ -98,10 +98,10 @@ export class ExportJob extends TransferJob<ExportProgress> {
     }
     const fileName = `${this.deduplicateStem(getRideFileStem(row))}.gpx`;
     const file = await this.runCoroutine(deflateFile(fileName, writeGpx(ride)));
-    const byteCount = getArchivedSize(file);
+    const byteCount = countArchivedBytes(file);
     if (
       this.pendingByteCount + byteCount >
-      (this.options.maxArchiveSize ?? MAX_ARCHIVE_SIZE)
+      (this.options.maxArchiveBytes ?? MAX_ARCHIVE_BYTES)
     )
       await this.flushArchive();
     this.pendingFiles.push(file);

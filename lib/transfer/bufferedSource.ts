@@ -1,6 +1,6 @@
 import type { ByteSource } from '@/types/files';
 
-const BUFFER_SIZE = 512 * 1024;
+const BUFFER_BYTES = 512 * 1024;
 
 /** Reads ahead, because each read of a picked file is a native call that opens it. */
 export function createBufferedSource(
@@ -19,7 +19,7 @@ export function createBufferedSource(
       ) {
         buffer = await source.readRange(
           offset,
-          Math.min(Math.max(length, BUFFER_SIZE), source.byteCount - offset),
+          Math.min(Math.max(length, BUFFER_BYTES), source.byteCount - offset),
         );
         bufferOffset = offset;
         if (buffer.length < length) {

@@ -114,7 +114,7 @@ test(
           for (const [day, ride] of rides.entries())
             await storeRide(source, ride, day);
           const { archives } = await source.transfer.exportRides({
-            maxArchiveSize: 4000,
+            maxArchiveBytes: 4000,
           });
           const files = await Promise.all(
             archives.map(({ key }) => source.readMediaFile(key)),
@@ -143,11 +143,11 @@ test('gives a ride without a weight the weight of the importing rider', async ()
   ]);
 });
 
-test('keeps each archive within maxArchiveSize, and replaces the previous export', async () => {
+test('keeps each archive within maxArchiveBytes, and replaces the previous export', async () => {
   await phone.importFiles(createArchive(createRideEntries(12)));
   await phone.transfer.exportRides();
   const { archives } = await phone.transfer.exportRides({
-    maxArchiveSize: 5000,
+    maxArchiveBytes: 5000,
   });
   const storedArchives = [...phone.mediaStore.files.values()];
 
@@ -225,7 +225,7 @@ test('names an unreadable ride and exports the others', async () => {
 test('removes the archives of a cancelled export', async () => {
   await phone.importFiles(createArchive(createRideEntries(5)));
   const result = await phone.transfer.exportRides({
-    maxArchiveSize: 1,
+    maxArchiveBytes: 1,
     isCancelled: () => phone.mediaStore.files.size === 2,
   });
   await new Promise(setImmediate);

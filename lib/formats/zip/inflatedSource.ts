@@ -4,9 +4,9 @@ import { RideFileError } from '@/lib/formats/RideFileError';
 import type { ByteSource } from '@/types/files';
 
 // DEFLATE expands about 1,000 times at most, so one chunk gives under 17 MB.
-const INPUT_CHUNK_SIZE = 16_384;
+const INPUT_CHUNK_BYTES = 16_384;
 /** Holds a nested archive's directory, which is read right after the record that follows it. */
-const WINDOW_SIZE = 8e6;
+const WINDOW_BYTES = 8e6;
 
 interface Chunk {
   offset: number;
@@ -51,14 +51,14 @@ class InflateCursor {
       const chunk = { offset: this.outputOffset, data };
       copyOverlap(chunk, target);
       recentChunks.push(chunk);
-      while (chunk.offset - recentChunks[0].offset > WINDOW_SIZE)
+      while (chunk.offset - recentChunks[0].offset > WINDOW_BYTES)
         recentChunks.shift();
       this.outputOffset += data.length;
     };
 
     while (this.outputOffset < target.offset + target.data.length) {
       const length = Math.min(
-        INPUT_CHUNK_SIZE,
+        INPUT_CHUNK_BYTES,
         compressed.byteCount - this.inputOffset,
       );
       if (length === 0) throw createCorruptEntryError();

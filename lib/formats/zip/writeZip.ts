@@ -6,7 +6,7 @@ import { concatBytes } from '@/lib/formats/bytes';
 import { DEFLATE_METHOD } from '@/lib/formats/zip/zipEntry';
 
 /** Local header, data descriptor, directory record and the archive's end record. */
-const MAX_OVERHEAD_SIZE = 30 + 16 + 46 + 22;
+const MAX_OVERHEAD_BYTES = 30 + 16 + 46 + 22;
 
 /** Compressed on its own, so that its size is known before an archive is chosen for it. */
 export interface DeflatedFile extends Pick<
@@ -35,8 +35,8 @@ export function* deflateFile(
 }
 
 /** An upper bound of the bytes that `file` adds to an archive. */
-export const getArchivedSize = (file: DeflatedFile) =>
-  MAX_OVERHEAD_SIZE + 2 * strToU8(file.filename).length + file.data.length;
+export const countArchivedBytes = (file: DeflatedFile) =>
+  MAX_OVERHEAD_BYTES + 2 * strToU8(file.filename).length + file.data.length;
 
 export function writeZip(files: DeflatedFile[]): Uint8Array {
   const chunks: Uint8Array[] = [];

@@ -18,11 +18,11 @@ export interface ZipEntry {
 
 // The record layouts are in section 4.3 of PKWARE's APPNOTE.TXT.
 const END_SIGNATURE = 0x06054b50;
-const END_SIZE = 22;
-const MAX_COMMENT_SIZE = 0xffff;
+const END_BYTES = 22;
+const MAX_COMMENT_BYTES = 0xffff;
 const ZIP64_LOCATOR_SIGNATURE = 0x07064b50;
-const ZIP64_LOCATOR_SIZE = 20;
-const ZIP64_END_SIZE = 56;
+const ZIP64_LOCATOR_BYTES = 20;
+const ZIP64_END_BYTES = 56;
 const ZIP64_FIELD_ID = 1;
 const ZIP64_MARKER = 0xffffffff;
 const ZIP64_KEYS = [
@@ -31,7 +31,7 @@ const ZIP64_KEYS = [
   'headerOffset',
 ] as const;
 const ENTRY_SIGNATURE = 0x02014b50;
-const ENTRY_SIZE = 46;
+const ENTRY_BYTES = 46;
 
 const getUint64 = (view: DataView, offset: number) =>
   view.getUint32(offset, true) + view.getUint32(offset + 4, true) * 2 ** 32;
@@ -59,15 +59,15 @@ export async function isZip(source: ByteSource): Promise<boolean> {
 async function locateDirectory(archive: ByteSource) {
   const tailSize = Math.min(
     archive.byteCount,
-    ZIP64_LOCATOR_SIZE + END_SIZE + MAX_COMMENT_SIZE,
+    ZIP64_LOCATOR_BYTES + END_BYTES + MAX_COMMENT_BYTES,
   );
   const tailOffset = archive.byteCount - tailSize;
   const tail = createDataView(await archive.readRange(tailOffset, tailSize));
-  let index = tailSize - END_SIZE;
+  let index = tailSize - END_BYTES;
   while (index >= 0 && tail.getUint32(index, true) !== END_SIGNATURE) index--;
   assertIntact(index >= 0);
 
-  const locatorIndex = index - ZIP64_LOCATOR_SIZE;
+  const locatorIndex = index - ZIP64_LOCATOR_BYTES;
   if (
     locatorIndex < 0 ||
     tail.getUint32(locatorIndex, true) !== ZIP64_LOCATOR_SIGNATURE
@@ -81,7 +81,7 @@ async function locateDirectory(archive: ByteSource) {
     await readRecord(
       archive,
       getUint64(tail, locatorIndex + 8),
-      ZIP64_END_SIZE,
+      ZIP64_END_BYTES,
     ),
   );
   return { byteCount: getUint64(record, 40), offset: getUint64(record, 48) };
@@ -124,7 +124,7 @@ export async function readZipDirectory(
   const entries: ZipEntry[] = [];
 
   for (let offset = 0; offset < bytes.length;) {
-    const pathOffset = offset + ENTRY_SIZE;
+    const pathOffset = offset + ENTRY_BYTES;
     assertIntact(
       pathOffset <= bytes.length &&
         view.getUint32(offset, true) === ENTRY_SIGNATURE,

@@ -11,7 +11,7 @@ import type { ZipEntry } from '@/lib/formats/zip/zipDirectory';
 import type { ByteSource } from '@/types/files';
 
 const HEADER_SIGNATURE = 0x04034b50;
-const HEADER_SIZE = 30;
+const HEADER_BYTES = 30;
 const STORE_METHOD = 0;
 export const DEFLATE_METHOD = 8;
 
@@ -34,13 +34,13 @@ export async function openZipEntry(
 ): Promise<ByteSource> {
   assertSupported(entry);
   const { headerOffset, endOffset, compressedByteCount } = entry;
-  if (headerOffset + HEADER_SIZE > endOffset) throw createCorruptEntryError();
+  if (headerOffset + HEADER_BYTES > endOffset) throw createCorruptEntryError();
   const header = createDataView(
-    await archive.readRange(headerOffset, HEADER_SIZE),
+    await archive.readRange(headerOffset, HEADER_BYTES),
   );
   const dataOffset =
     headerOffset +
-    HEADER_SIZE +
+    HEADER_BYTES +
     header.getUint16(26, true) +
     header.getUint16(28, true);
   // Entries that overlap would let a small archive expand without bound.
