@@ -3,8 +3,8 @@ import {
   type AccountService,
 } from '@/lib/account/accountService';
 import { createBackupService } from '@/lib/backup/backupService';
-import { observeTransactions } from '@/lib/backup/observeTransactions';
 import { createDatabase } from '@/lib/database/database';
+import { observeTransactions } from '@/lib/database/observeTransactions';
 import {
   createProfileRepository,
   type ProfileRepository,

@@ -5,7 +5,7 @@ import {
   eraseLocalData,
   unbindAccount,
 } from '@/lib/backup/binding';
-import { selectStatus } from '@/lib/backup/selectStatus';
+import { selectBackupStatus } from '@/lib/backup/selectBackupStatus';
 import { createSyncRunner } from '@/lib/backup/syncRunner';
 import type { Database, Transaction } from '@/lib/database/database';
 import type { BackupEvent, BackupService } from '@/types/backup';
@@ -64,7 +64,7 @@ export function createBackupService(
     },
 
     getStatus: async () => ({
-      ...(await database.runTransaction(selectStatus)),
+      ...(await database.runTransaction(selectBackupStatus)),
       state: runner.getState(),
     }),
 

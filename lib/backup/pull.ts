@@ -103,7 +103,9 @@ async function downloadRecord(
 }
 
 /** Restores the newest few of the queued rides. Resolves with false if the queue is empty. */
-export async function downloadNext(context: SyncContext): Promise<boolean> {
+export async function downloadNextRecords(
+  context: SyncContext,
+): Promise<boolean> {
   const { uid, runTransaction, reportProgress } = context;
   const records = await runTransaction(async (tx) =>
     tx

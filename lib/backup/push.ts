@@ -66,7 +66,7 @@ async function prepareCommit(
 }
 
 /** Sends one commit of the changed records that meet `condition`. Resolves with false if there are none. */
-export async function pushNext(
+export async function pushNextCommit(
   context: SyncContext,
   condition?: SQL,
 ): Promise<boolean> {
@@ -90,7 +90,7 @@ export async function pushNext(
     if (writes.length > 1) {
       // Sent one at a time, only the record at fault is refused.
       for (const { id } of writes)
-        await pushNext(context, eq(backupRecords.id, id));
+        await pushNextCommit(context, eq(backupRecords.id, id));
     } else {
       console.warn('Backup:', error);
       await runTransaction((tx) =>

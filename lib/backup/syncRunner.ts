@@ -2,10 +2,10 @@ import { Mutex } from 'async-mutex';
 
 import { createEmitter } from '@/lib/async/emitter';
 import { createBackupClient } from '@/lib/backup/backupClient';
-import { downloadNext, pullChanges } from '@/lib/backup/pull';
-import { pushNext } from '@/lib/backup/push';
+import { downloadNextRecords, pullChanges } from '@/lib/backup/pull';
+import { pushNextCommit } from '@/lib/backup/push';
 import { clearFailures, updateBoundAccount } from '@/lib/backup/records';
-import { selectStatus } from '@/lib/backup/selectStatus';
+import { selectBackupStatus } from '@/lib/backup/selectBackupStatus';
 import { RefusalError } from '@/lib/backup/sendRequest';
 import type { SyncContext } from '@/lib/backup/syncContext';
 import { SyncError } from '@/lib/backup/SyncError';
@@ -24,7 +24,10 @@ async function exchangeChanges(context: SyncContext) {
   do {
     hasTransferred = false;
     await pullChanges(context);
-    while ((await pushNext(context)) || (await downloadNext(context)))
+    while (
+      (await pushNextCommit(context)) ||
+      (await downloadNextRecords(context))
+    )
       hasTransferred = true;
   } while (hasTransferred);
 }
@@ -93,7 +96,7 @@ export function createSyncRunner(
     await exchangeChanges(context);
     return context.runTransaction(async (tx) => {
       const { refusedRideCount, otherChangeCount, unreadableCount } =
-        await selectStatus(tx);
+        await selectBackupStatus(tx);
       if (refusedRideCount + otherChangeCount + unreadableCount > 0)
         return false;
       await updateBoundAccount(tx, { lastSyncedAt: clock.now() });

@@ -8,7 +8,7 @@ import type { BackupStatus } from '@/types/backup';
 const countRecords = (...conditions: SQL[]) =>
   sql<number>`count(*) FILTER (WHERE ${and(...conditions)})`;
 
-export async function selectStatus(
+export async function selectBackupStatus(
   tx: Transaction,
 ): Promise<Omit<BackupStatus, 'state'>> {
   const { uid = null, lastSyncedAt = null } =
