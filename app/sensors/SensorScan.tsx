@@ -8,6 +8,9 @@ import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
 import type { SensorKind } from '@/types/sensors';
 
+const SCAN_FAILURE_HINT =
+  'Wait half a minute and search again. On Android 11 or older, Location must be switched on too.';
+
 export function SensorScan({
   kind,
   onRescan,
@@ -51,7 +54,7 @@ export function SensorScan({
       <EmptyState
         icon="bluetooth-audio"
         title={titles[phase]}
-        message={wakeHint}
+        message={phase === 'failed' ? SCAN_FAILURE_HINT : wakeHint}
         action={{
           label: phase === 'scanning' ? 'Searching' : 'Search again',
           isBusy: phase === 'scanning',

@@ -24,7 +24,7 @@ const PROBLEM_TEXTS = {
   unauthorized: {
     title: 'Wheelwake may not use Bluetooth',
     message:
-      'To find your sensor, allow Bluetooth or nearby devices for Wheelwake in Settings.',
+      'To find your sensor, allow Bluetooth or nearby devices for Wheelwake in Settings. On Android 11 or older, allow location.',
   },
   unsupported: {
     title: 'Bluetooth isn’t available',
