@@ -27,8 +27,10 @@ const MAX_SUSPECT_MS = 10_000;
 
 const timeBisector = bisector((fix: Fix) => fix.t);
 
-const isValidFix = ({ t, lat, lon }: Fix) =>
-  Number.isFinite(t) && isValidPosition(lat, lon) && (lat !== 0 || lon !== 0);
+const isValidFix = (fix: Fix) =>
+  Number.isFinite(fix.t) &&
+  isValidPosition(fix) &&
+  (fix.lat !== 0 || fix.lon !== 0);
 
 /** A unit without signal repeats its last position while its wheel sensor still reports speed. */
 const isPositionFrozen = (from: Fix, to: Fix) =>

@@ -33,9 +33,9 @@ export function getMetresPerDegree(lat: number): LatLon {
 
 /** False also for a coordinate that is missing or NaN. */
 export function isValidPosition(
-  lat: number | null,
-  lon: number | null,
-): boolean {
+  position: Record<keyof LatLon, number | null>,
+): position is LatLon {
+  const { lat, lon } = position;
   return (
     lat !== null && lon !== null && Math.abs(lat) <= 90 && Math.abs(lon) <= 180
   );

@@ -16,8 +16,7 @@ export type RemoteRecord =
   | { type: 'deletion' }
   | { type: 'unreadable' };
 
-const isValidFix = ({ t, lat, lon }: Fix) =>
-  t !== null && isValidPosition(lat, lon);
+const isValidFix = (fix: Fix) => fix.t !== null && isValidPosition(fix);
 
 function parseFixes(batches: Uint8Array[], fixCount: number): Fix[] {
   const fixes = batches.flatMap(decodeFixBatch);

@@ -42,7 +42,7 @@ function findCourseProblem(course: EncodedCourse): string | null {
     /^[\da-z,-]*$/.test(text) &&
     points.every(
       ({ lat, lon, altM }) =>
-        isValidPosition(lat, lon) && Math.abs(altM ?? 0) <= MAX_ALTITUDE_M,
+        isValidPosition({ lat, lon }) && Math.abs(altM ?? 0) <= MAX_ALTITUDE_M,
     );
   if (!isWellFormed) return 'The course has a point that isn’t on the map.';
 

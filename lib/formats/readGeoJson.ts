@@ -32,7 +32,7 @@ function readLines(coordinates: unknown, name: string | null): FileTrack[] {
     sport: null,
     isPlanned: true,
     points: line.map(([lon, lat, altM = null]) => {
-      if (!isValidPosition(lat, lon)) {
+      if (!isValidPosition({ lat, lon })) {
         throw new RideFileError(
           'malformedGeoJson',
           `The position [${lon}, ${lat}] is out of range. GeoJSON needs longitude, then latitude, in degrees (WGS 84).`,

@@ -45,9 +45,9 @@ export const createFilePoint = (): FilePoint => ({
 });
 
 /** Devices without a satellite fix write 0, 0 or a value out of range. */
-export const hasPosition = ({ lat, lon }: FilePoint) =>
-  isValidPosition(lat, lon) &&
-  (Math.abs(lat) > MAX_ZERO_DEG || Math.abs(lon) > MAX_ZERO_DEG);
+export const hasPosition = (point: FilePoint) =>
+  isValidPosition(point) &&
+  (Math.abs(point.lat) > MAX_ZERO_DEG || Math.abs(point.lon) > MAX_ZERO_DEG);
 
 /**
  * Appends the first point of a segment. Files also start a segment at each lap, so the break is a
