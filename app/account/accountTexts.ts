@@ -79,6 +79,14 @@ export function describeBackup(status: BackupStatus): StatusText {
       title: 'Restoring your rides',
       message: `${restoreProgress.restoredCount.toLocaleString('en')} of ${formatCount(restoreProgress.totalCount, 'ride')}, newest first.`,
     };
+  // Not a fault: this is the state between a sign-in or launch and the first sync.
+  if (state === 'stopped')
+    return {
+      icon: 'cloud-sync-outline',
+      tone: 'accent',
+      title: 'Backup is waiting',
+      message: summary,
+    };
   if (state === 'unreachable')
     return describeProblem(
       'Can’t reach your backup',
@@ -117,9 +125,10 @@ export function describeBackup(status: BackupStatus): StatusText {
 }
 
 export function describeOtherAccountRides({
+  uid,
   otherAccountRideCount,
 }: BackupStatus): string | undefined {
-  if (otherAccountRideCount === 0) return undefined;
+  if (uid === null || otherAccountRideCount === 0) return undefined;
   return `${formatRideSubject(otherAccountRideCount)} from another account, and won’t be backed up to this one.`;
 }
 

@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 
 import {
   describeBackup,
+  describeOtherAccountRides,
   describePartialExport,
   describeSignOut,
 } from '@/app/account/accountTexts';
@@ -63,4 +64,14 @@ test('warns of a partial export only during a restore', () => {
   expect(
     describePartialExport(createStatus({ pendingDownloadCount: 2 })).message,
   ).toMatch(/^2 rides are still to be restored/);
+});
+
+test('shows no warning between a sign-in and bindAccount', () => {
+  const status = createStatus({
+    state: 'stopped',
+    uid: null,
+    otherAccountRideCount: 3,
+  });
+  expect(describeBackup(status).tone).toBe('accent');
+  expect(describeOtherAccountRides(status)).toBeUndefined();
 });
