@@ -123,8 +123,9 @@ export function findSections(motion: MotionColumns): number[][] {
     segment[from] !== segment[to];
   const isStep = (from: number, to: number) => {
     const riseM = fixes[to].altM! - fixes[from].altM!;
+    // Each test spares most rows the cost of the next.
+    if (Math.abs(riseM) <= MIN_TOLERANCE_M) return false;
     const lengthM = distanceM[to] - distanceM[from];
-    // The first test spares most rows the cost of the second.
     return (
       isAltitudeStep(riseM, lengthM, MIN_TOLERANCE_M) &&
       isAltitudeStep(riseM, lengthM, getToleranceM(fixes, to))

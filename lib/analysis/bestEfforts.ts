@@ -1,3 +1,5 @@
+import { bisectRight } from 'd3-array';
+
 import type { CleanTrack } from '@/lib/analysis/cleanTrack';
 import {
   accumulateRows,
@@ -46,6 +48,7 @@ export function computeBestEfforts(
   workJ: Float64Array | null,
 ): BestEffort[] {
   const { clockS, distanceM, movingS } = track;
+  const rowCount = clockS.length;
   const getScore = createWindowDelta(clockS, workJ ?? distanceM);
   const getGapS = createWindowDelta(clockS, accumulateGapS(track));
   const getDistanceDeltaM = createWindowDelta(clockS, distanceM);
@@ -55,7 +58,9 @@ export function computeBestEfforts(
   ).flatMap((durationS) => {
     let bestScore = -Infinity;
     let bestEndS: number | null = null;
-    for (let row = 1; row < clockS.length; row++) {
+    // All rows within the first window would score that same window.
+    const firstRow = Math.max(1, bisectRight(clockS, durationS) - 1);
+    for (let row = firstRow; row < rowCount; row++) {
       const endS = Math.max(durationS, clockS[row]);
       const score = getScore(endS - durationS, endS);
       if (

@@ -102,12 +102,16 @@ export function* computeElevation(
     const startRiseM = startRow === 0 ? 0 : riseM[startRow - 1];
     for (let row = startRow, reading = 0; row < endRow; row++) {
       if (reading + 1 < rows.length && rows[reading + 1] === row) reading++;
-      const smoothedM = getAltitudeM(distanceM[row]);
+      const isReading = rows[reading] === row;
+      const smoothedM = isReading
+        ? readings.smoothedM[reading]
+        : getAltitudeM(distanceM[row]);
       riseM[row] = startRiseM + (smoothedM - readings.smoothedM[0]);
       noiseM[row] = readings.noiseM[reading];
       if (
+        isReading ||
         Math.abs(distanceM[row] - readingDistancesM[reading]) <=
-        MAX_CHARTED_GAP_M
+          MAX_CHARTED_GAP_M
       )
         altitudeM[row] = smoothedM;
     }

@@ -76,15 +76,18 @@ export function createIntegrator(
 ): (x: number) => number {
   const getTrapezoidArea = (start: number) =>
     ((ys[start] + ys[start + 1]) / 2) * (xs[start + 1] - xs[start]);
+  const lastStart = xs.length - 2;
   let index = 0;
   let area = 0;
   return (x) => {
-    while (index < xs.length - 2 && xs[index + 1] <= x)
+    while (index < lastStart && xs[index + 1] <= x)
       area += getTrapezoidArea(index++);
     while (index > 0 && xs[index] > x) area -= getTrapezoidArea(--index);
-    const offset = x - xs[index];
-    const slope = (ys[index + 1] - ys[index]) / (xs[index + 1] - xs[index]);
-    return area + offset * (ys[index] + (slope * offset) / 2);
+    const startX = xs[index];
+    const startY = ys[index];
+    const offset = x - startX;
+    const slope = (ys[index + 1] - startY) / (xs[index + 1] - startX);
+    return area + offset * (startY + (slope * offset) / 2);
   };
 }
 
@@ -104,8 +107,8 @@ export function accumulateRows(
   getIncrement: (row: number) => number,
 ): Float64Array {
   const totals = new Float64Array(rowCount);
-  for (let row = 1; row < rowCount; row++)
-    totals[row] = totals[row - 1] + getIncrement(row);
+  for (let row = 1, total = 0; row < rowCount; row++)
+    totals[row] = total += getIncrement(row);
   return totals;
 }
 

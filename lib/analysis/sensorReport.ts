@@ -16,14 +16,15 @@ export function computeSensorReport(
   let weightedSum = 0;
   let durationS = 0;
   for (let row = 0; row < fixes.length; row++) {
-    values[row] = fixes[row][channel] ?? NaN;
-    if (values[row] > maxValue) maxValue = values[row];
-    if (row > 0 && values[row] > 0) {
+    const value = fixes[row][channel] ?? NaN;
+    values[row] = value;
+    if (value > maxValue) maxValue = value;
+    if (row > 0 && value > 0) {
       const spanS = Math.min(
         elapsedS[row] - elapsedS[row - 1],
         MAX_READING_SPAN_S,
       );
-      weightedSum += values[row] * spanS;
+      weightedSum += value * spanS;
       durationS += spanS;
     }
   }

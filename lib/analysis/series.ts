@@ -11,23 +11,35 @@ export function createSeries(
   values: Float64Array,
 ): Series {
   const bucketLengthM = getTotal(distanceM) / BUCKET_COUNT;
-  const rows = new Set<number>();
-  for (let row = 0; row < values.length;) {
-    if (row === 0) rows.add(row);
+  const rowCount = values.length;
+  const rows = rowCount > 0 ? [0] : [];
+  const addRow = (row: number) => row > rows[rows.length - 1] && rows.push(row);
+  for (let row = 0; row < rowCount;) {
     const endM = distanceM[row] + bucketLengthM;
     let minRow = row;
     let maxRow = row;
-    for (; row < values.length && distanceM[row] <= endM; row++) {
-      if (Number.isNaN(values[minRow])) minRow = maxRow = row;
-      else if (values[row] < values[minRow]) minRow = row;
-      else if (values[row] > values[maxRow]) maxRow = row;
+    let minValue = NaN;
+    let maxValue = NaN;
+    for (; row < rowCount && distanceM[row] <= endM; row++) {
+      const value = values[row];
+      if (value < minValue) {
+        minRow = row;
+        minValue = value;
+      } else if (value > maxValue) {
+        maxRow = row;
+        maxValue = value;
+      } else if (Number.isNaN(minValue)) {
+        minRow = maxRow = row;
+        minValue = maxValue = value;
+      }
     }
-    rows.add(Math.min(minRow, maxRow)).add(Math.max(minRow, maxRow));
-    if (row === values.length) rows.add(row - 1);
+    addRow(Math.min(minRow, maxRow));
+    addRow(Math.max(minRow, maxRow));
   }
+  addRow(rowCount - 1);
   return {
-    distancesM: Array.from(rows, (row) => roundTo(distanceM[row], 1)),
-    values: Array.from(rows, (row) =>
+    distancesM: rows.map((row) => roundTo(distanceM[row], 1)),
+    values: rows.map((row) =>
       Number.isNaN(values[row]) ? null : roundTo(values[row], 2),
     ),
   };

@@ -36,6 +36,7 @@ function measureWorkJ(
   { sourceIdx, movingS }: CleanTrack,
   fixes: readonly Fix[],
 ): Float64Array | null {
+  if (fixes.every(({ powerW }) => powerW === null)) return null;
   const getReadingW = ({ powerW }: Fix) =>
     powerW !== null && powerW >= 0 && powerW <= MAX_METER_POWER_W
       ? powerW
