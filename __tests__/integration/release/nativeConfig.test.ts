@@ -20,16 +20,15 @@ const introspectConfig = async (settings, profile = 'production') =>
     }),
   );
 
-const runAutolinking = async (command, platform) =>
-  JSON.parse(
-    await runBuildTool(
-      ['expo-modules-autolinking', command, '--platform', platform, '--json'],
-      {},
-    ),
-  );
-
 /** The files of each library that autolinking adds to the native projects, and of React Native. */
 async function listLibraryFiles() {
+  const runAutolinking = async (command, platform) =>
+    JSON.parse(
+      await runBuildTool(
+        ['expo-modules-autolinking', command, '--platform', platform, '--json'],
+        {},
+      ),
+    );
   const directories = await Promise.all(
     ['android', 'ios'].map(async (platform) => {
       const expoModules = await runAutolinking('search', platform);
@@ -117,16 +116,6 @@ describe('iOS', () => {
     expect(entitlements).toEqual({
       'com.apple.developer.applesignin': ['Default'],
       'com.apple.developer.healthkit': true,
-    });
-  });
-
-  it('links the local workout writer', async () => {
-    const { modules } = await runAutolinking('resolve', 'apple');
-    expect(
-      modules.find(({ packageName }) => packageName === 'workout-writer'),
-    ).toMatchObject({
-      pods: [{ podName: 'WorkoutWriter' }],
-      modules: [{ class: 'WorkoutWriterModule' }],
     });
   });
 

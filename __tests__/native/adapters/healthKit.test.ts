@@ -1,7 +1,5 @@
-import { readFileSync } from 'node:fs';
-
 import * as HealthKit from '@kingstinct/react-native-healthkit';
-import { requireNativeModule } from 'expo';
+import { sum } from 'd3-array';
 
 import { buildWorkout } from '@/__tests__/helpers/testWorkout';
 import { healthKitStore } from '@/lib/native/healthKitStore';
@@ -11,23 +9,22 @@ jest.mock('@kingstinct/react-native-healthkit', () => ({
   authorizationStatusFor: jest.fn(),
   deleteObjects: jest.fn(),
   isHealthDataAvailable: jest.fn(),
+  queryWorkoutSamples: jest.fn(),
   requestAuthorization: jest.fn(),
+  saveWorkoutSample: jest.fn(),
 }));
-jest.mock('expo', () => ({ requireNativeModule: jest.fn() }));
 
 const library = jest.requireMock('@kingstinct/react-native-healthkit');
 const { notDetermined, sharingAuthorized, sharingDenied } =
   HealthKit.AuthorizationStatus;
 const WRITTEN_TYPES = [
+  'HKWorkoutTypeIdentifier',
   'HKWorkoutRouteTypeIdentifier',
   'HKQuantityTypeIdentifierDistanceCycling',
   'HKQuantityTypeIdentifierHeartRate',
-  'HKWorkoutTypeIdentifier',
 ];
-const moduleCountAtImport = requireNativeModule.mock.calls.length;
-const writeWorkout = jest.fn();
-const readSwiftFile = (name) =>
-  readFileSync(`modules/workout-writer/ios/${name}.swift`, 'utf8');
+const [WORKOUT, ROUTE, DISTANCE, HEART_RATE] = WRITTEN_TYPES;
+const saveWorkoutRoute = jest.fn();
 const createError = (code, description) =>
   new Error(`Error Domain=com.apple.healthkit Code=${code} "${description}"`);
 
@@ -36,8 +33,9 @@ beforeEach(() => {
   library.isHealthDataAvailable.mockReturnValue(true);
   library.authorizationStatusFor.mockReturnValue(sharingAuthorized);
   library.requestAuthorization.mockResolvedValue(true);
+  library.queryWorkoutSamples.mockResolvedValue([]);
   library.deleteObjects.mockResolvedValue(0);
-  requireNativeModule.mockReturnValue({ writeWorkout });
+  library.saveWorkoutSample.mockResolvedValue({ saveWorkoutRoute });
 });
 
 test('requests write permissions only', async () => {
@@ -64,67 +62,72 @@ test('does not prompt on a device without HealthKit', async () => {
   expect(library.requestAuthorization).not.toHaveBeenCalled();
 });
 
-test('requires no native module at import, which would throw on Android', () => {
-  expect(moduleCountAtImport).toBe(0);
+test('writes the workout with its samples, total and route', async () => {
+  const workout = buildWorkout({ altM: null });
+  await healthKitStore.saveWorkout(workout);
+  const [type, samples, ...details] = library.saveWorkoutSample.mock.calls[0];
+  const getQuantities = (expectedType) =>
+    samples
+      .filter(({ quantityType }) => quantityType === expectedType)
+      .map(({ quantity }) => quantity);
+  expect(type).toBe(HealthKit.WorkoutActivityType.cycling);
+  expect(sum(getQuantities(DISTANCE))).toBeCloseTo(workout.distanceM);
+  expect(getQuantities(HEART_RATE)).toHaveLength(workout.heartRates.length);
+  expect(details).toEqual([
+    new Date(workout.startedAt),
+    new Date(workout.endedAt),
+    { distance: workout.distanceM },
+    { HKExternalUUID: 'ride-1', HKIndoorWorkout: false },
+  ]);
+  const [route] = saveWorkoutRoute.mock.calls[0];
+  expect(route).toHaveLength(workout.route.length);
+  expect(route[0]).toMatchObject({
+    latitude: workout.route[0].lat,
+    verticalAccuracy: -1,
+  });
 });
 
-test('deletes every earlier object of the ride, then writes the workout with its pause', async () => {
+test('deletes the earlier route and samples before their workout', async () => {
+  const workout = { uuid: 'earlier' };
   const filter = {
     metadata: { withMetadataKey: 'HKExternalUUID', value: 'ride-1' },
   };
+  library.queryWorkoutSamples.mockResolvedValue([workout]);
   await healthKitStore.saveWorkout(buildWorkout());
-  expect(library.deleteObjects.mock.calls).toEqual(
-    WRITTEN_TYPES.map((type) => [type, filter]),
-  );
-  const [{ segments }] = writeWorkout.mock.lastCall;
-  expect(segments.map(({ isPause }) => isPause)).toEqual([false, true, false]);
-  expect(readSwiftFile('WorkoutWriterModule')).toContain(
-    `Name("${requireNativeModule.mock.lastCall[0]}")`,
-  );
+  expect(library.deleteObjects.mock.calls).toEqual([
+    [ROUTE, { workout }],
+    [DISTANCE, filter],
+    [HEART_RATE, filter],
+    [WORKOUT, filter],
+  ]);
 });
 
-// Expo leaves a field at its default if the argument lacks its key.
-test('passes a value of the declared type for every field of the Swift records', async () => {
-  const source = readSwiftFile('WorkoutRecord');
-  const createMatcher = (type) => {
-    const primitive = { Double: Number, String, Bool: Boolean }[type];
-    if (primitive) return expect.any(primitive);
-    if (type.startsWith('['))
-      return expect.arrayContaining([createMatcher(type.slice(1, -1))]);
-    const fields = source
-      .match(`struct ${type}:[^}]+`)[0]
-      .match(/(?<=@Field var )\w+: [\w[\]]+/g)
-      .map((field) => field.split(': '));
-    return expect.objectContaining(
-      Object.fromEntries(
-        fields.map(([name, fieldType]) => [name, createMatcher(fieldType)]),
-      ),
-    );
-  };
-  await healthKitStore.saveWorkout(buildWorkout());
-  expect(writeWorkout).toHaveBeenCalledWith(createMatcher('WorkoutRecord'));
-});
-
-test('saves when an empty deletion is reported as an error', async () => {
+test('saves when an empty lookup or deletion is reported as an error', async () => {
+  library.queryWorkoutSamples.mockRejectedValue(
+    createError(5, 'Authorization not determined'),
+  );
   library.deleteObjects.mockRejectedValue(
     createError(11, 'No data available for the specified predicate.'),
   );
   await healthKitStore.saveWorkout(buildWorkout());
-  expect(writeWorkout).toHaveBeenCalledTimes(1);
+  expect(saveWorkoutRoute).toHaveBeenCalledTimes(1);
 });
 
-test('writes no duplicate when the deletion fails on a locked phone', async () => {
-  library.deleteObjects.mockRejectedValue(
-    createError(6, 'Protected health data is inaccessible'),
-  );
-  await expect(healthKitStore.saveWorkout(buildWorkout())).rejects.toThrow(
-    'Code=6',
-  );
-  expect(writeWorkout).not.toHaveBeenCalled();
-});
+test.each(['queryWorkoutSamples', 'deleteObjects'])(
+  'writes no duplicate when %s fails on a locked phone',
+  async (method) => {
+    library[method].mockRejectedValue(
+      createError(6, 'Protected health data is inaccessible'),
+    );
+    await expect(healthKitStore.saveWorkout(buildWorkout())).rejects.toThrow(
+      'Code=6',
+    );
+    expect(library.saveWorkoutSample).not.toHaveBeenCalled();
+  },
+);
 
-test('rejects when the write fails', async () => {
-  writeWorkout.mockRejectedValue(createError(4, 'Not authorized'));
+test('rejects when only the route fails', async () => {
+  saveWorkoutRoute.mockRejectedValue(createError(4, 'Not authorized'));
   await expect(healthKitStore.saveWorkout(buildWorkout())).rejects.toThrow(
     'Code=4',
   );
