@@ -85,7 +85,7 @@ export function describeBackup(status: BackupStatus): StatusText {
       icon: 'cloud-sync-outline',
       tone: 'accent',
       title: 'Backup is waiting',
-      message: summary,
+      message: status.uid ? summary : 'Nothing is being sent right now.',
     };
   if (state === 'unreachable')
     return describeProblem(
@@ -145,7 +145,7 @@ export function describePartialExport({
   };
 }
 
-export function describeSignOut(status: BackupStatus) {
+function describeUnsavedData(status: BackupStatus) {
   const unsavedCount = countUnsavedRides(status);
   if (unsavedCount > 0)
     return {
@@ -163,4 +163,12 @@ export function describeSignOut(status: BackupStatus) {
     message:
       'This account’s rides are all backed up. Keep them on this phone too?',
   };
+}
+
+export function describeSignOut(status: BackupStatus) {
+  const { otherAccountRideCount } = status;
+  const text = describeUnsavedData(status);
+  if (otherAccountRideCount > 0)
+    text.message += ` ${formatCount(otherAccountRideCount, 'ride')} from another account will stay either way.`;
+  return text;
 }

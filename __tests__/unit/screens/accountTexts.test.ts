@@ -75,3 +75,10 @@ test('shows no warning between a sign-in and bindAccount', () => {
   expect(describeBackup(status).tone).toBe('accent');
   expect(describeOtherAccountRides(status)).toBeUndefined();
 });
+
+test("says that a sign-out does not remove another account's rides", () => {
+  const status = createStatus({ otherAccountRideCount: 2 });
+  expect(describeSignOut(status).message).toMatch(
+    /2 rides from another account will stay/,
+  );
+});
