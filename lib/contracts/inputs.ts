@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { removeLoneSurrogates } from '@/lib/contracts/typedText';
+
 export const MAX_NAME_LENGTH = 120;
 
 /** A letter, digit, punctuation mark or symbol, other than the Hangul fillers and the blank Braille cell. */
@@ -9,7 +11,7 @@ const VISIBLE_CHARACTER =
 const createNameSchema = (noun: string) =>
   z
     .string()
-    .overwrite((name) => name.replace(/\s+/g, ' ').trim())
+    .overwrite((name) => removeLoneSurrogates(name).replace(/\s+/g, ' ').trim())
     .regex(VISIBLE_CHARACTER, `Give the ${noun} a name.`)
     .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`);
 

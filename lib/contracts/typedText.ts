@@ -9,11 +9,15 @@ export function normalizeCode(text: string): string {
     .toUpperCase();
 }
 
+/** Half of a surrogate pair is not valid UTF-8, so Firestore refuses it. */
+export const removeLoneSurrogates = (text: string) =>
+  text.replace(/[\ud800-\udfff]/gu, '');
+
 /** One trimmed line of text, which may be empty. */
 export function createLineSchema(maxLength: number) {
   return z.string().check(
     z.overwrite((text) =>
-      text
+      removeLoneSurrogates(text)
         .normalize('NFC')
         .replace(/[\s\u0000-\u001f]+/g, ' ')
         .trim(),

@@ -2,12 +2,17 @@ import * as fc from 'fast-check';
 
 import { getStartDeadline } from '@/functions/src/startDeadline';
 import { decodeCourse, encodeCourse } from '@/lib/contracts/courseCodec';
-import { bibSchema, eventCodeSchema } from '@/lib/contracts/event';
+import {
+  bibSchema,
+  eventCodeSchema,
+  teamNameSchema,
+} from '@/lib/contracts/event';
 import {
   courseInputSchema,
   eventInputSchema,
   MAX_COURSE_POINT_COUNT,
 } from '@/lib/contracts/eventInput';
+import { rideNameSchema } from '@/lib/contracts/inputs';
 import { buildShareLink, parseShareLink } from '@/lib/contracts/shareLink';
 import { teamCodeSchema } from '@/lib/contracts/spectatorCalls';
 
@@ -48,6 +53,11 @@ describe('course encoding', () => {
 });
 
 describe('typed input', () => {
+  test('drops a lone surrogate from a name, and keeps a pair', () => {
+    for (const schema of [teamNameSchema, rideNameSchema])
+      expect(schema.parse('\udeb2Red 🚲 \ud83d')).toBe('Red 🚲');
+  });
+
   test.each([
     'ab12cd ',
     'AB1-2CD',
