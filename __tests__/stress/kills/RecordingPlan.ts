@@ -2,7 +2,11 @@ import assert from 'node:assert/strict';
 
 import { range } from 'd3-array';
 
-import { createFix, createLocation } from '@/__tests__/helpers/testPhone';
+import {
+  createFix,
+  createLocation,
+  START_TIME,
+} from '@/__tests__/helpers/testPhone';
 import { assertTracks, loadTracks } from '@/__tests__/stress/kills/storedRides';
 
 /** Builds the steps of consecutive rides, with the fixes that must be stored after each step. */
@@ -29,7 +33,12 @@ export class RecordingPlan {
     this.addStep(({ recorder }) => recorder.startRide(options));
   }
 
+  /** Like a phone after a restart, it first repeats the last location that was stored. */
   deliverLocations(locationCount, { isPaused = false } = {}) {
+    const repeatedTimesS = this.tracks
+      .at(-1)
+      .slice(-1)
+      .map(({ t }) => (t - START_TIME) / 1000);
     const timesS = range(locationCount).map(() => ++this.elapsedS);
     for (const timeS of isPaused ? [] : timesS) {
       const { isAfterPause } = this;
@@ -37,7 +46,9 @@ export class RecordingPlan {
       this.isAfterPause = false;
     }
     this.addStep(({ location }) =>
-      location.deliverLocations(timesS.map((timeS) => createLocation(timeS))),
+      location.deliverLocations(
+        [...repeatedTimesS, ...timesS].map((timeS) => createLocation(timeS)),
+      ),
     );
   }
 

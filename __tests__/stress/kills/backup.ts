@@ -71,7 +71,7 @@ async function createWorkload(random) {
       ),
       [],
     );
-    // Until then, a second phone would create the profile in place of the first.
+    // Before the first commit, a second phone would create the profile itself.
     if (backedUpRideCount === 0) return;
 
     const secondPhone = await createBackupPhone(uid);
@@ -88,4 +88,4 @@ async function createWorkload(random) {
   return { phone, steps: stages.map(([step]) => step), verifyState };
 }
 
-export const runCase = (random) => simulateKills(random, createWorkload, 200);
+export const runCase = (random) => simulateKills(random, createWorkload, 350);

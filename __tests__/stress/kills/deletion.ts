@@ -76,4 +76,4 @@ async function createWorkload() {
   };
 }
 
-export const runCase = (random) => simulateKills(random, createWorkload, 150);
+export const runCase = (random) => simulateKills(random, createWorkload, 250);

@@ -60,4 +60,4 @@ export function planImport(random) {
 }
 
 export const runCase = (random) =>
-  simulateKills(random, () => createGuestWorkload(planImport(random)), 80);
+  simulateKills(random, () => createGuestWorkload(planImport(random)), 120);

@@ -19,4 +19,4 @@ export function planRecording(random) {
 }
 
 export const runCase = (random) =>
-  simulateKills(random, () => createGuestWorkload(planRecording(random)), 40);
+  simulateKills(random, () => createGuestWorkload(planRecording(random)), 60);

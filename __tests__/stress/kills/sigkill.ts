@@ -4,6 +4,8 @@ import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { buildSync } from 'esbuild';
+
 import { createTestPhone } from '@/__tests__/helpers/testPhone';
 import { createLocalPlan } from '@/__tests__/stress/kills/localPlans';
 import {
@@ -13,6 +15,15 @@ import {
 
 const CHILD_TIMEOUT_MS = 60_000;
 const MAX_KILL_INDEXES = { recording: 60, import: 80, migration: 15 };
+
+// A bundle starts several times faster than the same modules through tsx.
+const childSource = buildSync({
+  entryPoints: [join(__dirname, 'sigkillChild.ts')],
+  bundle: true,
+  platform: 'node',
+  external: ['@photostructure/sqlite'],
+  write: false,
+}).outputFiles[0].text;
 
 const getDatabasePath = (directory) => join(directory, 'wheelwake.db');
 
@@ -37,12 +48,8 @@ async function runOnPhone(directory, operation) {
 function runChild(options) {
   const { error, status, signal, stdout, stderr } = spawnSync(
     process.execPath,
-    [
-      ...process.execArgv,
-      join(__dirname, 'sigkillChild.ts'),
-      JSON.stringify(options),
-    ],
-    { timeout: CHILD_TIMEOUT_MS },
+    ['-', JSON.stringify(options)],
+    { input: childSource, timeout: CHILD_TIMEOUT_MS },
   );
   assert.ifError(error);
   assert(status === 0 || signal === 'SIGKILL', `The child failed: ${stderr}`);

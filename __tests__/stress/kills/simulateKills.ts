@@ -4,6 +4,10 @@ import { setImmediate } from 'node:timers/promises';
 import { network, throwNetworkError } from '@/__tests__/stress/network';
 
 export const KILLS_PER_CASE = 10;
+/** How likely a kill is at these points, against 1 at any other statement. */
+const WRITE_WEIGHT = 5;
+const REQUEST_WEIGHT = 10;
+const WRITE_STATEMENT = /^\s*(insert|update|delete)/i;
 
 export async function assertDatabaseIntegrity({ connection, queryValue }) {
   assert.equal(await queryValue('PRAGMA integrity_check'), 'ok');
@@ -19,19 +23,23 @@ async function runWorkload({ phone, steps, verifyState }, shouldKill) {
   let isArmed = false;
   let isKilled = false;
 
-  function passKillPoint(label) {
-    if (!isArmed || isKilled || !shouldKill(label)) return;
+  function passKillPoint(label, weight) {
+    if (!isArmed || isKilled || !shouldKill(label, weight)) return;
     isKilled = true;
     phone.killApp();
   }
-  phone.onStatement = () => passKillPoint('kills before a statement');
+  phone.onStatement = (sql) =>
+    passKillPoint(
+      'kills before a statement',
+      WRITE_STATEMENT.test(sql) ? WRITE_WEIGHT : 1,
+    );
   network.interceptRequest = async (request, sendRequest) => {
     requests.push(request);
-    passKillPoint('kills before a request');
+    passKillPoint('kills before a request', REQUEST_WEIGHT);
     if (isKilled || (isArmed && phone.isOffline)) throwNetworkError();
     responses.push(sendRequest());
     const response = await responses.at(-1);
-    passKillPoint('kills before a reply');
+    passKillPoint('kills before a reply', REQUEST_WEIGHT);
     return isKilled ? throwNetworkError() : response;
   };
 
@@ -62,19 +70,19 @@ async function runWorkload({ phone, steps, verifyState }, shouldKill) {
 }
 
 /**
- * Runs workloads until KILLS_PER_CASE kills have interrupted them, at most `maxKillInterval` kill points apart.
+ * Runs workloads until KILLS_PER_CASE kills have interrupted them, with a weight of at most `maxKillInterval` between two.
  *
  * A workload is `{ phone, steps, verifyState }`. The launch after a kill repeats the interrupted step.
  * `verifyState(phone, completedStepCount, requests)` runs after each kill and after the last step.
  */
 export async function simulateKills(random, createWorkload, maxKillInterval) {
   const labels = [];
-  let remainingPointCount = random.pickInteger(1, maxKillInterval);
+  let remainingWeight = random.pickInteger(1, maxKillInterval);
 
-  function shouldKill(label) {
-    if (labels.length === KILLS_PER_CASE || --remainingPointCount > 0)
-      return false;
-    remainingPointCount = random.pickInteger(1, maxKillInterval);
+  function shouldKill(label, weight) {
+    remainingWeight -= weight;
+    if (labels.length === KILLS_PER_CASE || remainingWeight > 0) return false;
+    remainingWeight = random.pickInteger(1, maxKillInterval);
     labels.push(label);
     return true;
   }

@@ -63,4 +63,4 @@ async function createWorkload(random) {
   return { phone, steps: plan.steps, verifyState };
 }
 
-export const runCase = (random) => simulateKills(random, createWorkload, 200);
+export const runCase = (random) => simulateKills(random, createWorkload, 400);

@@ -1,3 +1,7 @@
+import assert from 'node:assert/strict';
+import { isDeepStrictEqual } from 'node:util';
+import { gunzipSync } from 'node:zlib';
+
 import { gzipSync, zipSync } from 'fflate';
 
 import {
@@ -11,16 +15,17 @@ import { mutateBytes } from '@/__tests__/stress/mutations/mutateBytes';
 
 const FIXED_TIME = { mtime: FILE_START_T };
 
-const encodeRide = (extension, day) =>
-  RIDE_ENCODERS[extension](createDayFixes(day, 15));
+const TRACKS = [0, 1].map((day) => createDayFixes(day, 15));
+
+const encodeRide = (extension, day) => RIDE_ENCODERS[extension](TRACKS[day]);
 
 const STRAVA_ENTRIES = {
   'activities.csv': encodeText(
     `Activity ID,Activity Date,Activity Name,Activity Type,Filename
-1,"Jun 14, 2026","Hills, then ""coffee""",Ride,activities/1.gpx
+1,"Jun 14, 2026","Hills, then ""coffee""",Ride,activities/1.fit.gz
 2,"Jun 15, 2026",Commute,E-Bike Ride,activities/2.tcx.gz`,
   ),
-  'activities/1.gpx': encodeRide('gpx', 0),
+  'activities/1.fit.gz': gzipSync(encodeRide('fit', 0), FIXED_TIME),
   'activities/2.tcx.gz': gzipSync(encodeRide('tcx', 1), FIXED_TIME),
 };
 
@@ -34,16 +39,42 @@ const GARMIN_ENTRIES = {
   ),
 };
 
+/** Any other damaged stream can pass for a truncated one, which is read without a checksum. */
+function reachesGzipTrailer(bytes) {
+  try {
+    gunzipSync(bytes);
+    return true;
+  } catch (error) {
+    return error.message === 'incorrect data check';
+  }
+}
+
+function assertOriginalFixes(fixes) {
+  assert(
+    TRACKS.some((track) =>
+      isDeepStrictEqual(fixes, track.slice(0, fixes.length)),
+    ),
+    'An imported fix differs from its original',
+  );
+}
+
 /** Mutates the archive itself, or one entry under a valid checksum. */
 export async function runCase(random) {
   const entries = random.pickItem([STRAVA_ENTRIES, GARMIN_ENTRIES]);
   const path = random.pickItem(Object.keys(entries));
   const options = { ...FIXED_TIME, level: random.pickItem([0, 6]) };
-  const bytes = random.pickBoolean()
-    ? mutateBytes(random, zipSync(entries, options))
-    : zipSync(
-        { ...entries, [path]: mutateBytes(random, entries[path]) },
-        options,
-      );
-  return [await checkImport('export.zip', bytes)];
+  if (random.pickBoolean()) {
+    const bytes = mutateBytes(random, zipSync(entries, options));
+    return [await checkImport('export.zip', bytes, assertOriginalFixes)];
+  }
+  const entry = mutateBytes(random, entries[path]);
+  const bytes = zipSync({ ...entries, [path]: entry }, options);
+  const hasChecksum = !path.endsWith('.gz') || reachesGzipTrailer(entry);
+  return [
+    await checkImport(
+      'export.zip',
+      bytes,
+      hasChecksum ? assertOriginalFixes : undefined,
+    ),
+  ];
 }

@@ -15,8 +15,7 @@ import { readRideFile } from '@/lib/formats/readRideFile';
 import { writeGpx } from '@/lib/formats/writeGpx';
 
 /** An accepted ride must also be fit for a report, a backup and an export. */
-async function assertUsableRide(phone, ride) {
-  const fixes = await phone.rides.loadFixes(ride.id);
+function assertUsableRide(ride, fixes) {
   assertFiniteNumbers(computeRideReport(fixes, ride));
   rideDocumentSchema.parse(ride);
   const exported = concatBytes([...writeGpx({ ...ride, fixes })]);
@@ -24,7 +23,11 @@ async function assertUsableRide(phone, ride) {
 }
 
 /** Imports a file on a new phone, and resolves with the label of the outcome. */
-export async function checkImport(fileName, bytes) {
+export async function checkImport(
+  fileName,
+  bytes,
+  verifyFixes = (_fixes) => {},
+) {
   const phone = await createTransferPhone();
   await phone.profile.updateProfile({ riderWeightKg: 70 });
   const result = await phone.importFiles(createFile(fileName, bytes));
@@ -41,7 +44,11 @@ export async function checkImport(fileName, bytes) {
 
   const rides = await phone.listRides();
   assert.equal(rides.length, result.importedCount);
-  for (const ride of rides) await assertUsableRide(phone, ride);
+  for (const ride of rides) {
+    const fixes = await phone.rides.loadFixes(ride.id);
+    assertUsableRide(ride, fixes);
+    verifyFixes(fixes);
+  }
   await phone.log.updateLog();
   assert.equal(await phone.queryValue('SELECT count(*) FROM logTasks'), 0);
   phone.connection.close();

@@ -69,7 +69,7 @@ function applyMutation(random, bytes) {
       replaceMatch(
         random,
         bytes,
-        /-?[\d.]+(?=["<,\]])/g,
+        /-?[\d.]{1,20}(?=["<,\]])/g,
         random.pickItem(NUMBERS),
       ),
     () => replaceMatch(random, bytes, /Z(?=<)/g, random.pickItem(TIME_ZONES)),
