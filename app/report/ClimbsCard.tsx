@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { secondsInHour } from 'date-fns/constants';
-import type { PropsWithChildren } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getAttemptBadge } from '@/app/log/badges';
 import { ClimbMetrics } from '@/app/report/ClimbMetrics';
 import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { TitledCard } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
@@ -20,6 +21,8 @@ import { describeClimbRule, formatSegmentName } from '@/lib/text/segments';
 import { formatStopwatch } from '@/lib/text/time';
 import type { RideClimbAttempt } from '@/types/log';
 import type { RideClimb } from '@/types/report';
+
+const COLLAPSED_CLIMB_COUNT = 6;
 
 type Ascent = Pick<
   RideClimb,
@@ -91,6 +94,7 @@ interface ClimbsCardProps {
 
 export function ClimbsCard({ climbs, attempts }: ClimbsCardProps) {
   const { units } = useProfile();
+  const [isExpanded, setIsExpanded] = useState(false);
   const items =
     attempts.length > 0
       ? attempts.map((attempt, index) => (
@@ -103,6 +107,9 @@ export function ClimbsCard({ climbs, attempts }: ClimbsCardProps) {
             <AppText variant="strong">Climb {index + 1}</AppText>
           </AscentItem>
         ));
+  const visibleItems = isExpanded
+    ? items
+    : items.slice(0, COLLAPSED_CLIMB_COUNT);
   return (
     <TitledCard
       title="Climbs"
@@ -116,8 +123,15 @@ export function ClimbsCard({ climbs, attempts }: ClimbsCardProps) {
       ) : (
         <>
           <View role="list" style={styles.list}>
-            {items}
+            {visibleItems}
           </View>
+          {items.length > visibleItems.length && (
+            <Button
+              label={`Show all ${items.length} climbs`}
+              variant="secondary"
+              onPress={() => setIsExpanded(true)}
+            />
+          )}
           <AppText variant="small" color="textMuted">
             VAM is how many metres you would climb in an hour at that pace.
           </AppText>
