@@ -10,6 +10,7 @@ import {
 import type { SharedLink } from '@/dev/fakes/FakeShareService';
 import type { BuiltInRouteId } from '@/dev/routes/builtInRoutes';
 import type { GpsQuality } from '@/dev/simulator/gpsQuality';
+import { createEmitter } from '@/lib/async/emitter';
 import type { LocationAccess } from '@/types/location';
 
 interface RideProgress {
@@ -84,7 +85,7 @@ const DEFAULT_STATE: Omit<WorldState, 'nowMs'> = {
 
 export class World {
   state: WorldState;
-  private readonly listeners = new Set<() => void>();
+  private readonly emitter = createEmitter();
 
   constructor(initialState: Partial<WorldState>) {
     this.state = { ...DEFAULT_STATE, nowMs: Date.now(), ...initialState };
@@ -92,11 +93,8 @@ export class World {
 
   update(changes: Partial<WorldState>): void {
     this.state = { ...this.state, ...changes };
-    this.listeners.forEach((listener) => listener());
+    this.emitter.emit();
   }
 
-  subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  subscribe = this.emitter.subscribe;
 }

@@ -1,3 +1,4 @@
+import { createEmitter } from '@/lib/async/emitter';
 import { CallError } from '@/lib/contracts/failures';
 import type { ShareLink } from '@/lib/contracts/shareLink';
 import {
@@ -22,15 +23,15 @@ export type SessionState =
         | 'unreachable'
         | 'link_incomplete'
         | 'link_invalid'
+        | 'team_code_required'
         | 'track_expired';
     }
-  | { status: 'team_code_required' }
   | { status: 'watching'; shareId: string; ride: LiveRide };
 
 /** Takes a link through the access check, and through it again whenever its feed closes. */
 export class SpectatorSession {
   private state: SessionState = { status: 'loading' };
-  private readonly listeners = new Set<() => void>();
+  private readonly emitter = createEmitter();
   private link: ShareLink | null = null;
   private follower: FeedFollower | null = null;
   /** Identifies the newest access check. Replies to the others are dropped. */
@@ -45,10 +46,7 @@ export class SpectatorSession {
 
   getState = () => this.state;
 
-  subscribe = (listener: () => void) => {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
-  };
+  subscribe = this.emitter.subscribe;
 
   /** Drops all that is known of the current rider before it asks the server. */
   openLink(link: ShareLink | null): void {
@@ -69,7 +67,7 @@ export class SpectatorSession {
 
   private setState(state: SessionState): void {
     this.state = state;
-    this.listeners.forEach((listener) => listener());
+    this.emitter.emit();
   }
 
   private stopWatching(status: Exclude<SessionState['status'], 'watching'>) {
