@@ -1,5 +1,5 @@
-import type { StatusText } from '@/app/events/eventTexts';
 import type { IconName } from '@/components/ui/Icon';
+import type { StatusText } from '@/components/ui/Notice';
 import { formatCount } from '@/lib/text/quantities';
 import type { ProviderId, SessionEndCause } from '@/types/account';
 import type { BackupStatus } from '@/types/backup';

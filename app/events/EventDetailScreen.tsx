@@ -12,7 +12,7 @@ import { useStartRide } from '@/app/ride/useStartRide';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { TitledCard } from '@/components/ui/Card';
 import { LoadErrorState } from '@/components/ui/EmptyState';
-import { Notice } from '@/components/ui/Notice';
+import { FailureNotice, Notice } from '@/components/ui/Notice';
 import { Row, RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -126,14 +126,7 @@ function EventDetail({ event, entry, onBack }: EventDetailProps) {
       }
     >
       <ConflictNotice eventCode={code} />
-      {failureMessage && (
-        <Notice
-          icon="alert-circle-outline"
-          tone="error"
-          title="The ride didn’t start"
-          message={failureMessage}
-        />
-      )}
+      <FailureNotice title="The ride didn’t start" message={failureMessage} />
       {closedStatus && <Notice {...closedStatus} />}
       {isOver && !closedStatus && <Notice {...RIDE_TEXTS.eventOver} />}
       {hasUnsentRide && (

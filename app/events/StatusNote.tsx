@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { StatusText } from '@/app/events/eventTexts';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import type { StatusText } from '@/components/ui/Notice';
 import { SPACING } from '@/constants/design';
 import { useTheme } from '@/hooks/useTheme';
 

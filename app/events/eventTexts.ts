@@ -1,18 +1,10 @@
-import type { Tone } from '@/components/ui/Chip';
-import type { IconName } from '@/components/ui/Icon';
+import type { StatusText } from '@/components/ui/Notice';
 import type { Options } from '@/components/ui/RadioGroup';
 import type { ShareMode } from '@/lib/contracts/entry';
 import { POSITION_INTERVAL_MS } from '@/lib/contracts/feed';
 import type { EntryState, EntryStatus, EventRideStatus } from '@/types/live';
 
 const MAX_POSITION_AGE_MS = 3 * POSITION_INTERVAL_MS;
-
-export interface StatusText {
-  icon: IconName;
-  tone: Tone;
-  title: string;
-  message: string;
-}
 
 export const SHARE_MODES: Options<ShareMode> = {
   invite: {

@@ -9,7 +9,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { MetricGrid } from '@/components/ui/Metric';
-import { Notice } from '@/components/ui/Notice';
+import { FailureNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { SPACING } from '@/constants/design';
 import { useAction } from '@/hooks/useAction';
@@ -87,14 +87,7 @@ export function TrimEditor({ ride, preview, onClose }: TrimEditorProps) {
         </>
       }
     >
-      {failureMessage && (
-        <Notice
-          icon="alert-circle-outline"
-          tone="error"
-          title="The trim wasn’t saved"
-          message={failureMessage}
-        />
-      )}
+      <FailureNotice title="The trim wasn’t saved" message={failureMessage} />
       <MapCard
         route={preview.route}
         height={210}

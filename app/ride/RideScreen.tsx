@@ -9,7 +9,7 @@ import { StartButton } from '@/app/ride/StartButton';
 import { useStartRide } from '@/app/ride/useStartRide';
 import { SensorChips } from '@/app/sensors/SensorChips';
 import { AppText } from '@/components/ui/AppText';
-import { Notice } from '@/components/ui/Notice';
+import { FailureNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { SPACING } from '@/constants/design';
@@ -49,14 +49,7 @@ export function RideScreen({
     >
       <GpsStatus />
       <SensorChips />
-      {failureMessage && (
-        <Notice
-          icon="alert-circle-outline"
-          tone="error"
-          title="The ride didn’t start"
-          message={failureMessage}
-        />
-      )}
+      <FailureNotice title="The ride didn’t start" message={failureMessage} />
       <StartButton isBusy={isStarting} onPress={startRide} />
       {lastRide && (
         <>

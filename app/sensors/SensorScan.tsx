@@ -1,7 +1,7 @@
 import { SENSOR_TEXTS } from '@/app/sensors/sensorTexts';
 import { useSensorScan } from '@/app/sensors/useSensorScan';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Notice } from '@/components/ui/Notice';
+import { FailureNotice } from '@/components/ui/Notice';
 import { Row, RowGroup } from '@/components/ui/RowGroup';
 import { METRIC_COLORS } from '@/constants/themes';
 import { useAction } from '@/hooks/useAction';
@@ -29,14 +29,10 @@ export function SensorScan({
   };
   return (
     <>
-      {failureMessage && (
-        <Notice
-          icon="alert-circle-outline"
-          tone="error"
-          title="The sensor wasn’t paired"
-          message={failureMessage}
-        />
-      )}
+      <FailureNotice
+        title="The sensor wasn’t paired"
+        message={failureMessage}
+      />
       {devices.length > 0 && (
         <RowGroup title="Nearby">
           {devices.map((device) => (

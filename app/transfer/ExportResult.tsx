@@ -1,5 +1,5 @@
 import { formatFileSize } from '@/app/transfer/describeTransfer';
-import { Notice } from '@/components/ui/Notice';
+import { FailureNotice, Notice } from '@/components/ui/Notice';
 import { Row, RowGroup } from '@/components/ui/RowGroup';
 import { useAction } from '@/hooks/useAction';
 import { useShareArchiveMutation } from '@/lib/store/transferEndpoints';
@@ -32,14 +32,7 @@ export function ExportResult({
         title={`${formatCount(exportedCount, 'ride')} ready to save`}
         message={`Save ${isSplit ? `all ${archives.length} parts` : 'the file'} somewhere safe. Wheelwake keeps an export only until it restarts.`}
       />
-      {failureMessage && (
-        <Notice
-          icon="alert-circle-outline"
-          tone="error"
-          title="Couldn’t share the file"
-          message={failureMessage}
-        />
-      )}
+      <FailureNotice title="Couldn’t share the file" message={failureMessage} />
       <RowGroup footnote="Anyone with these files can see where and when you ride, and your weight.">
         {archives.map(({ key, byteCount, rideCount }, index) => (
           <Row

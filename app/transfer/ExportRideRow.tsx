@@ -1,3 +1,4 @@
+import { isTrimmed } from '@/app/report/trimRange';
 import { ActionDialog, type DialogAction } from '@/components/ui/ActionDialog';
 import { Row } from '@/components/ui/RowGroup';
 import { useDialog } from '@/hooks/useDialog';
@@ -10,7 +11,6 @@ const CONTENT_MESSAGE =
 export function ExportRideRow({ ride }: { ride: Ride }) {
   const { showDialog } = useDialog();
   const [shareRide] = useShareRideMutation();
-  const isTrimmed = ride.trimEndIdx - ride.trimStartIdx + 1 < ride.fixCount;
   const createAction = (
     label: string,
     isTrimApplied: boolean,
@@ -24,12 +24,12 @@ export function ExportRideRow({ ride }: { ride: Ride }) {
       icon="tray-arrow-up"
       title="Export as GPX"
       message={
-        isTrimmed
+        isTrimmed(ride)
           ? `${CONTENT_MESSAGE} With the whole recording, other apps also show what you trimmed.`
           : CONTENT_MESSAGE
       }
       actions={
-        isTrimmed
+        isTrimmed(ride)
           ? [
               createAction('Export trimmed ride', true),
               createAction('Export whole recording', false),

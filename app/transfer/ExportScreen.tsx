@@ -6,7 +6,7 @@ import { ProgressCard } from '@/app/transfer/ProgressCard';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Metric } from '@/components/ui/Metric';
-import { Notice } from '@/components/ui/Notice';
+import { FailureNotice, Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { useGetBackupStatusQuery } from '@/lib/store/accountEndpoints';
 import { useCountRidesQuery } from '@/lib/store/rideEndpoints';
@@ -72,14 +72,10 @@ export function ExportScreen({ navigation }: StackScreenProps<'Export'>) {
         )
       }
     >
-      {progress?.failureMessage && (
-        <Notice
-          icon="alert-circle-outline"
-          tone="error"
-          title="The export stopped"
-          message={progress.failureMessage}
-        />
-      )}
+      <FailureNotice
+        title="The export stopped"
+        message={progress?.failureMessage}
+      />
       {partialExportText && <Notice {...partialExportText} />}
       {renderContent()}
     </Screen>

@@ -5,7 +5,7 @@ import { ImportCounts, ImportResult } from '@/app/transfer/ImportResult';
 import { ProgressCard } from '@/app/transfer/ProgressCard';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Notice } from '@/components/ui/Notice';
+import { FailureNotice, Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useImportFilesMutation } from '@/lib/store/transferEndpoints';
@@ -62,14 +62,10 @@ export function ImportScreen({ navigation }: StackScreenProps<'Import'>) {
         )
       }
     >
-      {error && (
-        <Notice
-          icon="alert-circle-outline"
-          tone="error"
-          title="Couldn’t open your files"
-          message={describeFailure(error)}
-        />
-      )}
+      <FailureNotice
+        title="Couldn’t open your files"
+        message={error && describeFailure(error)}
+      />
       {!progress && <ImportGuide />}
       {isRunning && (
         <ProgressCard kind="import" progress={progress}>

@@ -9,11 +9,14 @@ import { SPACING } from '@/constants/design';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
 
-export interface NoticeProps {
+export interface StatusText {
   icon: IconName;
   tone: Tone;
   title: string;
   message: string;
+}
+
+export interface NoticeProps extends StatusText {
   action?: ButtonProps;
 }
 
@@ -34,6 +37,25 @@ export function Notice({ icon, tone, title, message, action }: NoticeProps) {
       </View>
       {action && <Button variant="secondary" {...action} />}
     </Card>
+  );
+}
+
+/** Renders nothing without a `message`. */
+export function FailureNotice({
+  title,
+  message,
+}: {
+  title: string;
+  message: string | null | undefined;
+}) {
+  if (!message) return null;
+  return (
+    <Notice
+      icon="alert-circle-outline"
+      tone="error"
+      title={title}
+      message={message}
+    />
   );
 }
 
