@@ -1,10 +1,11 @@
 import { setupListeners } from '@reduxjs/toolkit/query';
 import { useEffect, useState } from 'react';
-import { AppState, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
 
 import { AppRoot } from '@/app/AppRoot';
+import { subscribeToAppState } from '@/hooks/appState';
 import { useAutoBackup } from '@/hooks/useAutoBackup';
 import { useForegroundUploads } from '@/hooks/useForegroundUploads';
 import { ServicesContext } from '@/hooks/useServices';
@@ -26,12 +27,11 @@ export function App({ services, onReady }: AppProps) {
   useAutoBackup(services.backup);
   useEffect(
     () =>
-      setupListeners(store.dispatch, (dispatch, { onFocus, onFocusLost }) => {
-        const subscription = AppState.addEventListener('change', (state) =>
+      setupListeners(store.dispatch, (dispatch, { onFocus, onFocusLost }) =>
+        subscribeToAppState((state) =>
           dispatch(state === 'active' ? onFocus() : onFocusLost()),
-        );
-        return () => subscription.remove();
-      }),
+        ),
+      ),
     [store],
   );
 

@@ -1,18 +1,16 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
+import { subscribeToForeground } from '@/hooks/appState';
 import type { BackupService } from '@/types/backup';
 
 /** Keeps the backup current while the app is mounted, and syncs on each return to the foreground. */
 export function useAutoBackup(backup: BackupService): void {
   useEffect(() => {
     const stopAutoSync = backup.startAutoSync();
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void backup.syncNow();
-    });
+    const unsubscribe = subscribeToForeground(() => void backup.syncNow());
     return () => {
       stopAutoSync();
-      subscription.remove();
+      unsubscribe();
     };
   }, [backup]);
 }

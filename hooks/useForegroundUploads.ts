@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
+import { subscribeToForeground } from '@/hooks/appState';
 import { POSITION_INTERVAL_MS } from '@/lib/contracts/feed';
 import type { Uploader } from '@/lib/live/uploader';
 
@@ -9,12 +9,12 @@ export function useForegroundUploads(uploader: Uploader): void {
   useEffect(() => {
     void uploader.flushUploadQueue();
     const timer = setInterval(uploader.flushIfDue, POSITION_INTERVAL_MS);
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void uploader.flushUploadQueue();
-    });
+    const unsubscribe = subscribeToForeground(
+      () => void uploader.flushUploadQueue(),
+    );
     return () => {
       clearInterval(timer);
-      subscription.remove();
+      unsubscribe();
     };
   }, [uploader]);
 }

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { ConflictDialog } from '@/app/account/ConflictDialog';
 import { SessionEndDialog } from '@/app/account/SignOutDialogs';
+import { subscribeToForeground } from '@/hooks/appState';
 import { useDialog } from '@/hooks/useDialog';
 import { useServices } from '@/hooks/useServices';
 import { logFailure } from '@/lib/account/accountContext';
@@ -21,14 +21,8 @@ export function AccountMonitor() {
 
   useEffect(() => {
     const resumeWork = () => void account.resumeWork().catch(logFailure);
-    const appStateSubscription = AppState.addEventListener(
-      'change',
-      (state) => {
-        if (state === 'active') resumeWork();
-      },
-    );
     const subscriptions = [
-      () => appStateSubscription.remove(),
+      subscribeToForeground(resumeWork),
       network.subscribe((isConnected) => isConnected && resumeWork()),
       account.subscribe(() =>
         dispatch(api.util.invalidateTags(['Events', 'Health'])),
