@@ -1,18 +1,17 @@
 import { useState } from 'react';
 
 import { ChartCard } from '@/app/report/ChartCard';
-import { MIN_ELEVATION_SPAN_M } from '@/app/report/RouteExplorer';
 import { MapCard } from '@/components/map/MapCard';
+import { getCursorMarkers } from '@/components/map/routeMarkers';
 import { TitledCard } from '@/components/ui/Card';
 import { Table } from '@/components/ui/Table';
-import { METRIC_COLORS } from '@/constants/themes';
 import { useProfile } from '@/hooks/useProfile';
 import { useTheme } from '@/hooks/useTheme';
+import { MIN_ELEVATION_SPAN_M } from '@/lib/drawing/chartLayout';
 import { getRoutePointAt } from '@/lib/drawing/route';
 import { formatQuantity } from '@/lib/text/quantities';
 import type { CourseView } from '@/types/course';
 import type { EventDetails } from '@/types/live';
-import type { MapMarker } from '@/types/map';
 
 const STOP_COLUMNS = [
   { title: 'Stop', flex: 3 },
@@ -30,26 +29,12 @@ export function CourseCards({
   const { units } = useProfile();
   const [cursorDistanceM, setCursorDistanceM] = useState<number | null>(null);
 
-  function locateMarker(
-    distanceM: number | null,
-    marker: Omit<MapMarker, 'lat' | 'lon'>,
-  ): MapMarker[] {
-    const point = distanceM !== null && getRoutePointAt(view.route, distanceM);
-    return point ? [{ ...point, ...marker }] : [];
-  }
-  const markers = [
-    ...event.restStops.flatMap(({ name, distanceM }, index) =>
-      locateMarker(distanceM, {
-        id: `stop-${index}`,
-        color: colors.accent,
-        label: name,
-      }),
-    ),
-    ...locateMarker(cursorDistanceM, {
-      id: 'cursor',
-      color: METRIC_COLORS.time,
-    }),
-  ];
+  const stopMarkers = event.restStops.flatMap(({ name, distanceM }, index) => {
+    const point = getRoutePointAt(view.route, distanceM);
+    return point
+      ? { ...point, id: `stop-${index}`, color: colors.accent, label: name }
+      : [];
+  });
 
   return (
     <>
@@ -57,7 +42,10 @@ export function CourseCards({
         route={view.route}
         height={280}
         accessibilityLabel="Map of the course"
-        markers={markers}
+        markers={[
+          ...stopMarkers,
+          ...getCursorMarkers(view.route, cursorDistanceM),
+        ]}
       />
       {view.elevationSeries && (
         <ChartCard

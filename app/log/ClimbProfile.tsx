@@ -4,12 +4,11 @@ import { View } from 'react-native';
 import { ChartCard } from '@/app/report/ChartCard';
 import { ClimbMetrics } from '@/app/report/ClimbMetrics';
 import { MapCard } from '@/components/map/MapCard';
+import { getCursorMarkers } from '@/components/map/routeMarkers';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Metric } from '@/components/ui/Metric';
-import { METRIC_COLORS } from '@/constants/themes';
 import { useProfile } from '@/hooks/useProfile';
-import { getRoutePointAt } from '@/lib/drawing/route';
 import { formatCount, getQuantityParts } from '@/lib/text/quantities';
 import { formatSegmentName } from '@/lib/text/segments';
 import { formatStopwatch } from '@/lib/text/time';
@@ -20,8 +19,6 @@ export function ClimbProfile({ climb }: { climb: SegmentDetail }) {
   const { units } = useProfile();
   const [cursorDistanceM, setCursorDistanceM] = useState<number | null>(null);
   const { geometry, view, attemptCount, bestDurationS } = climb;
-  const cursorPoint =
-    cursorDistanceM !== null && getRoutePointAt(view.route, cursorDistanceM);
   return (
     <>
       <Card role="region" aria-label="Climb summary">
@@ -47,11 +44,7 @@ export function ClimbProfile({ climb }: { climb: SegmentDetail }) {
         route={view.route}
         height={220}
         accessibilityLabel="Map of the climb"
-        markers={
-          cursorPoint
-            ? [{ ...cursorPoint, id: 'cursor', color: METRIC_COLORS.time }]
-            : []
-        }
+        markers={getCursorMarkers(view.route, cursorDistanceM)}
       />
       {view.elevationSeries && (
         <ChartCard

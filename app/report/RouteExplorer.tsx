@@ -4,21 +4,14 @@ import { GhostRaceCard } from '@/app/ghost/GhostRaceCard';
 import { ChartCard } from '@/app/report/ChartCard';
 import { SensorChartCard } from '@/app/sensors/SensorChartCard';
 import { MapCard } from '@/components/map/MapCard';
-import { METRIC_COLORS } from '@/constants/themes';
-import { getRoutePointAt } from '@/lib/drawing/route';
+import { getCursorMarkers } from '@/components/map/routeMarkers';
+import { MIN_ELEVATION_SPAN_M } from '@/lib/drawing/chartLayout';
 import { SENSOR_KINDS } from '@/lib/sensors/sensorProfiles';
 import type { RideWithReport } from '@/types/ride';
-
-/** A smaller range would draw the noise of a flat ride as hills. */
-export const MIN_ELEVATION_SPAN_M = 60;
 
 /** The map and the charts, which share one cursor. They are adjacent so that a touch on a chart shows on the map. */
 export function RouteExplorer({ ride, report }: RideWithReport) {
   const [cursorDistanceM, setCursorDistanceM] = useState<number | null>(null);
-  const cursorPoint =
-    cursorDistanceM === null
-      ? null
-      : getRoutePointAt(report.route, cursorDistanceM);
   const climbRanges = useMemo(
     () =>
       report.climbs.map(({ startDistanceM, lengthM }) => ({
@@ -39,11 +32,7 @@ export function RouteExplorer({ ride, report }: RideWithReport) {
         route={report.route}
         height={250}
         accessibilityLabel="Map of the route"
-        markers={
-          cursorPoint
-            ? [{ ...cursorPoint, id: 'cursor', color: METRIC_COLORS.time }]
-            : []
-        }
+        markers={getCursorMarkers(report.route, cursorDistanceM)}
       />
       {report.summary.distanceM > 0 && (
         <>

@@ -13,6 +13,9 @@ export const AXIS_LABEL_GAP = 8;
 const X_TICK_SPACING = 64;
 const Y_TICK_SPACING = 45;
 
+/** A smaller range would draw the noise of a flat ride as hills. */
+export const MIN_ELEVATION_SPAN_M = 60;
+
 export interface ValueAxisOptions {
   /** The least range of the value axis, in axis values, so that a flat ride looks flat. */
   minValueSpan?: number;

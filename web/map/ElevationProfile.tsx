@@ -1,6 +1,10 @@
 import { useId, useMemo } from 'react';
 
-import { AXIS_LABEL_GAP, computeChartLayout } from '@/lib/drawing/chartLayout';
+import {
+  AXIS_LABEL_GAP,
+  computeChartLayout,
+  MIN_ELEVATION_SPAN_M,
+} from '@/lib/drawing/chartLayout';
 import type { Size } from '@/lib/drawing/geometry';
 import { getSeriesValueAt } from '@/lib/drawing/series';
 import { QUANTITIES } from '@/lib/text/quantities';
@@ -10,8 +14,6 @@ import type { MapStop } from '@/web/map/annotateCourse';
 import { useElementSize } from '@/web/shared/useElementSize';
 
 import '@/web/map/profile.css';
-
-const MIN_ELEVATION_SPAN_M = 60;
 
 interface Props {
   series: Series;
