@@ -144,3 +144,32 @@ test('explains a bib released during the ride, and goes on recording', async ({
     .poll(() => readMetric(phone, 'Distance'))
     .toBeGreaterThan(distance);
 });
+
+test('reports a failure to remove a released bib, then removes it', async ({
+  phone,
+  simulator,
+  event,
+  organiser,
+  browserErrors,
+}) => {
+  browserErrors.allowRefusal(getViewerCount);
+  await joinEvent(phone, event.code);
+  await getButton(phone, 'Back').click();
+  const { code } = event;
+  const { claims } = await callFunction(organiser.functions, getRoster, {
+    code,
+  });
+  await callFunction(organiser.functions, releaseBib, { code, ...claims[0] });
+  await getButton(phone, /bib 214/).click();
+  const removeButton = getButton(phone, 'Remove from your events');
+  await expect(removeButton).toBeVisible();
+
+  await simulator.setStorageFull(true);
+  await removeButton.click();
+  const dialog = getDialog(phone, 'The event wasn’t removed');
+  await getButton(dialog, 'Close').click();
+
+  await simulator.setStorageFull(false);
+  await removeButton.click();
+  await expect(getHeading(phone, 'No events yet')).toBeVisible();
+});

@@ -16,6 +16,8 @@ import { FailureNotice, Notice } from '@/components/ui/Notice';
 import { Row, RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { useFailureDialog } from '@/components/ui/useFailureDialog';
+import { useAction } from '@/hooks/useAction';
 import { useDialog } from '@/hooks/useDialog';
 import { useServices } from '@/hooks/useServices';
 import {
@@ -80,6 +82,9 @@ function EventDetail({ event, entry, onBack }: EventDetailProps) {
   const courseQuery = useGetCourseViewQuery({ id, code, courseVersion });
   const [refreshEntry] = useRefreshEntryMutation();
   const [leaveEvent] = useLeaveEventMutation();
+  const { runAction } = useAction(
+    useFailureDialog({ title: 'The event wasn’t removed' }),
+  );
   const { startRide, isStarting, failureMessage } = useStartRide({
     eventEntryId,
     name: event.name,
@@ -167,7 +172,9 @@ function EventDetail({ event, entry, onBack }: EventDetailProps) {
               icon="trash-can-outline"
               label="Remove from your events"
               isDestructive
-              onPress={() => leaveEvent(entry.id).then(onBack)}
+              onPress={() =>
+                runAction(() => leaveEvent(entry.id).unwrap().then(onBack))
+              }
             />
           )}
         </RowGroup>

@@ -12,16 +12,15 @@ import { LiveFigures } from '@/app/ride/LiveFigures';
 import { LiveNotices } from '@/app/ride/LiveNotices';
 import { StaleRidePrompt } from '@/app/ride/StaleRidePrompt';
 import { useEndRide } from '@/app/ride/useEndRide';
-import { ActionDialog } from '@/components/ui/ActionDialog';
 import { AppText, MaxFontScaleContext } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Touchable } from '@/components/ui/Touchable';
+import { useFailureDialog } from '@/components/ui/useFailureDialog';
 import { MAX_FONT_SCALE, SPACING } from '@/constants/design';
 import { useAction } from '@/hooks/useAction';
 import { useClockTime } from '@/hooks/useClockTime';
-import { useDialog } from '@/hooks/useDialog';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 import { playHaptic } from '@/lib/haptics';
@@ -63,18 +62,8 @@ function RideInProgress({ ride }: { ride: ActiveRide }) {
   const { colors } = useTheme();
   const { recorder } = useServices();
   const { stopRide } = useEndRide();
-  const { showDialog } = useDialog();
-  const { runAction } = useAction((message) =>
-    showDialog(
-      <ActionDialog
-        icon="alert-circle-outline"
-        tone="error"
-        title="Your ride is still open"
-        message={message}
-        actions={[]}
-        cancelLabel="OK"
-      />,
-    ),
+  const { runAction } = useAction(
+    useFailureDialog({ title: 'Your ride is still open', cancelLabel: 'OK' }),
   );
   const { state, stats } = getLiveDisplay(ride, useClockTime());
   const { title, icon } = STATE_HEADERS[state];
