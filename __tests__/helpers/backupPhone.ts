@@ -103,11 +103,11 @@ export async function createBackupPhone(uid?) {
       });
       await signInWithCustomToken(backend.getClients().auth, token);
       await phone.backup.bindAccount(accountUid);
-      return phone.sync();
+      return phone.syncBackup();
     },
 
     /** Resolves with the status. */
-    async sync() {
+    async syncBackup() {
       await phone.backup.syncNow();
       return phone.backup.getStatus();
     },
@@ -141,7 +141,7 @@ export async function createPhonePair() {
 }
 
 export async function syncInOrder(...phones) {
-  for (const phone of phones) await phone.sync();
+  for (const phone of phones) await phone.syncBackup();
 }
 
 /** The part of a status that says that nothing is left to do. */

@@ -108,17 +108,17 @@ export async function joinEvent(
   Object.assign(phone, {
     entryId,
     bib,
-    flush: () => phone.uploader.flushUploadQueue(),
+    flushUploads: () => phone.uploader.flushUploadQueue(),
     startEventRide: () =>
       phone.recorder.startRide({ eventEntryId: entryId, name: event.name }),
     getStatus: async () => (await phone.events.listJoinedEvents())[0]?.entry,
     countQueued: () => phone.queryValue('SELECT count(*) FROM queuedPositions'),
 
     /** Delivers one fix a second, both ends included, and waits for the uploads. */
-    async ride(fromS, toS, coords = {}) {
+    async playRide(fromS, toS, coords = {}) {
       for (const elapsedS of range(fromS, toS + 1))
         await phone.deliverBatch(elapsedS, [createLocation(elapsedS, coords)]);
-      await phone.flush();
+      await phone.flushUploads();
     },
 
     async shareLink() {
@@ -127,7 +127,7 @@ export async function joinEvent(
     },
 
     /** What a supporter gets with the link that was shared last. */
-    watch: () => openLink(phone.link),
+    openSharedLink: () => openLink(phone.link),
   });
   await phone.shareLink();
   return phone;
@@ -137,6 +137,6 @@ export async function joinEvent(
 export async function startLiveRide(event, toS = 20) {
   const phone = await joinEvent(event);
   await phone.startEventRide();
-  await phone.ride(0, toS);
+  await phone.playRide(0, toS);
   return phone;
 }

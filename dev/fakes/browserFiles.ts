@@ -4,7 +4,7 @@ import type { FileAdapters, PickedFile } from '@/types/files';
 
 const mediaStore = new InMemoryMediaStore();
 
-export const createPickedFile = (name: string, blob: Blob): PickedFile => ({
+const createPickedFile = (name: string, blob: Blob): PickedFile => ({
   name,
   byteCount: blob.size,
   readRange: async (offset, length) =>

@@ -52,7 +52,7 @@ interface RoadStep {
 }
 
 /** The road's general direction at each fraction of its length. The harmonics keep a loop from being a circle. */
-function createCourse(totalTurnRad: number, random: Random) {
+function createBaseHeading(totalTurnRad: number, random: Random) {
   const startHeadingRad = random() * 2 * Math.PI;
   const harmonics = [2, 3, 5, 8].map((order) => ({ order, phase: random() }));
   return (fraction: number) =>
@@ -72,7 +72,7 @@ function generateSteps(plan: RoadPlan, random: Random): RoadStep[] {
   );
   const sampleBendRad = createCorrelatedNoise(random, 0.4, 30);
   const sampleGradePct = createCorrelatedNoise(random, plan.gradeNoisePct, 20);
-  const getCourseRad = createCourse(
+  const getBaseHeadingRad = createBaseHeading(
     plan.isLoop ? 2 * Math.PI : Math.PI / 2,
     random,
   );
@@ -100,9 +100,9 @@ function generateSteps(plan: RoadPlan, random: Random): RoadStep[] {
     );
     // Bends fade out as the deviation grows, so that the legs of a switchback do not cross.
     const bendRad = sampleBendRad() * Math.cos(deviationRad);
-    const courseRad = getCourseRad(index / stepSections.length);
+    const baseHeadingRad = getBaseHeadingRad(index / stepSections.length);
     return {
-      headingRad: courseRad + deviationRad + bendRad,
+      headingRad: baseHeadingRad + deviationRad + bendRad,
       gradePct: gradesPct[index] + sampleGradePct(),
     };
   });

@@ -26,9 +26,9 @@ beforeAll(async () => {
 async function createSignedInPhone(providerId = 'google.com') {
   const phone = await createAccountPhone({ event });
   await phone.startEventRide();
-  await phone.ride(0, 20);
+  await phone.playRide(0, 20);
   const rideIds = [await phone.recorder.finishRide(), await phone.recordRide()];
-  await phone.flush();
+  await phone.flushUploads();
   const uid = await phone.signIn(providerId);
   return Object.assign(phone, { uid, ids: [uid, phone.entryId, ...rideIds] });
 }
@@ -84,7 +84,7 @@ test('erases the server and the phone, frees the bib and ends the link', async (
 
   await phone.account.deleteAllData();
   await expectErased(phone);
-  await expectRefusal(phone.watch(), 'link_invalid');
+  await expectRefusal(phone.openSharedLink(), 'link_invalid');
   await expect(joinEvent(event, { bib: phone.bib })).resolves.toBeDefined();
 });
 

@@ -23,10 +23,10 @@ beforeAll(async () => {
 const getIdentity = async (phone) => (await phone.account.getStatus()).identity;
 
 async function expectRevokeToApply(phone) {
-  await phone.watch();
+  await phone.openSharedLink();
   await phone.events.revokeShareKey(phone.entryId);
-  await phone.flush();
-  await expectRefusal(phone.watch(), 'link_invalid');
+  await phone.flushUploads();
+  await expectRefusal(phone.openSharedLink(), 'link_invalid');
 }
 
 describe('sign-in', () => {
@@ -88,7 +88,7 @@ describe('sign-in', () => {
     await phone.startEventRide();
     await expectRefusal(phone.signIn(), 'eventRideActive');
     await phone.recorder.discardRide();
-    await phone.flush();
+    await phone.flushUploads();
 
     await phone.signIn();
     await phone.startEventRide();
@@ -96,8 +96,8 @@ describe('sign-in', () => {
       phone.account.signOut({ shouldKeepRides: true }),
       'eventRideActive',
     );
-    await phone.ride(0, 20);
-    expect((await phone.watch()).positions).toHaveLength(3);
+    await phone.playRide(0, 20);
+    expect((await phone.openSharedLink()).positions).toHaveLength(3);
   });
 });
 
@@ -124,7 +124,7 @@ describe('guest entries', () => {
       network.failRequests(/transferEntries/, { isDelivered });
       await phone.signIn();
       await phone.events.revokeShareKey(phone.entryId);
-      await phone.flush();
+      await phone.flushUploads();
       expect(await phone.getStatus()).toMatchObject({
         state: 'active',
         isRevokePending: true,
@@ -132,8 +132,8 @@ describe('guest entries', () => {
 
       network.restoreRequests();
       await phone.restartApp();
-      await phone.flush();
-      await expectRefusal(phone.watch(), 'link_invalid');
+      await phone.flushUploads();
+      await expectRefusal(phone.openSharedLink(), 'link_invalid');
       expect(await phone.getStatus()).toMatchObject({
         state: 'active',
         isRevokePending: false,
@@ -146,13 +146,13 @@ describe('guest entries', () => {
     network.failRequests(/transferEntries/);
     await phone.signIn();
     await phone.startEventRide();
-    await phone.ride(0, 20);
+    await phone.playRide(0, 20);
 
     network.restoreRequests();
-    await phone.ride(21, 40);
+    await phone.playRide(21, 40);
     await waitUntil(async () => (await phone.countQueued()) === 0);
-    await phone.flush();
-    expect((await phone.watch()).positions).toHaveLength(5);
+    await phone.flushUploads();
+    expect((await phone.openSharedLink()).positions).toHaveLength(5);
   });
 
   test.each(['guest', 'account'])(
@@ -185,7 +185,7 @@ describe('guest entries', () => {
       await second.account.resolveConflict(kept.entryId);
       expect(await second.listBibs()).toEqual([kept.bib]);
       expect((await second.account.getStatus()).conflicts).toEqual([]);
-      expect((await kept.watch()).rider.bib).toBe(kept.bib);
+      expect((await kept.openSharedLink()).rider.bib).toBe(kept.bib);
       expect(await searchDatabase(guestUid, erased.entryId)).toEqual([]);
       const { claims } = await fixture.call(getRoster);
       expect(claims.map(({ bib }) => bib)).not.toContain(erased.bib);
@@ -257,6 +257,6 @@ describe('sign-out', () => {
 
     network.restoreRequests();
     await phone.account.signOut({ shouldKeepRides: true });
-    await expectRefusal(phone.watch(), 'link_invalid');
+    await expectRefusal(phone.openSharedLink(), 'link_invalid');
   });
 });

@@ -34,7 +34,7 @@ it('creates no Firebase client for a guest', async () => {
   const phone = await createBackupPhone();
   const getClients = jest.spyOn(phone.backend, 'getClients');
   await phone.addRide(0);
-  expect(await phone.sync()).toMatchObject({
+  expect(await phone.syncBackup()).toMatchObject({
     uid: null,
     state: 'stopped',
     backedUpRideCount: 0,
@@ -48,11 +48,11 @@ it('sends nothing of a ride until it is finished', async () => {
   await phone.recorder.startRide();
   await phone.deliverEach(range(20));
   phone.requests = [];
-  await phone.sync();
+  await phone.syncBackup();
   expect(phone.requests).toEqual(['batchGet']);
 
   const id = await phone.recorder.finishRide();
-  await phone.sync();
+  await phone.syncBackup();
   expect(await listServerIds(uid)).toEqual([id]);
 });
 
@@ -70,7 +70,7 @@ it('sends nothing once Auth has no user', async () => {
   const phone = await createBackupPhone(randomUUID());
   await signOut(phone.backend.getClients().auth);
   globalThis.fetch.mockClear();
-  expect(await phone.sync()).toMatchObject({ state: 'unauthenticated' });
+  expect(await phone.syncBackup()).toMatchObject({ state: 'unauthenticated' });
   expect(globalThis.fetch).not.toHaveBeenCalled();
 });
 
@@ -85,7 +85,7 @@ describe('sign-out', () => {
     await phone.signIn(otherUid);
     await phone.rides.renameRide(rideId, 'Renamed');
     await nameFirstClimb(phone);
-    expect(await phone.sync()).toMatchObject({
+    expect(await phone.syncBackup()).toMatchObject({
       ...SYNCED,
       backedUpRideCount: 1,
       otherAccountRideCount: 2,
@@ -109,7 +109,7 @@ describe('sign-out', () => {
     const keptId = await phone.addRide(1, buildHillRide(1));
     await nameFirstClimb(phone);
     await phone.profile.updateProfile({ riderWeightKg: 70 });
-    await phone.sync();
+    await phone.syncBackup();
     await phone.rides.deleteRide(rideId);
 
     await phone.backup.unbindAccount({ shouldKeepRides: false });
@@ -161,15 +161,18 @@ it("sends a signed-out account's deletion after the guest has erased the phone",
 it('stores no reply that arrives after the phone was erased', async () => {
   const { first, second } = await createPhonePair();
   await first.addRide(1);
-  await first.sync();
+  await first.syncBackup();
   second.onRequest = async () => {
     if ((await second.backup.getStatus()).pendingDownloadCount > 0)
       await second.backup.eraseLocalData();
   };
-  expect(await second.sync()).toMatchObject({ uid: null, state: 'stopped' });
+  expect(await second.syncBackup()).toMatchObject({
+    uid: null,
+    state: 'stopped',
+  });
   for (const table of ['rides', 'fixBatches', 'profiles', 'backupAccounts'])
     expect(await second.queryValue(`SELECT count(*) FROM ${table}`)).toBe(0);
-  expect(await first.sync()).toMatchObject({ backedUpRideCount: 2 });
+  expect(await first.syncBackup()).toMatchObject({ backedUpRideCount: 2 });
 });
 
 describe('after a deletion elsewhere', () => {
@@ -183,13 +186,15 @@ describe('after a deletion elsewhere', () => {
       await getAuth(adminApp).deleteUser(uid);
     };
 
-    expect(await first.sync()).toMatchObject({
+    expect(await first.syncBackup()).toMatchObject({
       state: 'accountDeleted',
       backedUpRideCount: 0,
       waitingRideCount: 2,
     });
     await second.backup.bindAccount(uid);
-    expect(await second.sync()).toMatchObject({ state: 'accountDeleted' });
+    expect(await second.syncBackup()).toMatchObject({
+      state: 'accountDeleted',
+    });
     expect((await getProfileRef(uid).get()).exists).toBe(false);
     expect(await getProfileRef(uid).listCollections()).toEqual([]);
   });
@@ -198,13 +203,13 @@ describe('after a deletion elsewhere', () => {
     const { uid, rideId, first } = await createPhonePair();
     await eraseProfile(uid);
     const newPhone = await createBackupPhone(uid);
-    expect(await first.sync()).toMatchObject({ state: 'accountDeleted' });
-    expect(await first.sync()).toMatchObject({ state: 'accountDeleted' });
+    expect(await first.syncBackup()).toMatchObject({ state: 'accountDeleted' });
+    expect(await first.syncBackup()).toMatchObject({ state: 'accountDeleted' });
     expect(await listServerIds(uid)).toEqual([]);
 
     await first.backup.unbindAccount({ shouldKeepRides: true });
     expect(await first.signIn(uid)).toMatchObject(SYNCED);
-    await newPhone.sync();
+    await newPhone.syncBackup();
     expect(await newPhone.listRideIds()).toEqual([rideId]);
   });
 });

@@ -34,7 +34,7 @@ it('leaves nothing of a refused ride on the server, and uploads the others', asy
     'UPDATE rides SET bikeWeightKg = 900 WHERE id = ?',
     [refusedId],
   );
-  expect(await phone.sync()).toMatchObject({
+  expect(await phone.syncBackup()).toMatchObject({
     ...SYNCED,
     backedUpRideCount: 3,
     refusedRideCount: 1,
@@ -42,7 +42,10 @@ it('leaves nothing of a refused ride on the server, and uploads the others', asy
   expect(await listServerIds(uid)).toEqual(ids.sort());
 
   await phone.profile.applySetupToPastRides({ bikeWeightKg: 9 });
-  expect(await phone.sync()).toMatchObject({ ...SYNCED, backedUpRideCount: 4 });
+  expect(await phone.syncBackup()).toMatchObject({
+    ...SYNCED,
+    backedUpRideCount: 4,
+  });
 });
 
 it('refuses a ride over the request limit without sending it', async () => {
@@ -52,7 +55,10 @@ it('refuses a ride over the request limit without sending it', async () => {
   );
   const id = await phone.addRide(0);
   phone.requests = [];
-  expect(await phone.sync()).toMatchObject({ ...SYNCED, refusedRideCount: 1 });
+  expect(await phone.syncBackup()).toMatchObject({
+    ...SYNCED,
+    refusedRideCount: 1,
+  });
   expect(phone.requests.filter((name) => name === 'commit')).toHaveLength(1);
   expect(await listServerIds(uid)).toEqual([id]);
 });
@@ -61,7 +67,10 @@ it("keeps a full commit within the rules' limit of document reads", async () => 
   for (const day of range(6))
     await phone.addRide(day, createRideFixes(day, FIXES_PER_BATCH + 1));
   phone.requests = [];
-  expect(await phone.sync()).toMatchObject({ ...SYNCED, backedUpRideCount: 6 });
+  expect(await phone.syncBackup()).toMatchObject({
+    ...SYNCED,
+    backedUpRideCount: 6,
+  });
   expect(phone.requests).toEqual(['batchGet', 'commit', 'batchGet']);
 });
 
@@ -72,14 +81,14 @@ it.each(['offline', 'replyLost'])(
     phone.setElapsed(60);
     await phone.addRide(0);
     phone.condition = condition;
-    expect(await phone.sync()).toMatchObject({
+    expect(await phone.syncBackup()).toMatchObject({
       state: 'unreachable',
       backedUpRideCount: 0,
       waitingRideCount: 1,
       lastSyncedAt,
     });
     phone.condition = 'online';
-    expect(await phone.sync()).toMatchObject({
+    expect(await phone.syncBackup()).toMatchObject({
       ...SYNCED,
       backedUpRideCount: 1,
       lastSyncedAt: lastSyncedAt + 60_000,
@@ -90,12 +99,12 @@ it.each(['offline', 'replyLost'])(
 it('reports a failure of the database, and recovers', async () => {
   await phone.addRide(0);
   phone.failStatements(/^delete from "backupChanges"/);
-  expect(await phone.sync()).toMatchObject({
+  expect(await phone.syncBackup()).toMatchObject({
     state: 'failed',
     waitingRideCount: 1,
   });
   phone.failStatements(null);
-  expect(await phone.sync()).toMatchObject(SYNCED);
+  expect(await phone.syncBackup()).toMatchObject(SYNCED);
 });
 
 it('reports a refused read as a refusal, not as a failure of the phone', async () => {
@@ -103,14 +112,14 @@ it('reports a refused read as a refusal, not as a failure of the phone', async (
   globalThis.fetch.mockResolvedValueOnce(
     Response.json({ error }, { status: 403 }),
   );
-  expect(await phone.sync()).toMatchObject({ state: 'refused' });
-  expect(await phone.sync()).toMatchObject(SYNCED);
+  expect(await phone.syncBackup()).toMatchObject({ state: 'refused' });
+  expect(await phone.syncBackup()).toMatchObject(SYNCED);
 });
 
 it('times out a request that is never answered', async () => {
   jest.useFakeTimers();
   phone.onRequest = () => new Promise(() => {});
-  const status = phone.sync();
+  const status = phone.syncBackup();
   await jest.advanceTimersByTimeAsync(31_000);
   expect(await status).toMatchObject({ state: 'unreachable' });
 });

@@ -59,20 +59,20 @@ describe('edits', () => {
   it('are not repeated over a later one after a lost reply', async () => {
     await first.rides.renameRide(rideId, 'Earlier');
     first.condition = 'replyLost';
-    await first.sync();
+    await first.syncBackup();
     first.condition = 'online';
     await second.rides.renameRide(rideId, 'Later');
-    await second.sync();
+    await second.syncBackup();
     await expectOnBothPhones(rideId, { name: 'Later' });
   });
 
   it('are not undone by an older commit that arrives late', async () => {
     await first.rides.renameRide(rideId, 'Earlier');
     first.condition = 'commitDelayed';
-    await first.sync();
+    await first.syncBackup();
     first.condition = 'online';
     await first.rides.renameRide(rideId, 'Later');
-    await first.sync();
+    await first.syncBackup();
     await first.releaseCommits();
     await expectOnBothPhones(rideId, { name: 'Later' });
   });
@@ -80,7 +80,7 @@ describe('edits', () => {
   it('all arrive when two phones commit at the same moment', async () => {
     for (const day of range(1, 9, 2)) {
       await Promise.all([first.addRide(day), second.addRide(day + 1)]);
-      await Promise.all([first.sync(), second.sync()]);
+      await Promise.all([first.syncBackup(), second.syncBackup()]);
     }
     await syncInOrder(first, second, first);
     expect(await first.listRideIds()).toHaveLength(9);
@@ -91,11 +91,11 @@ describe('edits', () => {
 describe('the profile', () => {
   it('takes only the fields that a guest edited', async () => {
     await first.profile.updateProfile({ riderWeightKg: 70, bikeWeightKg: 7 });
-    await first.sync();
+    await first.syncBackup();
     const guest = await createBackupPhone();
     await guest.profile.updateProfile({ bikeType: 'gravel' });
     await guest.signIn(uid);
-    await first.sync();
+    await first.syncBackup();
     const expected = { riderWeightKg: 70, bikeWeightKg: 7, bikeType: 'gravel' };
     expect(await first.getSettings()).toMatchObject(expected);
     expect(await guest.getSettings()).toMatchObject(expected);
@@ -114,9 +114,9 @@ describe('a deletion', () => {
     async (order) => {
       await first.rides.deleteRide(rideId);
       await second.rides.renameRide(rideId, 'Edited offline');
-      if (order === 'before') await second.sync();
+      if (order === 'before') await second.syncBackup();
       for (const phone of [first, second])
-        expect(await phone.sync()).toMatchObject({
+        expect(await phone.syncBackup()).toMatchObject({
           ...SYNCED,
           backedUpRideCount: 0,
         });
@@ -132,12 +132,12 @@ describe('a deletion', () => {
     async (condition) => {
       const id = await first.addRide(1);
       first.condition = condition;
-      await first.sync();
+      await first.syncBackup();
       first.condition = 'online';
       await first.rides.deleteRide(id);
-      await first.sync();
+      await first.syncBackup();
       await first.releaseCommits();
-      await second.sync();
+      await second.syncBackup();
       expect(await second.listRideIds()).toEqual([rideId]);
       expect(await getRideRef(uid, id).listCollections()).toEqual([]);
     },

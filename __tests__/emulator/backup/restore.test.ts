@@ -65,7 +65,7 @@ it('restores the profile, edited rides and named climbs on a second phone', asyn
   const second = await createBackupPhone();
   await second.profile.getProfile('metric');
   expect(await second.signIn(uid)).toMatchObject(expectedStatus);
-  await first.sync();
+  await first.syncBackup();
 
   for (const phone of [first, second]) {
     await phone.log.updateLog();
@@ -84,8 +84,8 @@ it('restores the profile, edited rides and named climbs on a second phone', asyn
   expect(second.requests).not.toContain('commit');
 
   await second.log.renameClimb(climb.id, 'The Wall');
-  await second.sync();
-  await first.sync();
+  await second.syncBackup();
+  await first.syncBackup();
   expect((await first.log.getClimb(climb.id)).name).toBe('The Wall');
 });
 
@@ -93,7 +93,10 @@ it('backs up, restores and deletes a 100-hour ride', async () => {
   const first = await createBackupPhone(uid);
   const fixes = buildTrack([createLeg(100 * HOUR_S, 7)], { noise: NOISE.poor });
   const id = await first.addRide(0, fixes);
-  expect(await first.sync()).toMatchObject({ ...SYNCED, backedUpRideCount: 1 });
+  expect(await first.syncBackup()).toMatchObject({
+    ...SYNCED,
+    backedUpRideCount: 1,
+  });
   const batchesRef = getRideRef(uid, id).collection('fixBatches');
   expect(await batchesRef.listDocuments()).toHaveLength(44);
 
@@ -101,7 +104,7 @@ it('backs up, restores and deletes a 100-hour ride', async () => {
   await expectSameRide(id, first, second);
 
   await second.rides.deleteRide(id);
-  expect(await second.sync()).toMatchObject(SYNCED);
+  expect(await second.syncBackup()).toMatchObject(SYNCED);
   expect(await batchesRef.listDocuments()).toEqual([]);
 });
 
@@ -120,7 +123,7 @@ it('backs up the rides and profile that migration 1 stored', async () => {
 
   const second = await createBackupPhone(uid);
   expect(await first.signIn(uid)).toMatchObject(SYNCED);
-  await second.sync();
+  await second.syncBackup();
   await expectSameRide('old', first, second);
   expect(await second.getSettings()).toMatchObject({ riderWeightKg: 61 });
 });
@@ -176,16 +179,16 @@ it('lists 5,000 rides across pages, and then reads only what changed', async () 
       SELECT id, 'Day 0', startedAt, startedAt, 0, 40, 0, 39, 9, 'road', '{}', '[]' FROM backupRecords WHERE kind = 'ride';
     UPDATE backupRecords SET downloadState = NULL;`);
   Object.assign(phone, { onRequest() {}, condition: 'online', requests: [] });
-  expect(await phone.sync()).toMatchObject({
+  expect(await phone.syncBackup()).toMatchObject({
     ...SYNCED,
     backedUpRideCount: 5000,
   });
   expect(phone.requests).toEqual(['batchGet']);
 
   await first.rides.renameRide(rideId, 'Renamed');
-  await first.sync();
+  await first.syncBackup();
   phone.requests = [];
-  await phone.sync();
+  await phone.syncBackup();
   expect(phone.requests).toEqual([
     'batchGet',
     'runQuery',
@@ -225,6 +228,6 @@ it.each([
   expect(await listServerIds(uid)).toContain(invalidId);
 
   await snapshot.ref.set(snapshot.data());
-  expect(await second.sync()).toMatchObject(SYNCED);
+  expect(await second.syncBackup()).toMatchObject(SYNCED);
   await expectSameRide(invalidId, first, second);
 });

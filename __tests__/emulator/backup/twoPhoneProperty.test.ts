@@ -148,7 +148,7 @@ async function checkSteps(steps) {
 
   for (const phone of phones) {
     await phone.backup.bindAccount(uid);
-    await phone.sync();
+    await phone.syncBackup();
     await phone.releaseCommits();
   }
   await syncInOrder(first, second, first);

@@ -54,7 +54,7 @@ async function ridePhase(phone, fromS, { condition, killIndex }) {
     } while (isKilled);
   }
   if (condition !== 'hung' && network.hungRequests.length === 0)
-    await phone.flush();
+    await phone.flushUploads();
   phone.onStatement = () => {};
   relaunchIfKilled(fromS + PHASE_S - 1);
 }
@@ -63,8 +63,8 @@ it('delivers the same track through outages, kills and revokes, and nothing new 
   const { event } = await createLiveEvent();
   const reference = await startLiveRide(event, DURATION_S - 1);
   await reference.recorder.finishRide();
-  await reference.flush();
-  const expected = await reference.watch();
+  await reference.flushUploads();
+  const expected = await reference.openSharedLink();
   expect(expected.positions.length).toBeGreaterThanOrEqual(DURATION_S / 10);
 
   const phasesArbitrary = fc.array(phaseArbitrary, {
@@ -87,7 +87,7 @@ it('delivers the same track through outages, kills and revokes, and nothing new 
       await ridePhase(phone, index * PHASE_S, phase);
       if (phase.condition === 'online') await network.releaseRequests();
 
-      const view = await phone.watch().catch(() => null);
+      const view = await phone.openSharedLink().catch(() => null);
       const visiblePositions = [
         ...(view?.positions ?? []),
         view?.feed.position ?? [],
@@ -102,14 +102,14 @@ it('delivers the same track through outages, kills and revokes, and nothing new 
     network.condition = 'online';
     await phone.recorder.finishRide();
     phone.launchApp(DURATION_S);
-    await phone.flush();
+    await phone.flushUploads();
     await network.releaseRequests();
-    await phone.flush();
+    await phone.flushUploads();
     if (revokedAtS < Infinity)
-      await expectRefusal(phone.watch(), 'link_invalid');
+      await expectRefusal(phone.openSharedLink(), 'link_invalid');
 
     await phone.shareLink();
-    const { positions, feed } = await phone.watch();
+    const { positions, feed } = await phone.openSharedLink();
     expect(positions).toEqual(expected.positions);
     expect(feed).toMatchObject({
       liveState: 'finished',

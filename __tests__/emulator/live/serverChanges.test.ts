@@ -39,11 +39,11 @@ it('adopts the entry that the user already has', async () => {
 it('counts viewers, and withholds a count that is old', async () => {
   const { event } = await createLiveEvent();
   const phone = await startLiveRide(event);
-  await phone.watch();
-  await phone.ride(21, 60);
+  await phone.openSharedLink();
+  await phone.playRide(21, 60);
   expect((await phone.getStatus()).viewerCount).toBe(1);
   network.condition = 'offline';
-  await phone.ride(61, 160);
+  await phone.playRide(61, 160);
   expect((await phone.getStatus()).viewerCount).toBeNull();
 });
 
@@ -51,10 +51,10 @@ it('follows a course that the organiser changes during the ride', async () => {
   const { event, call } = await createLiveEvent();
   const phone = await startLiveRide(event);
   await call(updateEvent, { ...event, course: createStraightCourse(10, 400) });
-  await phone.ride(21, 60);
-  await phone.ride(61, 80);
+  await phone.playRide(21, 60);
+  await phone.playRide(61, 80);
 
-  const { position } = (await phone.watch()).feed;
+  const { position } = (await phone.openSharedLink()).feed;
   expect(position.courseDistanceM).toBeCloseTo(
     (toElapsedS(position) - 10) * 8,
     -1,
@@ -86,7 +86,7 @@ it.each([
     async (phone, { event }) => {
       const otherPhone = await joinEvent(event, phone);
       await otherPhone.startEventRide();
-      await otherPhone.flush();
+      await otherPhone.flushUploads();
     },
     { state: 'active', rides: [{ state: 'superseded' }] },
   ],
@@ -96,11 +96,11 @@ it.each([
     const testEvent = await createLiveEvent();
     const phone = await startLiveRide(testEvent.event);
     await changeServer(phone, testEvent);
-    await phone.ride(21, 40);
+    await phone.playRide(21, 40);
     expect(await phone.getStatus()).toMatchObject(expectedStatus);
 
     network.requests = [];
-    await phone.ride(41, 99);
+    await phone.playRide(41, 99);
     expect(network.requests).toEqual([]);
     expect(await phone.countQueued()).toBe(0);
     expect(await phone.finishAndLoadFixes()).toHaveLength(100);
@@ -113,10 +113,10 @@ it('continues another phone’s progress without repeating its rest stops', asyn
   const phone = await joinEvent(event, firstPhone);
   phone.setElapsed(120);
   await phone.startEventRide();
-  await phone.flush();
-  await phone.ride(120, 145);
+  await phone.flushUploads();
+  await phone.playRide(120, 145);
 
-  const { positions } = await phone.watch();
+  const { positions } = await phone.openSharedLink();
   expect(positions).toHaveLength(15);
   expect(phone.notifier.messages).toHaveLength(1);
 });
@@ -126,7 +126,7 @@ it('only records a ride that starts after the event is over', async () => {
   const phone = await joinEvent(testEvent.event);
   await testEvent.call(updateEvent, { ...testEvent.event, date: '2020-01-01' });
   await phone.startEventRide();
-  await phone.ride(0, 30);
+  await phone.playRide(0, 30);
   expect((await phone.getStatus()).rides[0].state).toBe('eventOver');
-  expect((await phone.watch()).positions).toEqual([]);
+  expect((await phone.openSharedLink()).positions).toEqual([]);
 });

@@ -29,14 +29,14 @@ it.each([
   async (action, parameters, expectedStatus) => {
     const phone = await startLiveRide(event);
     network.condition = 'offline';
-    await phone.ride(21, 60);
+    await phone.playRide(21, 60);
     await phone.events[action](phone.entryId, ...parameters);
-    await phone.flush();
+    await phone.flushUploads();
     phone.launchApp(60);
     expect(await phone.getStatus()).toMatchObject(expectedStatus);
 
     Object.assign(network, { condition: 'online', requests: [] });
-    await phone.flush();
+    await phone.flushUploads();
     const positionWrites =
       action === 'leaveEvent' ? [] : ['feed', 'history', 'feed'];
     expect(network.getWrites()).toEqual([action, ...positionWrites]);
@@ -51,23 +51,23 @@ it('sends a revoke past a hung position, and offers the new link', async () => {
   await waitUntil(() => network.hungRequests.length === 1);
   network.condition = 'online';
   await phone.events.revokeShareKey(phone.entryId);
-  await phone.flush();
+  await phone.flushUploads();
 
-  await expectRefusal(phone.watch(), 'link_invalid');
+  await expectRefusal(phone.openSharedLink(), 'link_invalid');
   expect((await phone.getStatus()).isSharedLinkEnded).toBe(true);
   await phone.shareLink();
   expect((await phone.getStatus()).isSharedLinkEnded).toBe(false);
-  expect((await phone.watch()).feed.position.index).toBe(3);
+  expect((await phone.openSharedLink()).feed.position.index).toBe(3);
 });
 
 it('resends to the new feed a write that another phone’s revoke refused', async () => {
   const phone = await startLiveRide(event, 25);
   const otherPhone = await joinEvent(event, phone);
   await otherPhone.events.revokeShareKey(phone.entryId);
-  await otherPhone.flush();
-  await phone.ride(26, 35);
+  await otherPhone.flushUploads();
+  await phone.playRide(26, 35);
   await otherPhone.shareLink();
-  expect((await otherPhone.watch()).feed).toMatchObject({
+  expect((await otherPhone.openSharedLink()).feed).toMatchObject({
     positionCount: 4,
     position: { index: 3 },
   });
@@ -77,14 +77,14 @@ it('offers a new link only after a change of mode that ends the shared one', asy
   const phone = await joinEvent(event);
   async function changeMode(shareMode) {
     await phone.events.setShareMode(phone.entryId, shareMode);
-    await phone.flush();
+    await phone.flushUploads();
     return (await phone.getStatus()).isSharedLinkEnded;
   }
   expect(await changeMode('public')).toBe(false);
   await phone.shareLink();
   expect(phone.link.invite).toBeNull();
   expect(await changeMode('invite')).toBe(true);
-  await expectRefusal(phone.watch(), 'link_invalid');
+  await expectRefusal(phone.openSharedLink(), 'link_invalid');
 });
 
 it('stays in invite mode when an abandoned change to public arrives late', async () => {
@@ -96,19 +96,19 @@ it('stays in invite mode when an abandoned change to public arrives late', async
   network.condition = 'online';
   phone.setElapsed(60);
   await phone.events.setShareMode(phone.entryId, 'invite');
-  await phone.flush();
+  await phone.flushUploads();
   await network.releaseRequests();
 
   phone.link.invite = null;
-  await expectRefusal(phone.watch(), 'link_invalid');
+  await expectRefusal(phone.openSharedLink(), 'link_invalid');
 });
 
 it('falls back from public to invite mode if the chosen team is gone', async () => {
   const phone = await joinEvent(event);
   await phone.events.setShareMode(phone.entryId, 'public');
-  await phone.flush();
+  await phone.flushUploads();
   await phone.events.setShareMode(phone.entryId, 'team', 'Removed team');
-  await phone.flush();
+  await phone.flushUploads();
   expect(await phone.getStatus()).toMatchObject({
     confirmedShareMode: 'invite',
     isModePending: false,
@@ -127,16 +127,16 @@ it.each([
   async (_name, removeRide) => {
     const phone = await startLiveRide(event);
     network.condition = 'offline';
-    await phone.ride(21, 50);
+    await phone.playRide(21, 50);
     await removeRide(phone);
-    await phone.flush();
+    await phone.flushUploads();
     phone.launchApp(60);
     expect((await phone.getStatus()).isErasePending).toBe(true);
 
     Object.assign(network, { condition: 'online', requests: [] });
-    await phone.flush();
+    await phone.flushUploads();
     expect(network.getWrites()).toEqual(['eraseRideTrack']);
-    expect(await phone.watch()).toMatchObject({
+    expect(await phone.openSharedLink()).toMatchObject({
       positions: [],
       feed: { position: null, liveState: 'not_started' },
     });

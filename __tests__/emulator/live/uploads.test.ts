@@ -25,10 +25,10 @@ describe('the upload queue', () => {
   it('sends a position every 10 s, as one history write and one feed write', async () => {
     const phone = await startLiveRide(event, 25);
     network.requests = [];
-    await phone.ride(26, 35);
+    await phone.playRide(26, 35);
     expect(network.getWrites()).toEqual(['history', 'feed']);
 
-    const { positions, feed } = await phone.watch();
+    const { positions, feed } = await phone.openSharedLink();
     expect(pairs(positions, (a, b) => b.t - a.t)).toEqual([
       10_000, 10_000, 10_000,
     ]);
@@ -43,19 +43,19 @@ describe('the upload queue', () => {
   it('sends the newest position first after an outage and a kill, then backfills', async () => {
     const phone = await startLiveRide(event, 25);
     network.condition = 'offline';
-    await phone.ride(26, 85);
+    await phone.playRide(26, 85);
     phone.launchApp(85);
-    await phone.ride(86, 145);
+    await phone.playRide(86, 145);
     expect((await phone.getStatus()).rides[0].unsentCount).toBe(12);
 
     Object.assign(network, { condition: 'online', requests: [] });
     phone.network.setConnected(false);
     phone.network.setConnected(true);
     await waitUntil(() => network.getWrites().length === 3);
-    await phone.flush();
+    await phone.flushUploads();
 
     expect(network.getWrites()).toEqual(['feed', 'history', 'feed']);
-    const { positions } = await phone.watch();
+    const { positions } = await phone.openSharedLink();
     expect(pairs(positions, (a, b) => b.t - a.t)).toEqual(
       Array(14).fill(10_000),
     );
@@ -68,7 +68,9 @@ describe('the upload queue', () => {
       45,
       range(26, 46).map((elapsedS) => createLocation(elapsedS)),
     );
-    await waitUntil(async () => (await phone.watch()).feed.positionCount === 5);
+    await waitUntil(
+      async () => (await phone.openSharedLink()).feed.positionCount === 5,
+    );
     expect(await phone.countQueued()).toBe(0);
   });
 
@@ -85,23 +87,23 @@ describe('the upload queue', () => {
     await phone.deliverEach(range(56, 76));
     await waitUntil(async () => (await phone.countQueued()) === 0);
     await network.releaseRequests();
-    await phone.flush();
-    expect((await phone.watch()).positions.map(({ index }) => index)).toEqual(
-      range(8),
-    );
+    await phone.flushUploads();
+    expect(
+      (await phone.openSharedLink()).positions.map(({ index }) => index),
+    ).toEqual(range(8));
   });
 
   it('uploads a ride that started and ended with no signal', async () => {
     const phone = await joinEvent(event);
     network.condition = 'offline';
     await phone.startEventRide();
-    await phone.ride(0, 57);
+    await phone.playRide(0, 57);
     const rideId = await phone.recorder.finishRide();
     phone.launchApp(600);
     network.condition = 'online';
-    await phone.flush();
+    await phone.flushUploads();
 
-    const { feed, positions } = await phone.watch();
+    const { feed, positions } = await phone.openSharedLink();
     expect(feed.liveState).toBe('finished');
     expect(toElapsedS(feed.position)).toBe(57);
     expect(positions).toHaveLength(7);
@@ -118,9 +120,9 @@ describe('the upload queue', () => {
     await phone.recorder.finishRide();
     phone.setElapsed(116);
     await phone.startEventRide();
-    await phone.ride(116, 140);
+    await phone.playRide(116, 140);
 
-    const { feed, positions } = await phone.watch();
+    const { feed, positions } = await phone.openSharedLink();
     expect(feed.liveState).toBe('live');
     expect(positions.map(({ index }) => index)).toEqual(range(16));
     expect(feed.position.courseDistanceM).toBeCloseTo(
@@ -138,9 +140,9 @@ describe('what is never uploaded', () => {
     const phone = await joinEvent(event);
     network.requests = [];
     await phone.recorder.startRide();
-    await phone.ride(0, 40);
+    await phone.playRide(0, 40);
     await phone.recorder.finishRide();
-    await phone.flush();
+    await phone.flushUploads();
     expect(network.requests).toEqual([]);
     expect(await phone.countQueued()).toBe(0);
   });
@@ -161,9 +163,9 @@ describe('what is never uploaded', () => {
     phone.setElapsed(100);
     await phone.startEventRide();
     // About 800 m east of the course.
-    await phone.ride(100, 130, { longitude: 6.01 });
+    await phone.playRide(100, 130, { longitude: 6.01 });
 
-    const { positions } = await phone.watch();
+    const { positions } = await phone.openSharedLink();
     const laterPositions = positions.filter(
       (position) => toElapsedS(position) >= 100,
     );
@@ -175,11 +177,11 @@ describe('what is never uploaded', () => {
   it('coordinates during a pause', async () => {
     const phone = await startLiveRide(event, 25);
     await phone.recorder.pauseRide();
-    await phone.ride(26, 60);
+    await phone.playRide(26, 60);
     await phone.recorder.resumeRide();
-    await phone.ride(61, 70);
+    await phone.playRide(61, 70);
 
-    const { positions } = await phone.watch();
+    const { positions } = await phone.openSharedLink();
     const paused = positions.filter(
       (position) => toElapsedS(position) >= 25 && toElapsedS(position) <= 60,
     );
@@ -201,13 +203,13 @@ describe('what is never uploaded', () => {
     );
     network.requests = [];
     phone.launchApp(420);
-    await phone.ride(421, 480);
+    await phone.playRide(421, 480);
     await phone.recorder.finishRide();
-    await phone.flush();
+    await phone.flushUploads();
 
     expect(network.requests).toEqual([]);
     expect(phone.notifier.messages).toEqual([]);
-    const { feed, positions } = await phone.watch();
+    const { feed, positions } = await phone.openSharedLink();
     expect(feed).toMatchObject({
       liveState: 'finished',
       position: { courseDistanceM: event.lengthM },

@@ -71,7 +71,7 @@ async function rideRound(rider, fromS, labels) {
     labels.push('revokes');
   }
   if (fromS === 0) await phone.startEventRide();
-  await phone.ride(fromS, fromS + ROUND_S - 1);
+  await phone.playRide(fromS, fromS + ROUND_S - 1);
   if (rider.condition === 'online') await rider.delayedRequests.pop()?.();
   // It rejects while a revoke is pending, and the old link then stays in use.
   await phone.shareLink().catch(() => {});
@@ -103,10 +103,10 @@ function openCurrentLink(rider, viewer) {
 async function finishRide(rider) {
   const { phone, delayedRequests } = rider;
   await phone.recorder.finishRide();
-  await phone.flush();
+  await phone.flushUploads();
   rider.condition = 'online';
   await retryCheck(async () => {
-    await phone.flush();
+    await phone.flushUploads();
     assert.equal(
       await phone.queryValue('SELECT state FROM eventRides'),
       'uploaded',
@@ -166,7 +166,7 @@ export async function runCase(random, scale) {
     ridersByUid.set(phone.backend.getClients().auth.currentUser.uid, rider);
     const shareMode = rider.random.pickItem(['invite', 'team', 'public']);
     await phone.events.setShareMode(phone.entryId, shareMode, TEAMS[0]);
-    await phone.flush();
+    await phone.flushUploads();
     await phone.shareLink();
   });
   for (const fromS of range(0, DURATION_S, ROUND_S))

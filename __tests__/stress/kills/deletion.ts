@@ -15,15 +15,15 @@ async function createWorkload() {
   const { event } = await createLiveEvent();
   const phone = await createAccountPhone({ event });
   await phone.startEventRide();
-  await phone.ride(0, 30);
+  await phone.playRide(0, 30);
   const eventRideId = await phone.recorder.finishRide();
   const trainingRideId = await phone.recordRide();
-  await phone.flush();
+  await phone.flushUploads();
   const uid = await phone.signIn();
   const [eventTrack, trainingTrack] = await loadTracks(phone);
 
   async function sendRideDeletion() {
-    await phone.flush();
+    await phone.flushUploads();
     await phone.backup.syncNow();
   }
 

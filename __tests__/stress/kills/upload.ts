@@ -21,7 +21,7 @@ async function createWorkload(random) {
   const revokedLink = phone.link;
   const plan = new RecordingPlan();
   const addFlush = (isOffline) =>
-    plan.addStep(() => Object.assign(phone, { isOffline }).flush());
+    plan.addStep(() => Object.assign(phone, { isOffline }).flushUploads());
 
   for (const eventEntryId of [null, phone.entryId, null]) {
     plan.startRide({ eventEntryId });
@@ -55,7 +55,7 @@ async function createWorkload(random) {
     await assert.rejects(openLink(revokedLink), { reason: 'link_invalid' });
     await phone.shareLink();
     assertCompleteTrack(
-      await phone.watch(),
+      await phone.openSharedLink(),
       toElapsedS(eventFixes[0]),
       toElapsedS(eventFixes.at(-1)),
     );
