@@ -21,7 +21,7 @@ export function ExportScreen({ navigation }: StackScreenProps<'Export'>) {
   const partialExportText = backupStatus && describePartialExport(backupStatus);
   const [exportRides] = useExportRidesMutation();
   const isRunning = progress?.status === 'running';
-  // An export that lacks newer rides, or holds deleted ones, is no longer offered.
+  // An export that lacks newer rides is no longer offered.
   const isCompleted =
     progress?.status === 'completed' &&
     progress.exportedCount + progress.unreadableRideNames.length === rideCount;

@@ -3,7 +3,7 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import type { Services } from '@/lib/services';
 import { api } from '@/lib/store/api';
 import { recordingSlice, setActiveRide } from '@/lib/store/recordingSlice';
-import { transferSlice } from '@/lib/store/transferSlice';
+import { resetTransfer, transferSlice } from '@/lib/store/transferSlice';
 
 export function createAppStore(services: Services) {
   return configureStore({
@@ -31,8 +31,9 @@ export function connectStore(
       store.dispatch(setActiveRide(activeRide)),
     ),
     backup.subscribe(({ hasChangedLocalData }) => {
-      if (hasChangedLocalData)
-        store.dispatch(api.util.invalidateTags(['Rides', 'Profile']));
+      if (!hasChangedLocalData) return;
+      store.dispatch(resetTransfer('export'));
+      store.dispatch(api.util.invalidateTags(['Rides', 'Profile']));
     }),
     uploader.subscribe(() =>
       store.dispatch(api.util.invalidateTags(['Events'])),

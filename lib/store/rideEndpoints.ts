@@ -1,10 +1,21 @@
+import type { Dispatch } from '@reduxjs/toolkit';
+
 import {
   createTrimPreview,
   type TrimPreview,
 } from '@/lib/analysis/trimPreview';
 import { api, createQueryFn } from '@/lib/store/api';
+import { resetTransfer } from '@/lib/store/transferSlice';
 import type { TrimRange } from '@/types/report';
 import type { RideWithReport } from '@/types/ride';
+
+/** A finished export would hold the ride as it was before the change. */
+function discardExport(
+  _argument: unknown,
+  { dispatch }: { dispatch: Dispatch },
+): void {
+  dispatch(resetTransfer('export'));
+}
 
 export const {
   useCountRidesQuery,
@@ -37,6 +48,7 @@ export const {
       queryFn: createQueryFn(({ rides }, { rideId, name }) =>
         rides.renameRide(rideId, name),
       ),
+      onQueryStarted: discardExport,
       invalidatesTags: ['Rides'],
     }),
     trimRide: build.mutation<void, { rideId: string; range: TrimRange }>({
@@ -44,6 +56,7 @@ export const {
         await rides.trimRide(rideId, range);
         void health.flushSaveQueue();
       }),
+      onQueryStarted: discardExport,
       invalidatesTags: ['Rides'],
     }),
     setRideExcluded: build.mutation<
@@ -53,6 +66,7 @@ export const {
       queryFn: createQueryFn(({ rides }, { rideId, isExcluded }) =>
         rides.setRideExcluded(rideId, isExcluded),
       ),
+      onQueryStarted: discardExport,
       invalidatesTags: ['Rides'],
     }),
     deleteRide: build.mutation<void, string>({
@@ -61,6 +75,7 @@ export const {
         // Erases the live track of an event ride.
         void uploader.flushUploadQueue();
       }),
+      onQueryStarted: discardExport,
       invalidatesTags: ['Rides'],
     }),
   }),
