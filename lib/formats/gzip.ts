@@ -30,10 +30,9 @@ export function* decompressGzip(bytes: Uint8Array): Coroutine<Uint8Array> {
   });
   // fflate checks no CRC, and reports where a member ends only when the next one starts.
   stream.onmember = (offset) => {
-    const crcOffset = offset - TRAILER_BYTES;
     isCrcWrong ||=
-      crcOffset + Int32Array.BYTES_PER_ELEMENT <= bytes.length &&
-      crc !== createDataView(bytes).getInt32(crcOffset, true);
+      offset <= bytes.length &&
+      crc !== createDataView(bytes).getInt32(offset - TRAILER_BYTES, true);
     crc = 0;
   };
 

@@ -39,15 +39,18 @@ const GARMIN_ENTRIES = {
   ),
 };
 
-/** Any other damaged stream can pass for a truncated one, which is read without a checksum. */
-function reachesGzipTrailer(bytes) {
+function findGunzipError(bytes) {
   try {
     gunzipSync(bytes);
-    return true;
   } catch (error) {
-    return error.message === 'incorrect data check';
+    return error.message;
   }
 }
+
+/** Without one, a damaged stream passes for a truncated one. The last 4 bytes follow the CRC. */
+const hasWholeGzipTrailer = (bytes) =>
+  !findGunzipError(bytes) ||
+  findGunzipError(bytes.subarray(0, -4)) === 'incorrect data check';
 
 function assertOriginalFixes(fixes) {
   assert(
@@ -69,7 +72,7 @@ export async function runCase(random) {
   }
   const entry = mutateBytes(random, entries[path]);
   const bytes = zipSync({ ...entries, [path]: entry }, options);
-  const hasChecksum = !path.endsWith('.gz') || reachesGzipTrailer(entry);
+  const hasChecksum = !path.endsWith('.gz') || hasWholeGzipTrailer(entry);
   return [
     await checkImport(
       'export.zip',
