@@ -4,6 +4,7 @@ import type { CleanTrack } from '@/lib/analysis/cleanTrack';
 import {
   accumulateRows,
   clamp,
+  createInterpolator,
   createWindowDelta,
   getTotal,
 } from '@/lib/analysis/numeric';
@@ -49,20 +50,22 @@ export function computeBestEfforts(
 ): BestEffort[] {
   const { clockS, distanceM, movingS } = track;
   const rowCount = clockS.length;
-  const getScore = createWindowDelta(clockS, workJ ?? distanceM);
+  const scores = workJ ?? distanceM;
   const getGapS = createWindowDelta(clockS, accumulateGapS(track));
   const getDistanceDeltaM = createWindowDelta(clockS, distanceM);
 
   return BEST_EFFORT_DURATIONS_S.filter(
     (durationS) => durationS <= Math.round(getTotal(movingS)),
   ).flatMap((durationS) => {
+    const getScoreAt = createInterpolator(clockS, scores);
     let bestScore = -Infinity;
     let bestEndS: number | null = null;
     // All rows within the first window would score that same window.
     const firstRow = Math.max(1, bisectRight(clockS, durationS) - 1);
     for (let row = firstRow; row < rowCount; row++) {
       const endS = Math.max(durationS, clockS[row]);
-      const score = getScore(endS - durationS, endS);
+      const endScore = row > firstRow ? scores[row] : getScoreAt(endS);
+      const score = endScore - getScoreAt(endS - durationS);
       if (
         score <= bestScore ||
         getGapS(endS - durationS, endS) > MAX_GAP_SHARE * durationS

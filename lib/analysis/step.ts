@@ -70,6 +70,8 @@ export function createStep(from: Step, fix: Fix, idx: number): Step {
 /** Whether `step`, though possible, is much faster than the track so far or ends a signal gap with poor accuracy. */
 export function isSuspect(from: Step, step: Step): boolean {
   const intervalS = getIntervalS(from, step);
+  if (step.distanceM <= EXCESS_TOLERANCE_M && intervalS <= MIN_SIGNAL_GAP_S)
+    return false;
   if (from.recentSpeedMps === null && !from.fix.speedMps) return false;
   const entrySpeedMps = Math.max(
     from.recentSpeedMps ?? 0,

@@ -33,6 +33,8 @@ export function classifyStep(
 ): StepKind {
   const intervalS = (to.t - from.t) / 1000;
   if (intervalS <= 0) return 'pause';
+  if (distanceM <= POSITION_TOLERANCE_M && intervalS <= MIN_SIGNAL_GAP_S)
+    return 'ridden';
   const speedMps = Math.max(
     recentSpeedMps ?? (from.speedMps || MAX_SPEED_MPS),
     to.speedMps ?? 0,

@@ -40,7 +40,8 @@ function clearPlaceholders(fix: Fix): Fix {
 /** Some writers fill the channel of an absent sensor with zeros. */
 export function clearZeroChannels(fixes: Fix[]): void {
   for (const channel of CHANNELS) {
-    if (fixes.some((fix) => fix[channel])) continue;
+    const isAbsent = fixes.every((fix) => fix[channel] === null);
+    if (isAbsent || fixes.some((fix) => fix[channel])) continue;
     for (const fix of fixes) fix[channel] = null;
   }
 }
