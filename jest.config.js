@@ -48,6 +48,8 @@ const emulatorHooks = {
 };
 
 module.exports = {
+  // Long enough for a busy machine, and for the emulator to start a function's process.
+  testTimeout: 180_000,
   projects: [
     {
       ...nodeProject,
@@ -59,7 +61,7 @@ module.exports = {
       displayName: 'emulator',
       testMatch: ['<rootDir>/__tests__/{rules,emulator}/**/*.test.ts'],
       ...emulatorHooks,
-      setupFilesAfterEnv: ['<rootDir>/dev/testing/jestEmulatorTimeout.js'],
+      setupFiles: ['<rootDir>/__tests__/helpers/emulatorSetup.ts'],
     },
     {
       ...nativeProject,

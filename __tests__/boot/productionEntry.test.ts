@@ -6,6 +6,7 @@ import { runInThisContext } from 'node:vm';
 
 import { range } from 'd3-array';
 
+import { disableKeepAlive } from '@/__tests__/helpers/disableKeepAlive';
 import { openLink } from '@/__tests__/helpers/emulatorViewer';
 import { createLiveEvent, toElapsedS } from '@/__tests__/helpers/livePhone';
 import {
@@ -94,7 +95,7 @@ const EMULATOR_URLS = {
   [`https://us-central1-${PROJECT_ID}.cloudfunctions.net`]: `${getEmulatorOrigin('functions')}/${PROJECT_ID}/us-central1`,
 };
 // jest-expo replaces `fetch` in the test's own context.
-const nodeFetch = runInThisContext('fetch');
+const nodeFetch = disableKeepAlive(runInThisContext('fetch'));
 
 /** Sends the app's production URLs to the emulators, and refuses any other host. */
 async function fetchFromEmulators(url, init) {

@@ -1,0 +1,3 @@
+import { disableKeepAlive } from '@/__tests__/helpers/disableKeepAlive';
+
+globalThis.fetch = disableKeepAlive(globalThis.fetch);
