@@ -83,7 +83,7 @@ it('shows no outdated PB after a kill at any statement of an update', async () =
       recordsAtLaunch,
     );
   }
-}, 30_000);
+});
 
 it('saves a ride while the derived tables fail, and derives its rows later', async () => {
   silenceWarnings();

@@ -242,4 +242,4 @@ it('equals a recomputation from the stored rides after any sequence of changes',
     ),
     { seed: 4, numRuns: 25 },
   );
-}, 120_000);
+});

@@ -17,4 +17,4 @@ it('stores sample rides in batches, and reports progress after each', async () =
   expect(commits.length).toBeLessThan(6);
   expect(onProgress.mock.calls).toEqual([[50], [52]]);
   expect(await phone.rides.countRides()).toBe(52);
-}, 30_000);
+});

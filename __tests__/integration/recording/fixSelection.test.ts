@@ -177,4 +177,4 @@ it('stores each fix once for any clock offset, batch sizes, latencies and repeat
     ),
     { seed: 1, numRuns: 50 },
   );
-}, 60_000);
+});

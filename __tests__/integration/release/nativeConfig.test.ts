@@ -10,8 +10,6 @@ import {
   runBuildTool,
 } from '@/__tests__/helpers/releaseBuild';
 
-jest.setTimeout(120_000);
-
 const introspectConfig = async (settings, profile = 'production') =>
   JSON.parse(
     await runBuildTool(['expo', 'config', '--type', 'introspect', '--json'], {

@@ -10,8 +10,6 @@ import {
   runBuildTool,
 } from '@/__tests__/helpers/releaseBuild';
 
-jest.setTimeout(120_000);
-
 const outputDirectory = mkdtempSync(path.join(tmpdir(), 'wheelwake-site-'));
 afterAll(() => rmSync(outputDirectory, { recursive: true }));
 
