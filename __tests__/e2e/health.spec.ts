@@ -10,7 +10,7 @@ import {
   startRide,
 } from './rider';
 
-const REFUSAL_TITLE = 'Wheelwake may not save to Health Connect';
+const REFUSAL_TITLE = 'Wheelwake needs access to Health Connect';
 
 const getToggle = (phone) =>
   phone.getByRole('switch', { name: 'Save rides to Health Connect' });

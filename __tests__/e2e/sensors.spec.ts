@@ -40,7 +40,7 @@ test('sensors: explains Bluetooth off, a refused permission and nothing found', 
   await getButton(phone, 'Cadence: Not paired').click();
   for (const [state, expectedTitle] of [
     ['poweredOff', 'Bluetooth is off'],
-    ['unauthorized', 'Wheelwake may not use Bluetooth'],
+    ['unauthorized', 'Wheelwake needs Bluetooth'],
     ['ready', 'Nothing found'],
   ]) {
     await simulator.getControl('Bluetooth').selectOption(state);

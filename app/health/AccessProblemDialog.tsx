@@ -7,7 +7,7 @@ import type { HealthAccessProblem } from '@/types/health';
 const describeProblem = (problem: HealthAccessProblem, storeName: string) =>
   ({
     denied: {
-      title: `Wheelwake may not save to ${storeName}`,
+      title: `Wheelwake needs access to ${storeName}`,
       message: `Automatic saving is off. Your rides are safe in Wheelwake. To save them to ${storeName} too, allow workouts, routes, distance and heart rate there.`,
       actionLabel: `Open ${storeName}`,
     },
@@ -25,13 +25,15 @@ const describeProblem = (problem: HealthAccessProblem, storeName: string) =>
 
 export function AccessProblemDialog({
   problem,
+  onClose,
 }: {
   problem: HealthAccessProblem;
+  onClose: () => void;
 }) {
-  const { health, healthStore } = useServices();
+  const { healthStore } = useServices();
   const { actionLabel, ...texts } = describeProblem(problem, healthStore.name);
   // On unmount, to cover each way of closing. After a kill the dialog is shown again.
-  useEffect(() => () => void health.dismissAccessProblem(), [health]);
+  useEffect(() => onClose, [onClose]);
   return (
     <ActionDialog
       icon="heart-off-outline"

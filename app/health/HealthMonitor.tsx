@@ -4,13 +4,11 @@ import { AppState } from 'react-native';
 import { AccessProblemDialog } from '@/app/health/AccessProblemDialog';
 import { useDialog } from '@/hooks/useDialog';
 import { useServices } from '@/hooks/useServices';
-import { useGetHealthSettingsQuery } from '@/lib/store/healthEndpoints';
 
 /** Resumes automatic saving in the foreground, and reports missing access on any screen, but never during a ride. */
 export function HealthMonitor({ hasActiveRide }: { hasActiveRide: boolean }) {
   const { health } = useServices();
   const { showDialog } = useDialog();
-  const problem = useGetHealthSettingsQuery().data?.accessProblem;
 
   useEffect(() => {
     if (hasActiveRide) return;
@@ -21,10 +19,26 @@ export function HealthMonitor({ hasActiveRide }: { hasActiveRide: boolean }) {
     return () => subscription.remove();
   }, [health, hasActiveRide]);
 
+  // A cached query can miss a dismissal that the same problem follows at once, and so show no change.
   useEffect(() => {
-    if (problem && !hasActiveRide)
-      showDialog(<AccessProblemDialog problem={problem} />);
-  }, [problem, hasActiveRide, showDialog]);
+    if (hasActiveRide) return;
+    let isDialogOpen = false;
+    function dismissProblem() {
+      isDialogOpen = false;
+      void health.dismissAccessProblem();
+    }
+    async function reportProblem() {
+      const problem = (await health.getSettings().catch(() => null))
+        ?.accessProblem;
+      if (!problem || isDialogOpen) return;
+      isDialogOpen = true;
+      showDialog(
+        <AccessProblemDialog problem={problem} onClose={dismissProblem} />,
+      );
+    }
+    void reportProblem();
+    return health.subscribe(reportProblem);
+  }, [health, hasActiveRide, showDialog]);
 
   return null;
 }

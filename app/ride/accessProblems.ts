@@ -20,14 +20,14 @@ const ACCESS_PROBLEMS = {
     tone: 'error',
     title: 'Location is switched off',
     message:
-      'Your phone’s location services are off, so nothing can be recorded. Switch them on in Settings.',
+      'Location services are off, so nothing can be recorded. Switch them on in your phone’s Settings.',
     isBlocking: true,
   },
   denied: {
     icon: 'map-marker-off-outline',
     tone: 'error',
     title: 'Wheelwake needs your location',
-    message: `A ride is recorded from your location. In Settings, set it to ${ALWAYS_OPTION}.`,
+    message: `A ride is recorded from your location. In your phone’s Settings, set it to ${ALWAYS_OPTION}.`,
     isBlocking: true,
   },
   approximate: {
@@ -35,7 +35,7 @@ const ACCESS_PROBLEMS = {
     tone: 'error',
     title: 'Precise location is off',
     message:
-      'An approximate location is too rough to measure a ride. Switch on precise location for Wheelwake in Settings.',
+      'An approximate location is too rough to measure a ride. Switch on precise location for Wheelwake in your phone’s Settings.',
     isBlocking: true,
   },
   whenInUse: {

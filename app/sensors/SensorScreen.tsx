@@ -22,9 +22,9 @@ const PROBLEM_TEXTS = {
       'Switch Bluetooth on, and Wheelwake looks for your sensor by itself.',
   },
   unauthorized: {
-    title: 'Wheelwake may not use Bluetooth',
+    title: 'Wheelwake needs Bluetooth',
     message:
-      'To find your sensor, allow Bluetooth or nearby devices for Wheelwake in Settings. On Android 11 or older, allow location.',
+      'To find your sensor, allow Bluetooth or nearby devices for Wheelwake in your phone’s Settings. On Android 11 or older, allow location.',
   },
   unsupported: {
     title: 'Bluetooth isn’t available',

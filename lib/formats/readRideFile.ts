@@ -77,7 +77,7 @@ export function* readRideFileInSteps(
   const file = yield* readTrackFileInSteps(bytes, () => {
     throw new RideFileError(
       'unsupportedFormat',
-      `"${fileName}" is not a ride file: expected FIT, or GPX or TCX in UTF-8.`,
+      `“${fileName}” is not a ride file. Wheelwake reads FIT, and GPX or TCX saved as UTF-8.`,
     );
   });
   const tracks = selectRideTracks(file.tracks, listedSport).sort(
