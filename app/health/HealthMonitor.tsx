@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
 import { AccessProblemDialog } from '@/app/health/AccessProblemDialog';
+import { subscribeToForeground } from '@/hooks/appState';
 import { useDialog } from '@/hooks/useDialog';
 import { useServices } from '@/hooks/useServices';
 
@@ -13,10 +13,7 @@ export function HealthMonitor({ hasActiveRide }: { hasActiveRide: boolean }) {
   useEffect(() => {
     if (hasActiveRide) return;
     void health.flushSaveQueue();
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void health.flushSaveQueue();
-    });
-    return () => subscription.remove();
+    return subscribeToForeground(() => void health.flushSaveQueue());
   }, [health, hasActiveRide]);
 
   // A cached query can miss a dismissal that the same problem follows at once, and so show no change.
