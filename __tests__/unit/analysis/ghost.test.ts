@@ -210,6 +210,18 @@ describe('compareRides', () => {
     }
   });
 
+  test.each([1900, 2000, 2100])(
+    'shows no spike where the rider stops at 2000 m and the ghost at %i m',
+    (ghostStopM) => {
+      const { gapSeries, gainedStretches, lostStretches } = compareRides(
+        buildRide('0,0 2000,0,120 4000,0'),
+        buildRide(`0,0 ${ghostStopM},0,120 4000,0`, { seed: 2 }),
+      );
+      expect(Math.max(...gapSeries.values.map(Math.abs))).toBeLessThan(2);
+      expect([...gainedStretches, ...lostStretches]).toEqual([]);
+    },
+  );
+
   test('moves both dots from the first shared point to the last', () => {
     const { stepS, rider, ghost } = compareRides(
       buildRide('400,0 4000,0'),

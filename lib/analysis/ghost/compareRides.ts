@@ -23,7 +23,7 @@ import {
   getPositionAt,
   type Polyline,
 } from '@/lib/analysis/matching/polyline';
-import { createInterpolator, roundTo } from '@/lib/analysis/numeric';
+import { clamp, createInterpolator, roundTo } from '@/lib/analysis/numeric';
 import { createSeries } from '@/lib/analysis/series';
 import type {
   GhostComparison,
@@ -33,6 +33,8 @@ import type {
 import type { Fix } from '@/types/track';
 
 export const MAX_TIMELINE_STEP_COUNT = 1000;
+/** Where both riders stop within this distance, the gap swings by the length of a stop and returns. */
+const SHARED_STOP_RADIUS_M = 200;
 
 interface Competitor {
   track: CleanTrack;
@@ -98,7 +100,28 @@ function createGapSeries(
   );
 }
 
-/** Replays the live race, so the chart shows the gaps that Live Ride showed. */
+/** A median of three over distance. It keeps the step of a stop that only one rider made. */
+function removeStopSpikes(samples: RaceSample[]): RaceSample[] {
+  const distancesM = samples.map(({ point }) => point.distanceM);
+  const gapsS = samples.map(({ gapS }) => gapS);
+  // Each interpolator keeps a cursor, so each side needs its own.
+  const getBeforeS = createInterpolator(distancesM, gapsS);
+  const getAfterS = createInterpolator(distancesM, gapsS);
+  return samples.map((sample) => {
+    const beforeS = getBeforeS(sample.point.distanceM - SHARED_STOP_RADIUS_M);
+    const afterS = getAfterS(sample.point.distanceM + SHARED_STOP_RADIUS_M);
+    return {
+      ...sample,
+      gapS: clamp(
+        sample.gapS,
+        Math.min(beforeS, afterS),
+        Math.max(beforeS, afterS),
+      ),
+    };
+  });
+}
+
+/** Replays the live race, so the result is the one that Live Ride showed. */
 export function* compareRidesInSteps(
   fixes: readonly Fix[],
   ghostFixes: readonly Fix[],
@@ -116,7 +139,9 @@ export function* compareRidesInSteps(
   const last = allSamples.at(-1);
   if (!last) return { isRouteMatch: false, overlapPct };
 
-  const samples = allSamples.filter(({ start }) => start === last.start);
+  const samples = removeStopSpikes(
+    allSamples.filter(({ start }) => start === last.start),
+  );
   return {
     isRouteMatch: true,
     overlapPct,
