@@ -1,21 +1,11 @@
-import type { Dispatch } from '@reduxjs/toolkit';
-
 import {
   createTrimPreview,
   type TrimPreview,
 } from '@/lib/analysis/trimPreview';
 import { api, createQueryFn } from '@/lib/store/api';
-import { resetTransfer } from '@/lib/store/transferSlice';
+import { discardExport } from '@/lib/store/transferSlice';
 import type { TrimRange } from '@/types/report';
 import type { RideWithReport } from '@/types/ride';
-
-/** A finished export would hold the ride as it was before the change. */
-function discardExport(
-  _argument: unknown,
-  { dispatch }: { dispatch: Dispatch },
-): void {
-  dispatch(resetTransfer('export'));
-}
 
 export const {
   useCountRidesQuery,

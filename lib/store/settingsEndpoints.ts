@@ -3,6 +3,7 @@ import { getLocales } from 'expo-localization';
 import { z } from 'zod';
 
 import { api, createQueryFn } from '@/lib/store/api';
+import { discardExport } from '@/lib/store/transferSlice';
 import { getDefaultUnits } from '@/lib/text/defaultUnits';
 import type { Appearance, Profile, RiderSetup } from '@/types/profile';
 
@@ -30,6 +31,7 @@ const settingsApi = api.injectEndpoints({
       queryFn: createQueryFn(({ profile }, changes) =>
         profile.applySetupToPastRides(changes),
       ),
+      onQueryStarted: discardExport,
       invalidatesTags: ['Rides'],
     }),
     getAppearance: build.query<Appearance, void>({

@@ -1,4 +1,5 @@
 import '@/lib/store/rideEndpoints';
+import '@/lib/store/settingsEndpoints';
 import '@/lib/store/transferEndpoints';
 
 import { createFileFixes } from '@/__tests__/helpers/rideFiles';
@@ -6,6 +7,8 @@ import { createTestPhone } from '@/__tests__/helpers/testPhone';
 import { api } from '@/lib/store/api';
 import { createAppStore } from '@/lib/store/createAppStore';
 import { selectExportProgress } from '@/lib/store/transferSlice';
+
+jest.mock('expo-localization', () => ({}));
 
 test.each([
   ['deleteRide', (rideId) => rideId],
@@ -15,6 +18,7 @@ test.each([
     (rideId) => ({ rideId, range: { trimStartIdx: 5, trimEndIdx: 40 } }),
   ],
   ['setRideExcluded', (rideId) => ({ rideId, isExcluded: true })],
+  ['applySetupToPastRides', () => ({ bikeType: 'gravel' })],
 ])('%s discards a finished export', async (endpointName, createArgument) => {
   const phone = await createTestPhone();
   const rideId = await phone.rides.insertRide({
