@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import react from '@vitejs/plugin-react';
@@ -22,7 +23,7 @@ const META_ATTRIBUTES = [
 ];
 
 /** Gives every page the app's design tokens and the same head. */
-const pagePlugin: Plugin = {
+const createPagePlugin = (faviconPath: string): Plugin => ({
   name: 'wheelwake-page',
   resolveId: (id) => (id === TOKEN_MODULE_ID ? `\0${id}` : null),
   load: (id) => (id === `\0${TOKEN_MODULE_ID}` ? createTokenCss() : null),
@@ -33,12 +34,20 @@ const pagePlugin: Plugin = {
       injectTo: 'head' as const,
     })),
     {
+      tag: 'link',
+      attrs: {
+        rel: 'icon',
+        href: `data:image/png;base64,${readFileSync(faviconPath, 'base64')}`,
+      },
+      injectTo: 'head',
+    },
+    {
       tag: 'noscript',
       children: 'Turn on JavaScript to use Wheelwake.',
       injectTo: 'body',
     },
   ],
-};
+});
 
 /** `root` holds one HTML file for each page. The build goes to its `dist` directory. */
 export function createViteConfig(
@@ -51,7 +60,12 @@ export function createViteConfig(
     envDir: projectDirectory,
     envPrefix: ['EXPO_PUBLIC_FIREBASE_', 'MAP_TILE_', 'SITE_OPERATOR_'],
     resolve: { alias: { '@': projectDirectory } },
-    plugins: [react(), pagePlugin],
+    plugins: [
+      react(),
+      createPagePlugin(
+        path.join(projectDirectory, 'assets/images/favicon.png'),
+      ),
+    ],
     build: {
       // The Content-Security-Policy allows no data: fonts.
       assetsInlineLimit: 0,

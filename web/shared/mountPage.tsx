@@ -10,7 +10,6 @@ import { Component, StrictMode, type ReactNode } from 'react';
 import { createRoot } from 'react-dom/client';
 import { mdiAlertCircleOutline } from '@mdi/js';
 
-import faviconUrl from '@/assets/images/favicon.png';
 import { Button } from '@/web/shared/Button';
 import { MessageCard } from '@/web/shared/Card';
 import { Page } from '@/web/shared/Page';
@@ -40,7 +39,6 @@ class ErrorBoundary extends Component<{ children: ReactNode }> {
 export function mountPage(page: ReactNode): void {
   createRoot(document.getElementById('root')!).render(
     <StrictMode>
-      <link rel="icon" href={faviconUrl} />
       <ErrorBoundary>{page}</ErrorBoundary>
     </StrictMode>,
   );
