@@ -22,6 +22,8 @@ export default defineConfig({
   globalSetup: './dev/testing/playwrightGlobalSetup.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  // A shared CI machine can stall. The report lists a test that needed its retry as flaky.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 15_000 },

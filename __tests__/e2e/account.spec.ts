@@ -121,6 +121,12 @@ test('acceptance 11: deleting the account empties the log and the server', async
   await addRides(phone, simulator, 3);
   const { uid } = await signIn(phone);
   await expect(phone.getByText('3 rides are backed up.')).toBeVisible();
+  // The guest's entry moves to the account independently of the backup.
+  await expect
+    .poll(async () => listIds(await searchDatabase(uid), 'entries'), {
+      timeout: 60_000,
+    })
+    .toHaveLength(1);
   const paths = await searchDatabase(uid);
   const ids = [...listIds(paths, 'rides'), ...listIds(paths, 'entries')];
   expect(ids).toHaveLength(4);

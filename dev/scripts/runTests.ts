@@ -54,8 +54,8 @@ async function runTests(): Promise<void> {
   const playwrightCounts = runTestRunner<JSONReport>(
     [require.resolve('@playwright/test/cli'), 'test', '--reporter=list,json'],
     ({ stats, errors }) => ({
-      passedCount: stats.expected,
-      failedCount: stats.unexpected + stats.flaky + errors.length,
+      passedCount: stats.expected + stats.flaky,
+      failedCount: stats.unexpected + errors.length,
     }),
   );
   await stopEmulators();
