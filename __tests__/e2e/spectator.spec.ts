@@ -160,7 +160,7 @@ test('leaves nothing of the rider after a revoke, and opens a new link in the sa
   await rider.revokeShareKey();
   await expectState(supporter, 'Link no longer valid');
   await expect(supporter.locator('#root')).toHaveText(
-    'WheelwakeLink no longer validAsk the rider for a new link.',
+    'WheelwakeLink no longer validAsk the rider for a new link.Privacy',
   );
   expect(
     await supporter.evaluate(() => JSON.stringify(localStorage)),
