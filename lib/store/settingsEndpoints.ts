@@ -25,6 +25,7 @@ const settingsApi = api.injectEndpoints({
       queryFn: createQueryFn(({ profile }, changes) =>
         profile.updateProfile(changes),
       ),
+      onQueryStarted: discardExport,
       invalidatesTags: ['Profile', 'Rides'],
     }),
     applySetupToPastRides: build.mutation<unknown, Partial<RiderSetup>>({

@@ -18,6 +18,7 @@ test.each([
     (rideId) => ({ rideId, range: { trimStartIdx: 5, trimEndIdx: 40 } }),
   ],
   ['setRideExcluded', (rideId) => ({ rideId, isExcluded: true })],
+  ['updateProfile', () => ({ riderWeightKg: 70 })],
   ['applySetupToPastRides', () => ({ bikeType: 'gravel' })],
 ])('%s discards a finished export', async (endpointName, createArgument) => {
   const phone = await createTestPhone();
