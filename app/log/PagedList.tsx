@@ -61,9 +61,9 @@ export function PagedList<Item>({
       contentContainerStyle={contentStyle}
       keyboardShouldPersistTaps="handled"
       windowSize={7}
-      // A page arrives before the window reaches it, and its rows are mounted one in each frame.
+      // A page arrives before the window reaches it, and its rows are mounted a few in each frame.
       onEndReachedThreshold={4}
-      maxToRenderPerBatch={1}
+      maxToRenderPerBatch={2}
       updateCellsBatchingPeriod={16}
     />
   );
