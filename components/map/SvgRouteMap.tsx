@@ -18,7 +18,7 @@ import {
 } from '@/components/map/routeStyle';
 import {
   computeMapAnnotations,
-  locateMarker,
+  locateMarkers,
 } from '@/lib/drawing/mapAnnotations';
 import { createGradePaths } from '@/lib/drawing/mapLayout';
 import type { MapLayout } from '@/lib/drawing/mapLayout';
@@ -40,14 +40,12 @@ export function SvgRouteMap({
             {...(highlightRange ?? layout.fullRange)}
           />
           <SvgLayer {...layout.size}>
-            {markers
-              .map((marker) => locateMarker(layout, marker))
-              .map((marker) => (
-                <Fragment key={marker.id}>
-                  <PositionDot {...marker} />
-                  <MapLabel {...marker} />
-                </Fragment>
-              ))}
+            {locateMarkers(layout, markers, highlightRange).map((marker) => (
+              <Fragment key={marker.id}>
+                <PositionDot {...marker} />
+                <MapLabel {...marker} />
+              </Fragment>
+            ))}
           </SvgLayer>
         </>
       )}

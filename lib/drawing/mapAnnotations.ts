@@ -5,6 +5,7 @@ import { containsPoint, measureGap } from '@/lib/drawing/geometry';
 import type { Box, Point } from '@/lib/drawing/geometry';
 import { positionLabel } from '@/lib/drawing/labels';
 import type { Anchor, MapLayout } from '@/lib/drawing/mapLayout';
+import { getSymbolBox, positionMarkerLabels } from '@/lib/drawing/markerLabels';
 import { computeDistanceTicks } from '@/lib/drawing/route';
 import type { DistanceRange, MapMarker } from '@/types/map';
 
@@ -32,23 +33,29 @@ export interface MapAnnotations {
   arrows: (Anchor & { angleDeg: number })[];
 }
 
-export function locateMarker(layout: MapLayout, marker: MapMarker) {
-  const point = layout.projection.project(marker);
-  const labelBox = marker.label
-    ? positionLabel(marker.label, point, layout.viewport)
-    : undefined;
-  return { ...marker, ...point, labelBox };
+/** Labels avoid each other and the endpoints of `range`. An unlabelled marker, such as a cursor, displaces none. */
+export function locateMarkers(
+  layout: MapLayout,
+  markers: MapMarker[],
+  range = layout.fullRange,
+): (MapMarker & Point & { labelBox?: Box })[] {
+  const anchors = markers.map((marker) => ({
+    ...marker,
+    ...layout.projection.project(marker),
+  }));
+  const labelledAnchors = anchors.filter(({ label }) => label);
+  if (labelledAnchors.length === 0) return anchors;
+  const endpoints = computeEndpoints(layout, range);
+  return [
+    ...positionMarkerLabels(layout, endpoints, labelledAnchors),
+    ...anchors.filter(({ label }) => !label),
+  ];
 }
 
 function computeEndpoints(layout: MapLayout, range: DistanceRange): Endpoint[] {
   const start = layout.locateDistance(range.startDistanceM + PAUSE_EPSILON_M);
   const finish = layout.locateDistance(range.endDistanceM);
-  const occupied = [start, finish].map(({ x, y }) => ({
-    x: x - 5,
-    y: y - 5,
-    width: 10,
-    height: 10,
-  }));
+  const occupied = [start, finish].map(getSymbolBox);
   const createEndpoint = (
     kind: Endpoint['kind'],
     label: string,

@@ -24,7 +24,7 @@ import type { Box } from '@/lib/drawing/geometry';
 import { GRADE_COLORS } from '@/lib/drawing/grade';
 import {
   computeMapAnnotations,
-  locateMarker,
+  locateMarkers,
 } from '@/lib/drawing/mapAnnotations';
 import type { Anchor, MapLayout } from '@/lib/drawing/mapLayout';
 import { computeBounds } from '@/lib/drawing/projection';
@@ -90,14 +90,12 @@ export function TiledRouteMap({
               layout={layout}
               {...(highlightRange ?? layout.fullRange)}
             />
-            {markers
-              .map((marker) => locateMarker(layout, marker))
-              .map((marker) => (
-                <SymbolMarker key={marker.id} {...marker} zIndex={1}>
-                  <PositionDot {...marker} />
-                  <MapLabel {...marker} />
-                </SymbolMarker>
-              ))}
+            {locateMarkers(layout, markers, highlightRange).map((marker) => (
+              <SymbolMarker key={marker.id} {...marker} zIndex={1}>
+                <PositionDot {...marker} />
+                <MapLabel {...marker} />
+              </SymbolMarker>
+            ))}
           </MapView>
           {layout.hasGrades && (
             <View style={[styles.legend, { backgroundColor: colors.card }]}>

@@ -7,7 +7,10 @@ import {
   measureGap,
 } from '@/lib/drawing/geometry';
 import { splitByGrade } from '@/lib/drawing/grade';
-import { computeMapAnnotations } from '@/lib/drawing/mapAnnotations';
+import {
+  computeMapAnnotations,
+  locateMarkers,
+} from '@/lib/drawing/mapAnnotations';
 import {
   computeMapLayout,
   computeScaleBar,
@@ -238,5 +241,55 @@ describe('map layout', () => {
       }),
       { seed: 1, numRuns: 300 },
     );
+  });
+});
+
+describe('locateMarkers', () => {
+  const { layout, endpoints } = createMap([
+    createLine([
+      [5, 0],
+      [0, 5],
+      [-5, -5],
+    ]),
+  ]);
+  const createMarker = (fraction, label?) => ({
+    ...layout.locateDistance(fraction * layout.fullRange.endDistanceM),
+    label,
+  });
+
+  it('keeps every marker, with no label overlapping another or outside the viewport', () => {
+    const stop = fc.tuple(
+      fc.nat(100).map((percent) => percent / 100),
+      fc.constantFrom('Mill', 'Summit Café', 'Long name '.repeat(8)),
+    );
+    fc.assert(
+      fc.property(fc.array(stop, { maxLength: 50 }), (stops) => {
+        const markers = locateMarkers(
+          layout,
+          stops.map((args) => createMarker(...args)),
+        );
+        expect(markers).toHaveLength(stops.length);
+        const boxes = [...endpoints, ...markers].flatMap(
+          ({ labelBox }) => labelBox ?? [],
+        );
+        for (const box of boxes) {
+          expect(boxes.filter((other) => intersectsBox(box, other))).toEqual([
+            box,
+          ]);
+          expect(box.x).toBeGreaterThanOrEqual(0);
+          expect(box.x + box.width).toBeLessThanOrEqual(SIZE.width);
+        }
+      }),
+      { seed: 1, numRuns: 100 },
+    );
+  });
+
+  it('does not move a label for an unlabelled marker', () => {
+    const stop = createMarker(0.4, 'Summit Café');
+    const [expected] = locateMarkers(layout, [stop]);
+    expect(expected.labelBox).toBeDefined();
+    for (const cursor of layout.routeSamples) {
+      expect(locateMarkers(layout, [stop, cursor])).toEqual([expected, cursor]);
+    }
   });
 });
