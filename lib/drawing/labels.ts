@@ -12,6 +12,8 @@ const ANCHOR_GAP = 11;
 const OBSTACLE_MARGIN = 7;
 const COVERED_OBSTACLE_COST = 4;
 const NARROW_CHARACTERS = /[ .,·Iijl]/g;
+/** Chinese, Japanese and Korean scripts, and their full-width forms. */
+const FULL_WIDTH_CHARACTERS = /[\u2e80-\u9fff\uac00-\ud7a3\uff01-\uff60]/g;
 const DIRECTIONS = [
   [0, -1],
   [0, 1],
@@ -24,10 +26,13 @@ const DIRECTIONS = [
 ];
 
 /** SVG text cannot be measured before it is drawn; Barlow's characters are about 0.56 em wide, or half that. */
-export const estimateTextWidth = (text: string) =>
-  (text.length - (text.match(NARROW_CHARACTERS)?.length ?? 0) / 2) *
-  LABEL_FONT_SIZE *
-  0.56;
+export function estimateTextWidth(text: string): number {
+  const narrowCount = text.match(NARROW_CHARACTERS)?.length ?? 0;
+  const fullWidthCount = text.match(FULL_WIDTH_CHARACTERS)?.length ?? 0;
+  const widthEm =
+    fullWidthCount + 0.56 * (text.length - fullWidthCount - narrowCount / 2);
+  return widthEm * LABEL_FONT_SIZE;
+}
 
 /** The box beside `anchor` and inside `viewport` that avoids `occupied` and covers the fewest `obstacles`. */
 export function positionLabel(
