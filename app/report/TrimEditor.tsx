@@ -98,6 +98,12 @@ export function TrimEditor({ ride, preview, onClose }: TrimEditorProps) {
         }}
       />
       <Card role="region" aria-label="Kept part">
+        {!isTrimmed(ride) && (
+          <AppText variant="small" color="textMuted">
+            The handles start at your first and last movement. Drag them, then
+            save.
+          </AppText>
+        )}
         <TrimStrip
           profile={preview.profile}
           startFraction={preview.getFractionAtIdx(trimStartIdx)}

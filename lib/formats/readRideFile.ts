@@ -93,7 +93,7 @@ export function* readRideFileInSteps(
   if (fixes.length !== 1 && fixes.every(({ t }) => t === fixes[0].t)) {
     throw new RideFileError(
       'noTimestamps',
-      'The file has no usable timestamps. A ride needs an ISO 8601 time at each point.',
+      'The file has no usable timestamps. A ride needs a date and time at each point, such as 2026-06-14T08:00:00Z.',
     );
   }
   assertRideDuration(fixes);
