@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import type { JSONReport } from '@playwright/test/reporter';
+import { sum } from 'd3-array';
 
 import { startEmulators } from '@/dev/firebase/startEmulators';
 
@@ -41,15 +42,30 @@ function runTestRunner<Report>(
   };
 }
 
-async function runTests(): Promise<void> {
-  // Both runners reuse these emulators.
-  const stopEmulators = await startEmulators();
-  const jestCounts = runTestRunner<JestReport>(
-    [require.resolve('jest/bin/jest'), '--json', `--outputFile=${reportPath}`],
+const runJest = (...jestArguments: string[]) =>
+  runTestRunner<JestReport>(
+    [
+      require.resolve('jest/bin/jest'),
+      '--json',
+      `--outputFile=${reportPath}`,
+      ...jestArguments,
+    ],
     (report) => ({
       passedCount: report.numPassedTests,
       failedCount: report.numFailedTests + report.numRuntimeErrorTestSuites,
     }),
+  );
+
+async function runTests(): Promise<void> {
+  // Both runners reuse these emulators.
+  const stopEmulators = await startEmulators();
+  const unitCounts = runJest('--selectProjects', 'node', 'native');
+  // Beside other suites, a plain write can time out on one of the Firestore emulator's transaction locks.
+  const emulatorCounts = runJest(
+    '--runInBand',
+    '--ignoreProjects',
+    'node',
+    'native',
   );
   const playwrightCounts = runTestRunner<JSONReport>(
     [require.resolve('@playwright/test/cli'), 'test', '--reporter=list,json'],
@@ -60,8 +76,9 @@ async function runTests(): Promise<void> {
   );
   await stopEmulators();
 
-  const passedCount = jestCounts.passedCount + playwrightCounts.passedCount;
-  const failedCount = jestCounts.failedCount + playwrightCounts.failedCount;
+  const allCounts = [unitCounts, emulatorCounts, playwrightCounts];
+  const passedCount = sum(allCounts, (counts) => counts.passedCount);
+  const failedCount = sum(allCounts, (counts) => counts.failedCount);
   console.log(`${passedCount} passed, ${failedCount} failed`);
   process.exitCode = failedCount > 0 ? 1 : 0;
 }
