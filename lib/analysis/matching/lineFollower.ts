@@ -75,13 +75,14 @@ function smoothSpeed(speedMps: number, point: TrackPoint): number {
 
 /**
  * Cleans fixes as the report does, and calls `onPoint` with the match of each accepted one.
+ * `onPoint` may return a state that replaces the one that it was given.
  * A rider who stops or turns away within the last `endZoneM` of the line has also reached its end.
  */
 export function createLineFollower(
   line: Polyline,
   radiusM: number,
   initialState: FollowerState,
-  onPoint: (point: TrackPoint, state: FollowerState) => void,
+  onPoint: (point: TrackPoint, state: FollowerState) => FollowerState | void,
   endZoneM = 0,
 ) {
   const lengthM = getTotal(line.distanceM);
@@ -132,8 +133,8 @@ export function createLineFollower(
       isInEndZone,
       hasReachedEnd: state.hasReachedEnd || isAtEnd,
     };
+    state = onPoint(point, state) ?? state;
     if (isAtEnd) segmentStartState = state;
-    onPoint(point, state);
   }
 
   const filter = createFixFilter((fix, idx, link) => {
