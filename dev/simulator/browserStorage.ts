@@ -1,3 +1,4 @@
+import { erasePool } from '@/dev/simulator/databasePool';
 import { World } from '@/dev/simulator/World';
 
 const WORLD_KEY = 'simulator.world';
@@ -45,9 +46,7 @@ export function requestErase(): void {
 
 export async function eraseAppDataIfRequested(): Promise<void> {
   if (!localStorage.getItem(ERASE_REQUEST_KEY)) return;
-  const rootDirectory = await navigator.storage.getDirectory();
-  await rootDirectory.getDirectoryHandle('expo-sqlite', { create: true });
-  await rootDirectory.removeEntry('expo-sqlite', { recursive: true });
+  await erasePool();
   for (const key of Object.keys(localStorage)) {
     if (key !== WORLD_KEY) localStorage.removeItem(key);
   }

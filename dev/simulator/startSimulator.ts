@@ -13,6 +13,7 @@ import {
   saveRouteFile,
 } from '@/dev/simulator/browserStorage';
 import { createDevice } from '@/dev/simulator/createDevice';
+import { completePool, waitForPoolRelease } from '@/dev/simulator/databasePool';
 import { limitNetwork } from '@/dev/simulator/limitNetwork';
 import {
   createRouteSchedule,
@@ -64,7 +65,9 @@ function emitForegroundOnAccessChange(world: World): void {
 }
 
 export async function startSimulator() {
+  await waitForPoolRelease();
   await eraseAppDataIfRequested();
+  await completePool();
   const abortController = new AbortController();
   const world = openPersistentWorld(abortController.signal);
   if (!world.state.progress) {
