@@ -1,4 +1,4 @@
-import type { MotionColumns } from '@/lib/analysis/cleanTrack';
+import type { MotionColumns } from '@/lib/analysis/motionColumns';
 import { clamp, divideOrZero } from '@/lib/analysis/numeric';
 
 const BLOCK_READING_COUNT = 600;

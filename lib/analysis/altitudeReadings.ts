@@ -1,6 +1,6 @@
 import { median, pairs } from 'd3-array';
 
-import type { MotionColumns } from '@/lib/analysis/cleanTrack';
+import type { MotionColumns } from '@/lib/analysis/motionColumns';
 import { splitRuns } from '@/lib/analysis/numeric';
 import type { Fix } from '@/types/track';
 

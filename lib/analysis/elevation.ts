@@ -1,7 +1,7 @@
 import { adjustNoiseForDrift } from '@/lib/analysis/altitudeDrift';
 import { findSections } from '@/lib/analysis/altitudeReadings';
 import { smoothAltitudes } from '@/lib/analysis/altitudeSmoothing';
-import type { MotionColumns } from '@/lib/analysis/cleanTrack';
+import type { MotionColumns } from '@/lib/analysis/motionColumns';
 import type { Coroutine } from '@/lib/analysis/coroutine';
 import {
   clamp,

@@ -27,9 +27,10 @@ const STANDSTILL_SPEED_MPS = 0.3;
 
 /**
  * Streaming accumulation of distance, clocks and speed. While the rider is stationary, points add no
- * distance. A confirmed departure revises the last of them, only ever upwards.
+ * distance. A confirmed departure revises the last of them, only ever upwards, and passes them to
+ * `onDeparture`. They are consecutive, and end with the point that `addFix` is about to return.
  */
-export function createOdometer() {
+export function createOdometer(onDeparture?: (points: TrackPoint[]) => void) {
   let speedWindow: TrackPoint[] = [];
   /** The points at which a departure may have begun. Empty while the rider is underway. */
   let stopWindow: TrackPoint[] = [];
@@ -76,6 +77,7 @@ export function createOdometer() {
     startChord(points[0].fix, points[0].distanceM);
     for (const [previous, point] of pairs(points)) addProgress(previous, point);
     stopWindow = [];
+    onDeparture?.(points);
   }
 
   function continueSegment(previous: TrackPoint, point: TrackPoint) {
