@@ -1,9 +1,9 @@
 import { Mutex } from 'async-mutex';
 import { eq } from 'drizzle-orm';
 
-import { createCleanTrackInSteps } from '@/lib/analysis/cleanTrack';
 import { visitInSteps } from '@/lib/analysis/coroutine';
 import { compareRidesInSteps } from '@/lib/analysis/ghost/compareRides';
+import { createCompetitorInSteps } from '@/lib/analysis/ghost/competitor';
 import {
   createTrackRacer,
   type GhostRacer,
@@ -13,7 +13,7 @@ import type { Database, Transaction } from '@/lib/database/database';
 import { selectRide, selectTrimmedFixes } from '@/lib/database/finishedRides';
 import { runInSlices } from '@/lib/database/runInSlices';
 import { ghostComparisons } from '@/lib/database/schema';
-import { selectFixesFrom } from '@/lib/database/storedFixes';
+import { loadFixesFrom } from '@/lib/database/storedFixes';
 import {
   selectCandidates,
   type CandidateCursor,
@@ -82,16 +82,14 @@ export function createGhostService(database: Database): GhostService {
         return ghost && selectTrimmedFixes(tx, ghost);
       });
       if (!ghostFixes) return null;
-      const track = await runInSlices(
+      const competitor = await runInSlices(
         database,
-        createCleanTrackInSteps(ghostFixes),
+        createCompetitorInSteps(ghostFixes),
       );
-      race = { rideId, racer: createTrackRacer(track), fixCount: 0 };
+      race = { rideId, racer: createTrackRacer(competitor), fixCount: 0 };
     }
     const currentRace = race;
-    const fixes = await runTransaction((tx) =>
-      selectFixesFrom(tx, rideId, currentRace.fixCount),
-    );
+    const fixes = await loadFixesFrom(database, rideId, currentRace.fixCount);
     await runInSlices(
       database,
       visitInSteps(fixes, (fix) => {

@@ -1,14 +1,14 @@
 import { range } from 'd3-array';
 
 import {
-  type CleanTrack,
-  createCleanTrackInSteps,
-} from '@/lib/analysis/cleanTrack';
-import {
   type Coroutine,
   runToCompletion,
   visitInSteps,
 } from '@/lib/analysis/coroutine';
+import {
+  type Competitor,
+  createCompetitorInSteps,
+} from '@/lib/analysis/ghost/competitor';
 import { findGapStretches } from '@/lib/analysis/ghost/gapStretches';
 import {
   createTrackRacer,
@@ -18,11 +18,7 @@ import {
   measureLineOverlap,
   MIN_OVERLAP_PCT,
 } from '@/lib/analysis/ghost/overlap';
-import {
-  createPolyline,
-  getPositionAt,
-  type Polyline,
-} from '@/lib/analysis/matching/polyline';
+import { getPositionAt } from '@/lib/analysis/matching/polyline';
 import { clamp, createInterpolator, roundTo } from '@/lib/analysis/numeric';
 import { createSeries } from '@/lib/analysis/series';
 import type {
@@ -35,16 +31,6 @@ import type { Fix } from '@/types/track';
 export const MAX_TIMELINE_STEP_COUNT = 1000;
 /** Where both riders stop within this distance, the gap swings by the length of a stop and returns. */
 const SHARED_STOP_RADIUS_M = 200;
-
-interface Competitor {
-  track: CleanTrack;
-  line: Polyline;
-}
-
-function* createCompetitor(fixes: readonly Fix[]): Coroutine<Competitor> {
-  const track = yield* createCleanTrackInSteps(fixes);
-  return { track, line: createPolyline(track.fixes, track.distanceM) };
-}
 
 function createLocator({ track, line }: Competitor) {
   const getDistanceM = createInterpolator(track.elapsedS, track.distanceM);
@@ -83,41 +69,38 @@ function createTimeline(
   };
 }
 
+/** `gapsS` has a value for each of `samples`. */
 function createGapSeries(
-  { sourceIdx, distanceM }: CleanTrack,
+  { track: { sourceIdx, distanceM } }: Competitor,
   samples: RaceSample[],
+  gapsS: Float64Array,
 ) {
-  const gapsByIdx = new Map(
-    samples.map(({ point, gapS }) => [point.idx, gapS]),
-  );
-  const rowCount = sourceIdx.indexOf(samples[samples.length - 1].point.idx) + 1;
+  const lastIdx = samples[samples.length - 1].point.idx;
+  const gapsByIdx = new Float64Array(lastIdx + 1).fill(NaN);
+  samples.forEach(({ point }, index) => (gapsByIdx[point.idx] = gapsS[index]));
+  const distancesM = distanceM.subarray(0, sourceIdx.indexOf(lastIdx) + 1);
   return createSeries(
-    distanceM.subarray(0, rowCount),
-    Float64Array.from(
-      sourceIdx.subarray(0, rowCount),
-      (idx) => gapsByIdx.get(idx) ?? NaN,
-    ),
+    distancesM,
+    distancesM.map((_, row) => gapsByIdx[sourceIdx[row]]),
   );
 }
 
 /** A median of three over distance. It keeps the step of a stop that only one rider made. */
-function removeStopSpikes(samples: RaceSample[]): RaceSample[] {
-  const distancesM = samples.map(({ point }) => point.distanceM);
-  const gapsS = samples.map(({ gapS }) => gapS);
+function removeStopSpikes(
+  distancesM: Float64Array,
+  gapsS: Float64Array,
+): Float64Array {
   // Each interpolator keeps a cursor, so each side needs its own.
   const getBeforeS = createInterpolator(distancesM, gapsS);
   const getAfterS = createInterpolator(distancesM, gapsS);
-  return samples.map((sample) => {
-    const beforeS = getBeforeS(sample.point.distanceM - SHARED_STOP_RADIUS_M);
-    const afterS = getAfterS(sample.point.distanceM + SHARED_STOP_RADIUS_M);
-    return {
-      ...sample,
-      gapS: clamp(
-        sample.gapS,
-        Math.min(beforeS, afterS),
-        Math.max(beforeS, afterS),
-      ),
-    };
+  return distancesM.map((distanceM, index) => {
+    const beforeS = getBeforeS(distanceM - SHARED_STOP_RADIUS_M);
+    const afterS = getAfterS(distanceM + SHARED_STOP_RADIUS_M);
+    return clamp(
+      gapsS[index],
+      Math.min(beforeS, afterS),
+      Math.max(beforeS, afterS),
+    );
   });
 }
 
@@ -126,31 +109,33 @@ export function* compareRidesInSteps(
   fixes: readonly Fix[],
   ghostFixes: readonly Fix[],
 ): Coroutine<GhostComparison> {
-  const rider = yield* createCompetitor(fixes);
-  const ghost = yield* createCompetitor(ghostFixes);
+  const rider = yield* createCompetitorInSteps(fixes);
+  const ghost = yield* createCompetitorInSteps(ghostFixes);
   const overlapPct = measureLineOverlap(rider.line, ghost.line);
+  yield;
   const allSamples: RaceSample[] = [];
   if (overlapPct >= MIN_OVERLAP_PCT) {
-    const racer = createTrackRacer(ghost.track, (sample) =>
-      allSamples.push(sample),
-    );
+    const racer = createTrackRacer(ghost, (sample) => allSamples.push(sample));
     yield* visitInSteps(fixes, racer.addFix);
   }
   const last = allSamples.at(-1);
   if (!last) return { isRouteMatch: false, overlapPct };
 
-  const samples = removeStopSpikes(
-    allSamples.filter(({ start }) => start === last.start),
+  const samples = allSamples.filter(({ start }) => start === last.start);
+  const distancesM = new Float64Array(
+    samples.map(({ point }) => point.distanceM),
   );
+  const gapsS = removeStopSpikes(
+    distancesM,
+    new Float64Array(samples.map(({ gapS }) => gapS)),
+  );
+  yield;
   return {
     isRouteMatch: true,
     overlapPct,
-    gapSeries: createGapSeries(rider.track, samples),
+    gapSeries: createGapSeries(rider, samples, gapsS),
     finalGapS: roundTo(last.gapS, 1),
-    ...findGapStretches(
-      new Float64Array(samples.map(({ point }) => point.distanceM)),
-      new Float64Array(samples.map(({ gapS }) => gapS)),
-    ),
+    ...findGapStretches(distancesM, gapsS),
     timeline: createTimeline(rider, ghost, last),
   };
 }

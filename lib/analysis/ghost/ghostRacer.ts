@@ -1,6 +1,8 @@
-import { least } from 'd3-array';
-
-import { type CleanTrack, createCleanTrack } from '@/lib/analysis/cleanTrack';
+import { runToCompletion } from '@/lib/analysis/coroutine';
+import {
+  type Competitor,
+  createCompetitorInSteps,
+} from '@/lib/analysis/ghost/competitor';
 import { GHOST_RADIUS_M } from '@/lib/analysis/ghost/overlap';
 import {
   computeGapS,
@@ -17,7 +19,6 @@ import {
   createLineFollower,
   type FollowerState,
 } from '@/lib/analysis/matching/lineFollower';
-import { createPolyline } from '@/lib/analysis/matching/polyline';
 import { clamp } from '@/lib/analysis/numeric';
 import type { TrackPoint } from '@/lib/analysis/trackPoint';
 import type { GhostGap } from '@/types/ghost';
@@ -40,14 +41,14 @@ export interface GhostRacer {
 }
 
 /** Movement along the line, which a change between the two readings of a loop's last part is not. */
-const getAdvanceM = (from: Hypothesis, to: Hypothesis) =>
-  least(
-    [to.distanceM - from.distanceM, to.lineDistanceM - from.lineDistanceM],
-    Math.abs,
-  )!;
+function getAdvanceM(from: Hypothesis, to: Hypothesis): number {
+  const advanceM = to.distanceM - from.distanceM;
+  const lineAdvanceM = to.lineDistanceM - from.lineDistanceM;
+  return Math.abs(lineAdvanceM) < Math.abs(advanceM) ? lineAdvanceM : advanceM;
+}
 
 export function createTrackRacer(
-  ghost: CleanTrack,
+  ghost: Competitor,
   onSample?: (sample: RaceSample) => void,
 ): GhostRacer {
   let gap: GhostGap = { status: 'waiting', gapS: null };
@@ -70,7 +71,7 @@ export function createTrackRacer(
     const hasRejoined =
       match.joinDistanceM !== previous.joinDistanceM && (isSkip || !isRacing);
 
-    const shared = createSharedPoint(ghost, point, match);
+    const shared = createSharedPoint(ghost.track, point, match);
     if (!start || hasRejoined) {
       start = shared;
       isConverging = match.offsetM > POSITION_NOISE_M;
@@ -110,7 +111,7 @@ export function createTrackRacer(
   }
 
   const { addFix } = createLineFollower(
-    createPolyline(ghost.fixes, ghost.distanceM),
+    ghost.line,
     GHOST_RADIUS_M,
     createFollowerState(),
     updateGap,
@@ -120,5 +121,5 @@ export function createTrackRacer(
 
 /** Compares clock time without pauses, from the first shared point. Each fix takes constant time. */
 export function createGhostRacer(ghostFixes: readonly Fix[]): GhostRacer {
-  return createTrackRacer(createCleanTrack(ghostFixes));
+  return createTrackRacer(runToCompletion(createCompetitorInSteps(ghostFixes)));
 }

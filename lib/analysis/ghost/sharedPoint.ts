@@ -1,10 +1,10 @@
-import type { CleanTrack } from '@/lib/analysis/cleanTrack';
 import {
   type Candidate,
   POSITION_NOISE_M,
 } from '@/lib/analysis/matching/hypothesis';
 import { getValueAt } from '@/lib/analysis/matching/polyline';
 import { memoizeByIdentity } from '@/lib/analysis/memoize';
+import type { MotionColumns } from '@/lib/analysis/motionColumns';
 import { accumulateRows, clamp } from '@/lib/analysis/numeric';
 import type { TrackPoint } from '@/lib/analysis/trackPoint';
 
@@ -25,7 +25,7 @@ export interface SharedPoint {
 }
 
 const getStoppedTimesS = memoizeByIdentity(
-  ({ distanceM, elapsedS }: CleanTrack) =>
+  ({ distanceM, elapsedS }: MotionColumns) =>
     accumulateRows(distanceM.length, (row) =>
       distanceM[row] > distanceM[row - 1]
         ? 0
@@ -34,14 +34,15 @@ const getStoppedTimesS = memoizeByIdentity(
 );
 
 export function createSharedPoint(
-  ghost: CleanTrack,
+  ghost: MotionColumns,
   { elapsedS }: TrackPoint,
   { distanceM, lineDistanceM, offsetM }: Candidate,
 ): SharedPoint {
+  const stoppedTimesS = getStoppedTimesS(ghost);
   const getArrivalS = (ghostDistanceM: number) =>
     getValueAt(ghost.distanceM, ghost.elapsedS, ghostDistanceM);
   const getStoppedS = (ghostDistanceM: number) =>
-    getValueAt(ghost.distanceM, getStoppedTimesS(ghost), ghostDistanceM);
+    getValueAt(ghost.distanceM, stoppedTimesS, ghostDistanceM);
 
   const isAtStart = Math.abs(distanceM) <= POSITION_NOISE_M;
   const ghostLapS =

@@ -77,9 +77,9 @@ export function leaveLine(from: Hypothesis, { lengthM }: Movement): Hypothesis {
 }
 
 /** A rider who reaches the start, having skipped far more of the line than ridden, was on the way to it. */
-export const isArrivalAtStart = (from: Hypothesis, to: Candidate) =>
-  Math.abs(to.distanceM) <= START_AREA_M &&
+const isArrivalAtStart = (from: Hypothesis, to: Candidate) =>
   from.joinDistanceM > START_AREA_M &&
+  Math.abs(to.distanceM) <= START_AREA_M &&
   from.coveredM < Math.min(from.joinDistanceM / 2, MAX_APPROACH_M);
 
 function getTransitionCost(

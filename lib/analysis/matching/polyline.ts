@@ -1,5 +1,3 @@
-import { bisectLeft } from 'd3-array';
-
 import { getMetresPerDegree, wrapLongitude } from '@/lib/analysis/geometry';
 import { clamp, divideOrZero } from '@/lib/analysis/numeric';
 import type { LatLon } from '@/types/track';
@@ -29,7 +27,13 @@ export function createPolyline(
 }
 
 function locateDistance(distancesM: Float64Array, distanceM: number) {
-  const endRow = bisectLeft(distancesM, distanceM, 0, distancesM.length - 1);
+  // A ghost race does this four times for each fix, and d3's bisectLeft makes a call for each comparison.
+  let endRow = distancesM.length - 1;
+  for (let lowRow = 0; lowRow < endRow;) {
+    const middleRow = (lowRow + endRow) >> 1;
+    if (distancesM[middleRow] < distanceM) lowRow = middleRow + 1;
+    else endRow = middleRow;
+  }
   const startRow = Math.max(0, endRow - 1);
   const fraction = divideOrZero(
     distanceM - distancesM[startRow],

@@ -1,10 +1,7 @@
-import { least } from 'd3-array';
-
 import {
   type Candidate,
   followLine,
   type Hypothesis,
-  isArrivalAtStart,
   joinLine,
   leaveLine,
   MAX_APPROACH_M,
@@ -54,7 +51,19 @@ export function createMatchState(distanceM = 0): MatchState {
   };
 }
 
-const getCost = ({ cost }: Hypothesis) => cost;
+const compareCosts = (a: Hypothesis, b: Hypothesis) => a.cost - b.cost;
+
+function hasNeighbour(
+  beam: Hypothesis[],
+  { distanceM }: Hypothesis,
+  radiusM: number,
+): boolean {
+  for (let index = 0; index < beam.length; index++) {
+    const separationM = beam[index].distanceM - distanceM;
+    if (separationM < radiusM && separationM > -radiusM) return true;
+  }
+  return false;
+}
 
 /**
  * Online Viterbi matching with a fixed beam. Every pass near a position is a candidate, and the
@@ -71,7 +80,7 @@ export function createRouteMatcher(line: Polyline, radiusM: number) {
 
   function findCandidates(position: LatLon): Candidate[] {
     const candidates: Candidate[] = [];
-    for (const { distanceM, offsetM } of findPasses(line, position, radiusM)) {
+    findPasses(line, position, radiusM).forEach(({ distanceM, offsetM }) => {
       const returnM = startReturnsM.find((value) => value >= distanceM);
       if (
         returnM &&
@@ -87,7 +96,7 @@ export function createRouteMatcher(line: Polyline, radiusM: number) {
         });
       }
       candidates.push({ distanceM, lineDistanceM: distanceM, offsetM });
-    }
+    });
     return candidates;
   }
 
@@ -101,10 +110,11 @@ export function createRouteMatcher(line: Polyline, radiusM: number) {
   ) {
     if (hypotheses.length === 0) return joinLine(candidate);
     let best: Hypothesis | undefined;
-    for (const from of hypotheses) {
+    const isInStartArea = Math.abs(candidate.distanceM) <= START_AREA_M;
+    for (let index = 0; index < hypotheses.length; index++) {
+      const from = hypotheses[index];
       // Only an arrival at the start lowers a cost.
-      if (best && from.cost >= best.cost && !isArrivalAtStart(from, candidate))
-        continue;
+      if (best && from.cost >= best.cost && !isInStartArea) continue;
       if (candidate.distanceM < 0 && !isWithinWarmUp(from)) continue;
       const match = followLine(from, candidate, movement);
       if (!best || match.cost < best.cost) best = match;
@@ -115,18 +125,18 @@ export function createRouteMatcher(line: Polyline, radiusM: number) {
   /** An unmatched hypothesis adds nothing to a cheaper one on the same part of the line. */
   function selectBeam(matched: Hypothesis[], unmatched: Hypothesis[]) {
     const beam: Hypothesis[] = [];
-    for (const hypothesis of [...matched, ...unmatched].sort(
-      (a, b) => a.cost - b.cost,
-    )) {
-      const minSeparationM = matched.includes(hypothesis) ? 0 : radiusM;
+    const sorted = matched.concat(unmatched).sort(compareCosts);
+    for (
+      let index = 0;
+      index < sorted.length && beam.length < MAX_HYPOTHESIS_COUNT;
+      index++
+    ) {
+      const hypothesis = sorted[index];
       if (
-        beam.every(
-          ({ distanceM }) =>
-            Math.abs(distanceM - hypothesis.distanceM) >= minSeparationM,
-        )
+        !hasNeighbour(beam, hypothesis, radiusM) ||
+        matched.includes(hypothesis)
       )
         beam.push(hypothesis);
-      if (beam.length === MAX_HYPOTHESIS_COUNT) break;
     }
     return beam;
   }
@@ -146,9 +156,14 @@ export function createRouteMatcher(line: Polyline, radiusM: number) {
       return createMatchState();
 
     const knownMovement = movement ?? { lengthM: 0, isObserved: false };
-    const matched = candidates.flatMap(
-      (candidate) => matchCandidate(hypotheses, candidate, knownMovement) ?? [],
-    );
+    const matched: Hypothesis[] = [];
+    let match: Hypothesis | undefined;
+    candidates.forEach((candidate) => {
+      const hypothesis = matchCandidate(hypotheses, candidate, knownMovement);
+      if (!hypothesis) return;
+      matched.push(hypothesis);
+      if (!match || hypothesis.cost < match.cost) match = hypothesis;
+    });
     const beam = selectBeam(
       matched,
       movement || !isNearLine
@@ -156,7 +171,6 @@ export function createRouteMatcher(line: Polyline, radiusM: number) {
         : [],
     );
     // Near the edge of the radius, a match trails the unmatched hypothesis by the cost of one movement.
-    const match = least(matched, getCost);
     const isMatched =
       !!match &&
       Math.abs(match.distanceM - beam[0].distanceM) <=
@@ -165,9 +179,10 @@ export function createRouteMatcher(line: Polyline, radiusM: number) {
         beam[0].cost +
           UNMATCHED_COST_PER_M * (knownMovement.lengthM + radiusM / 10);
     return {
-      hypotheses: isMatched
-        ? [match, ...beam.filter((other) => other !== match)]
-        : beam,
+      hypotheses:
+        match && isMatched && match !== beam[0]
+          ? [match, ...beam.filter((other) => other !== match)]
+          : beam,
       isNearLine,
       isMatched,
     };

@@ -1,10 +1,33 @@
-import { getMetresPerDegree, wrapLongitude } from '@/lib/analysis/geometry';
+import { wrapLongitude } from '@/lib/analysis/geometry';
 import type { Polyline } from '@/lib/analysis/matching/polyline';
 import { memoizeByIdentity } from '@/lib/analysis/memoize';
-import { clamp, divideOrZero } from '@/lib/analysis/numeric';
+import { clamp } from '@/lib/analysis/numeric';
 import type { LatLon } from '@/types/track';
 
 const SEGMENTS_PER_LEAF = 8;
+
+/** The range of `values` under each node. A leaf includes the first row of the next, where its last segment ends. */
+function computeBounds(values: Float64Array, leafCount: number) {
+  const minima = new Float64Array(2 * leafCount).fill(Infinity);
+  const maxima = new Float64Array(2 * leafCount).fill(-Infinity);
+  for (let start = 0; start < values.length; start += SEGMENTS_PER_LEAF) {
+    const end = Math.min(start + SEGMENTS_PER_LEAF, values.length - 1);
+    let min = Infinity;
+    let max = -Infinity;
+    for (let row = start; row <= end; row++) {
+      const value = values[row];
+      if (value < min) min = value;
+      if (value > max) max = value;
+    }
+    minima[leafCount + start / SEGMENTS_PER_LEAF] = min;
+    maxima[leafCount + start / SEGMENTS_PER_LEAF] = max;
+  }
+  for (let node = leafCount - 1; node > 0; node--) {
+    minima[node] = Math.min(minima[2 * node], minima[2 * node + 1]);
+    maxima[node] = Math.max(maxima[2 * node], maxima[2 * node + 1]);
+  }
+  return [minima, maxima];
+}
 
 /**
  * Bounding boxes of runs of consecutive segments, as a binary heap with its root at index 1. Unlike
@@ -13,100 +36,58 @@ const SEGMENTS_PER_LEAF = 8;
 const getTree = memoizeByIdentity(({ lat, lon }: Polyline) => {
   let leafCount = 1;
   while (leafCount * SEGMENTS_PER_LEAF < lat.length) leafCount *= 2;
-
-  function computeMaxima(getValue: (row: number) => number) {
-    const maxima = new Float64Array(2 * leafCount).fill(-Infinity);
-    for (let row = 0; row < lat.length; row++) {
-      const value = getValue(row);
-      const leaf = leafCount + Math.floor(row / SEGMENTS_PER_LEAF);
-      maxima[leaf] = Math.max(maxima[leaf], value);
-      if (row > 0 && row % SEGMENTS_PER_LEAF === 0)
-        maxima[leaf - 1] = Math.max(maxima[leaf - 1], value);
-    }
-    for (let node = leafCount - 1; node > 0; node--)
-      maxima[node] = Math.max(maxima[2 * node], maxima[2 * node + 1]);
-    return maxima;
-  }
-
-  return {
+  const [south, north] = computeBounds(lat, leafCount);
+  const [west, east] = computeBounds(
+    lon.map((value) => wrapLongitude(value - lon[0])),
     leafCount,
-    north: computeMaxima((row) => lat[row]),
-    south: computeMaxima((row) => -lat[row]),
-    east: computeMaxima((row) => wrapLongitude(lon[row] - lon[0])),
-    west: computeMaxima((row) => wrapLongitude(lon[0] - lon[row])),
-  };
+  );
+  return { leafCount, south, north, west, east };
 });
 
-/** The point of a segment that is nearest to a position. */
-interface SegmentProjection {
-  /** The segment's first row. */
-  row: number;
-  distanceM: number;
-  offsetM: number;
-  /** From the position to the segment's first point. */
-  startOffsetM: number;
-}
-
-const getLength = (x: number, y: number) => Math.sqrt(x * x + y * y);
-
-function projectPosition(
-  { lat, lon, distanceM }: Polyline,
-  row: number,
-  position: LatLon,
-  scale: LatLon,
-): SegmentProjection {
-  const x = wrapLongitude(lon[row] - position.lon) * scale.lon;
-  const y = (lat[row] - position.lat) * scale.lat;
-  const dx = wrapLongitude(lon[row + 1] - lon[row]) * scale.lon;
-  const dy = (lat[row + 1] - lat[row]) * scale.lat;
-  const fraction = clamp(
-    divideOrZero(-x * dx - y * dy, dx * dx + dy * dy),
-    0,
-    1,
-  );
-  return {
-    row,
-    distanceM:
-      distanceM[row] + fraction * (distanceM[row + 1] - distanceM[row]),
-    offsetM: getLength(x + fraction * dx, y + fraction * dy),
-    startOffsetM: getLength(x, y),
-  };
-}
-
-/** Projects `position` on the first `maxCount` segments within `radiusM`, in order along the line. */
-export function findProjections(
+/**
+ * Visits, in order along the line, short runs of rows that hold every segment within `radiusM` of `position`.
+ * `scale` is the metres per degree there. It stops, and returns true, once `visitRun` returns true.
+ */
+export function visitNearbyRuns(
   line: Polyline,
   position: LatLon,
+  scale: LatLon,
   radiusM: number,
-  maxCount = Infinity,
-): SegmentProjection[] {
-  const { leafCount, north, south, east, west } = getTree(line);
-  const { distanceM } = line;
+  visitRun: (startRow: number, endRow: number) => boolean | void,
+): boolean {
+  const { leafCount, south, north, west, east } = getTree(line);
+  const lastRow = line.lat.length - 1;
   const { lat } = position;
   const lon = wrapLongitude(position.lon - line.lon[0]);
-  const scale = getMetresPerDegree(lat);
-  const isBoxInRange = (node: number) =>
-    getLength(
-      Math.max(0, lon - east[node], -lon - west[node]) * scale.lon,
-      Math.max(0, lat - north[node], -lat - south[node]) * scale.lat,
-    ) <= radiusM;
+  const minLat = lat - radiusM / scale.lat;
+  const maxLat = lat + radiusM / scale.lat;
+  const minLon = lon - radiusM / scale.lon;
+  const maxLon = lon + radiusM / scale.lon;
 
-  const projections: SegmentProjection[] = [];
-  for (const stack = [1]; stack.length > 0;) {
-    const node = stack.pop()!;
-    if (!isBoxInRange(node)) continue;
-    if (node < leafCount) {
-      stack.push(2 * node + 1, 2 * node);
-      continue;
+  for (let node = 1; ;) {
+    // Comparisons with the square around the radius are cheap, and only a leaf needs the true distance.
+    if (
+      north[node] >= minLat &&
+      south[node] <= maxLat &&
+      east[node] >= minLon &&
+      west[node] <= maxLon
+    ) {
+      if (node < leafCount) {
+        node *= 2;
+        continue;
+      }
+      const x = (clamp(lon, west[node], east[node]) - lon) * scale.lon;
+      const y = (clamp(lat, south[node], north[node]) - lat) * scale.lat;
+      const startRow = (node - leafCount) * SEGMENTS_PER_LEAF;
+      if (
+        x * x + y * y <= radiusM * radiusM &&
+        visitRun(startRow, Math.min(startRow + SEGMENTS_PER_LEAF, lastRow))
+      )
+        return true;
     }
-    const startRow = (node - leafCount) * SEGMENTS_PER_LEAF;
-    const endRow = Math.min(startRow + SEGMENTS_PER_LEAF, distanceM.length - 1);
-    for (let row = startRow; row < endRow; row++) {
-      if (distanceM[row + 1] === distanceM[row]) continue;
-      const projection = projectPosition(line, row, position, scale);
-      if (projection.offsetM <= radiusM) projections.push(projection);
-      if (projections.length === maxCount) return projections;
-    }
+    // Depth first: up past every right child, then across to the sibling.
+    while (node & 1) node >>= 1;
+    if (node === 0) return false;
+    node++;
   }
-  return projections;
 }
