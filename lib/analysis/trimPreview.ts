@@ -1,10 +1,11 @@
 import { bisectLeft, bisectRight, bisectCenter } from 'd3-array';
 
 import {
-  createCleanTrack,
+  createCleanTrackInSteps,
   getTrackTotals,
   type CleanTrack,
 } from '@/lib/analysis/cleanTrack';
+import { type Coroutine, runToCompletion } from '@/lib/analysis/coroutine';
 import { clamp, createInterpolator, getTotal } from '@/lib/analysis/numeric';
 import { AUTO_PAUSE_DELAY_S } from '@/lib/analysis/odometer';
 import { createRoute } from '@/lib/analysis/route';
@@ -59,8 +60,11 @@ function createProfile({ elapsedS, altitudeM }: CleanTrack): (number | null)[] {
 }
 
 /** Analyses the whole ride once, so that each query of a drag takes logarithmic time. */
-export function createTrimPreview(fixes: readonly Fix[]): TrimPreview {
-  const track = createCleanTrack(fixes);
+export function* createTrimPreviewInSteps(
+  fixes: readonly Fix[],
+): Coroutine<TrimPreview> {
+  const track = yield* createCleanTrackInSteps(fixes);
+  yield;
   const { sourceIdx, elapsedS, distanceM } = track;
   const lastIdx = Math.max(0, fixes.length - 1);
   const totalS = getTotal(elapsedS);
@@ -100,3 +104,6 @@ export function createTrimPreview(fixes: readonly Fix[]): TrimPreview {
     getTotals,
   };
 }
+
+export const createTrimPreview = (fixes: readonly Fix[]) =>
+  runToCompletion(createTrimPreviewInSteps(fixes));

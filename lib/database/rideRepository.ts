@@ -1,5 +1,9 @@
 import { eq } from 'drizzle-orm';
 
+import {
+  createTrimPreviewInSteps,
+  type TrimPreview,
+} from '@/lib/analysis/trimPreview';
 import { rideNameSchema } from '@/lib/contracts/inputs';
 import type { Database, Transaction } from '@/lib/database/database';
 import {
@@ -11,6 +15,7 @@ import {
 } from '@/lib/database/finishedRides';
 import { selectFixes } from '@/lib/database/fixBatches';
 import { findTimeRange } from '@/lib/database/rideDefaults';
+import { runInSlices } from '@/lib/database/runInSlices';
 import { deletedRides, rides, type RideRow } from '@/lib/database/schema';
 import { roundFix } from '@/lib/formats/roundFix';
 import type { TrimRange } from '@/types/report';
@@ -24,6 +29,7 @@ export interface RideRepository {
   getRideWithReport(id: string): Promise<RideWithReport | null>;
   /** Every stored fix, trimmed or not. */
   loadFixes(id: string): Promise<Fix[]>;
+  getTrimPreview(id: string): Promise<TrimPreview>;
   renameRide(id: string, name: string): Promise<void>;
   /** The full range untrims. */
   trimRide(id: string, range: TrimRange): Promise<void>;
@@ -39,9 +45,11 @@ export interface RideRepository {
 const toRide = ({ analysisVersion, ...ride }: RideRow): Ride => ride;
 
 export function createRideRepository(
-  { runTransaction }: Database,
+  database: Database,
   { clock, createId }: Pick<Adapters, 'clock' | 'createId'>,
 ): RideRepository {
+  const { runTransaction } = database;
+  const loadFixes = (id: string) => runTransaction((tx) => selectFixes(tx, id));
   const updateRide = (id: string, changes: Partial<RideRow>) =>
     runTransaction(async (tx) => {
       await requireRide(tx, id);
@@ -76,7 +84,10 @@ export function createRideRepository(
 
     countRides: () => runTransaction(async (tx) => tx.$count(rides)),
 
-    loadFixes: (id) => runTransaction((tx) => selectFixes(tx, id)),
+    loadFixes,
+
+    getTrimPreview: async (id) =>
+      runInSlices(database, createTrimPreviewInSteps(await loadFixes(id))),
 
     renameRide: async (id, name) =>
       updateRide(id, { name: rideNameSchema.parse(name) }),

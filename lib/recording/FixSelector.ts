@@ -7,7 +7,7 @@ import {
 import type { Fix } from '@/types/track';
 
 /** Ordinary delivery latency. An older fix is late, and a newer one has a wrong clock. */
-const LATENCY_TOLERANCE_MS = 2000;
+export const LATENCY_TOLERANCE_MS = 2000;
 /** A latency that stays constant for this long is an offset between the two clocks. */
 const OFFSET_CONFIRMATION_MS = 5000;
 
@@ -40,9 +40,15 @@ export class FixSelector {
   /** The one among them since which the latency has been constant. */
   private offsetCandidate: Delivery | null = null;
 
-  constructor(storedRows: ActiveFixRow[]) {
-    storedRows.forEach((row) => this.registerRow(row));
+  /** To continue a ride, `latestRows` needs only its last row that is not future-dated, and then its last row. */
+  constructor(latestRows: ActiveFixRow[]) {
+    latestRows.forEach((row) => this.registerRow(row));
     this.clockOffsetMs = this.lastRow?.clockOffsetMs ?? 0;
+  }
+
+  /** A later delivery of this fix is a repeat. */
+  markStored({ t, lat }: Fix): void {
+    this.latByTimestamp.set(t, lat);
   }
 
   /** Returns the rows to append to the ride. */
@@ -121,7 +127,7 @@ export class FixSelector {
 
   private registerRow(row: ActiveFixRow): void {
     this.lastRow = row;
-    this.latByTimestamp.set(row.t, row.lat);
+    this.markStored(row);
     const isFutureDated =
       row.t + row.clockOffsetMs - row.receivedAt > LATENCY_TOLERANCE_MS;
     if (!isFutureDated) this.watermark = row.t;

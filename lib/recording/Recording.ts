@@ -1,3 +1,6 @@
+import { extent } from 'd3-array';
+import { between, desc, sql, type SQL } from 'drizzle-orm';
+
 import { createLiveAnalyzer } from '@/lib/analysis/liveAnalyzer';
 import type { Database, Transaction } from '@/lib/database/database';
 import { insertFinishedRide } from '@/lib/database/finishedRides';
@@ -7,7 +10,11 @@ import {
   type ActiveFixRow,
   type ActiveRideRow,
 } from '@/lib/database/schema';
-import { FixSelector } from '@/lib/recording/FixSelector';
+import {
+  selectActiveFixes,
+  selectActiveFixPage,
+} from '@/lib/database/storedFixes';
+import { FixSelector, LATENCY_TOLERANCE_MS } from '@/lib/recording/FixSelector';
 import {
   getElapsedAtPauseMs,
   getResumedAt,
@@ -17,13 +24,23 @@ import { toFix } from '@/lib/recording/toFix';
 import type { RawLocation } from '@/types/location';
 import type { ActiveRide, Pause } from '@/types/ride';
 import type { SensorStatuses } from '@/types/sensors';
+import type { Fix } from '@/types/track';
 
 const STALE_TIMEOUT_MS = 6 * 60 * 60 * 1000;
 /** Bounds the parameters of a statement, and the cost of a retry that fails. */
 const ROWS_PER_INSERT = 250;
 
-const selectFixRows = (tx: Transaction) =>
-  tx.select().from(activeFixes).orderBy(activeFixes.idx);
+const IS_NOT_FUTURE_DATED = sql`${activeFixes.t} + ${activeFixes.clockOffsetMs} - ${activeFixes.receivedAt} <= ${LATENCY_TOLERANCE_MS}`;
+
+const selectLastRow = (tx: Transaction, condition?: SQL) =>
+  tx
+    .select()
+    .from(activeFixes)
+    .where(condition)
+    .orderBy(desc(activeFixes.idx))
+    .limit(1);
+
+const countRowsUpTo = (row?: ActiveFixRow) => (row ? row.idx + 1 : 0);
 
 async function deleteActiveRide(tx: Transaction) {
   await tx.delete(activeFixes);
@@ -40,16 +57,17 @@ export class Recording {
   private readonly unwrittenRows: ActiveFixRow[] = [];
   private storedPauses: Pause[];
   private lastStoredRow: ActiveFixRow | undefined;
+  private analyzedCount = 0;
   private statsUpdatedAt: number | null = null;
 
   private constructor(
     private readonly database: Database,
     private ride: ActiveRideRow,
-    storedRows: ActiveFixRow[],
+    latestRows: ActiveFixRow[],
   ) {
-    this.selector = new FixSelector(storedRows);
+    this.selector = new FixSelector(latestRows);
     this.storedPauses = ride.pauses;
-    this.addStoredRows(storedRows);
+    this.lastStoredRow = latestRows.at(-1);
   }
 
   static async create(
@@ -60,16 +78,36 @@ export class Recording {
     return new Recording(database, ride, []);
   }
 
+  /** Reads only what storing the next fix needs. `replayPage` reads the rest. */
   static load(database: Database): Promise<Recording | null> {
     return database.runTransaction(async (tx) => {
       const ride = await tx.select().from(activeRides).get();
-      return ride
-        ? new Recording(database, ride, await selectFixRows(tx))
-        : null;
+      if (!ride) return null;
+      return new Recording(database, ride, [
+        ...(await selectLastRow(tx, IS_NOT_FUTURE_DATED)),
+        ...(await selectLastRow(tx)),
+      ]);
     });
   }
 
-  /** The figures cover stored fixes only. */
+  /** Whether some stored fixes are still missing from the figures. */
+  needsReplay(): boolean {
+    return this.analyzedCount < countRowsUpTo(this.lastStoredRow);
+  }
+
+  async replayPage(): Promise<void> {
+    const rows = await this.database.runTransaction((tx) =>
+      selectActiveFixPage(tx, this.analyzedCount),
+    );
+    // Later rows are from a write that committed but reported an error, and `flush` will add them.
+    const storedRows = rows.filter(
+      ({ idx }) => idx < countRowsUpTo(this.lastStoredRow),
+    );
+    storedRows.forEach((row) => this.selector.markStored(row));
+    this.analyzeRows(storedRows);
+  }
+
+  /** The figures cover stored fixes only, and are too low while `needsReplay`. */
   getSnapshot(): ActiveRide {
     const { ride, lastStoredRow } = this;
     return {
@@ -80,7 +118,7 @@ export class Recording {
       startedAt: ride.startedAt,
       resumedAt: getResumedAt(ride),
       elapsedAtPauseMs: getElapsedAtPauseMs(ride),
-      fixCount: lastStoredRow ? lastStoredRow.idx + 1 : 0,
+      fixCount: countRowsUpTo(this.lastStoredRow),
       lastFixAt: lastStoredRow?.receivedAt ?? null,
       stats: this.analyzer.getStats(),
       statsUpdatedAt: this.statsUpdatedAt,
@@ -89,13 +127,15 @@ export class Recording {
     };
   }
 
-  addLocations(
+  /** If it rejects, it has added none of `locations`. */
+  async addLocations(
     locations: RawLocation[],
     receivedAt: number,
     readSensors: (epochMs: number) => SensorStatuses,
-  ): void {
+  ): Promise<void> {
     if (this.isStale) return;
     const fixes = locations.flatMap((location) => toFix(location) ?? []);
+    if (this.needsReplay()) await this.markStoredRepeats(fixes);
     for (const row of this.selector.acceptFixes(fixes, receivedAt, this.ride)) {
       const { heartRate, cadence } = readSensors(
         Math.min(row.t + row.clockOffsetMs, row.receivedAt),
@@ -144,14 +184,16 @@ export class Recording {
         }
       });
       this.storedPauses = pauses;
-      this.addStoredRows(this.unwrittenRows.splice(0, rows.length));
+      this.unwrittenRows.splice(0, rows.length);
+      if (!this.needsReplay()) this.analyzeRows(rows);
+      this.lastStoredRow = rows.at(-1) ?? this.lastStoredRow;
     }
   }
 
   /** Replaces the active ride with a finished one, unwritten fixes included, and returns its id. */
   async finish(): Promise<string> {
     await this.database.runTransaction(async (tx) => {
-      const rows = await selectFixRows(tx);
+      const rows = await selectActiveFixes(tx);
       for (const row of this.unwrittenRows) rows[row.idx] = row;
       // Deleting first lets the finished ride reuse the freed pages.
       await deleteActiveRide(tx);
@@ -164,12 +206,23 @@ export class Recording {
     return this.database.runTransaction(deleteActiveRide);
   }
 
-  private addStoredRows(rows: ActiveFixRow[]): void {
+  /** Shows the selector those stored fixes that `fixes` could repeat, ahead of the replay. */
+  private async markStoredRepeats(fixes: Fix[]): Promise<void> {
+    const [minT, maxT] = extent(fixes, ({ t }) => t);
+    if (minT === undefined) return;
+    const rows = await this.database.runTransaction((tx) =>
+      tx
+        .select()
+        .from(activeFixes)
+        .where(between(activeFixes.t, minT, maxT)),
+    );
+    rows.forEach((row) => this.selector.markStored(row));
+  }
+
+  private analyzeRows(rows: ActiveFixRow[]): void {
     const { elapsedTimeS } = this.analyzer.getStats();
-    for (const row of rows) {
-      this.lastStoredRow = row;
-      this.analyzer.addFix(row);
-    }
+    rows.forEach(this.analyzer.addFix);
+    this.analyzedCount = countRowsUpTo(rows.at(-1) ?? this.lastStoredRow);
     if (this.analyzer.getStats().elapsedTimeS > elapsedTimeS) {
       this.statsUpdatedAt = rows[rows.length - 1].receivedAt;
     }

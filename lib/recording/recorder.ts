@@ -46,6 +46,8 @@ export function createRecorder(
   }: Pick<Adapters, 'clock' | 'location' | 'createId'>,
 ): Recorder {
   const mutex = new Mutex();
+  /** Keeps at most one page of the replay ahead of a delivery in the queue of `mutex`. */
+  const replayMutex = new Mutex();
   const snapshots = createEmitter<ActiveRide | null>();
   /** Holds more than one delivery only while the active ride cannot be loaded. */
   const pendingDeliveries: [locations: RawLocation[], receivedAt: number][] =
@@ -61,8 +63,12 @@ export function createRecorder(
       recording = await Recording.load(database);
       recording?.updateStaleness(pendingDeliveries[0]?.[1] ?? now);
     }
-    for (const delivery of pendingDeliveries.splice(0)) {
-      recording?.addLocations(...delivery, sensors.getStatusesAt);
+    while (pendingDeliveries.length > 0) {
+      await recording?.addLocations(
+        ...pendingDeliveries[0],
+        sensors.getStatusesAt,
+      );
+      pendingDeliveries.shift();
     }
   }
 
@@ -70,15 +76,34 @@ export function createRecorder(
     await recording?.flush().catch((error) => {
       if (!snapshot?.hasWriteFailure) logFailure(error);
     });
-    if (!recording && !snapshot) return;
+    if (recording ? recording.needsReplay() : !snapshot) return;
     snapshot = recording?.getSnapshot() ?? null;
     void sensors.setDemand('recorder', snapshot?.isStale === false);
     snapshots.emit(snapshot);
   }
 
+  async function replayPage() {
+    if (!recording?.needsReplay()) return;
+    await recording.replayPage();
+    if (!recording.needsReplay()) await flushAndPublish();
+  }
+
+  /**
+   * Runs `operation` in its turn. In a new process it then rebuilds the ride's figures. Each page of that takes a
+   * turn of its own, so neither the screen nor a new fix waits for the whole ride.
+   */
+  async function runQueued<T>(operation: () => Promise<T>): Promise<T> {
+    try {
+      return await mutex.runExclusive(operation);
+    } finally {
+      while (recording?.needsReplay())
+        await replayMutex.runExclusive(() => mutex.runExclusive(replayPage));
+    }
+  }
+
   function runCommand<T>(command: (now: number) => Promise<T> | T): Promise<T> {
     const now = clock.now();
-    return mutex.runExclusive(async () => {
+    return runQueued(async () => {
       await loadRecording(now);
       try {
         return await command(now);
@@ -110,7 +135,7 @@ export function createRecorder(
         await flushAndPublish();
         if (!recording || recording.isStale) await stopUpdates();
       };
-      return mutex.runExclusive(handleDelivery).catch(logFailure);
+      return runQueued(handleDelivery).catch(logFailure);
     },
 
     async restoreRide() {
