@@ -94,6 +94,15 @@ describe('rides', () => {
     expect((await getRide(id)).name).toBe("'; DROP TABLE rides");
   });
 
+  it('previews a trim over every fix of a trimmed ride', async () => {
+    const id = await insertRide();
+    await phone.rides.trimRide(id, { trimStartIdx: 20, trimEndIdx: 30 });
+    const { getTotals } = await phone.rides.getTrimPreview(id);
+    expect(computeSummary()).toMatchObject(
+      getTotals({ trimStartIdx: 0, trimEndIdx: 99 }),
+    );
+  });
+
   it('trims and untrims without changing a fix', async () => {
     const id = await insertRide();
     const original = await phone.rides.getRideWithReport(id);
