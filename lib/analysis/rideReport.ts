@@ -19,7 +19,7 @@ import type { RideReport } from '@/types/report';
 import type { Fix } from '@/types/track';
 
 /** Increment when the same fixes would give a different report, so that stored reports are recomputed. */
-export const ANALYSIS_VERSION = 1;
+export const ANALYSIS_VERSION = 2;
 
 /** `fixes` is the trimmed range. Time and memory are linear in its length. */
 export function* computeRideReportInSteps(

@@ -1,7 +1,6 @@
 import { mean } from 'd3-array';
 
 import type { CleanTrack } from '@/lib/analysis/cleanTrack';
-import { limitDescentWorkJ } from '@/lib/analysis/descentPower';
 import { GRADE_WINDOW_M } from '@/lib/analysis/elevation';
 import {
   accumulateRows,
@@ -14,6 +13,7 @@ import {
   computePowerW,
   type PowerModel,
 } from '@/lib/analysis/power';
+import { limitEstimatedWorkJ } from '@/lib/analysis/powerLimit';
 import type { RiderSetup } from '@/types/profile';
 import type { RideSummary } from '@/types/report';
 import type { Fix } from '@/types/track';
@@ -128,7 +128,11 @@ export function computeWork(
   };
   return {
     powerSource: 'estimated',
-    workJ: limitDescentWorkJ(track, estimateWorkJ(track, model)),
+    workJ: limitEstimatedWorkJ(
+      track,
+      estimateWorkJ(track, model),
+      riderWeightKg,
+    ),
   };
 }
 

@@ -4,6 +4,7 @@ import {
   insertGap,
   insertPause,
   patchFixes,
+  repeatLegs,
 } from '@/__tests__/helpers/trackBuilder';
 import {
   computeReport,
@@ -57,6 +58,52 @@ describe('estimated power', () => {
       computePowerW(model, speedMps, gradePct / 100, 0),
       2,
     );
+  });
+
+  test.each([
+    ['a slipstream up a hill', createLeg(200, 15, 2)],
+    ['a gale on the flat', createLeg(1200, 14)],
+    ['a drive in a car', createLeg(600, 25)],
+    ['a shuttle up a mountain', createLeg(600, 9, 9)],
+  ])('is limited for the whole of %s', (_, leg) => {
+    const easyLeg = createLeg(600, 8);
+    const { bestEfforts } = computeReport(buildTrack([easyLeg, leg, easyLeg]));
+    expectNear(bestEfforts[0].avgPowerW, 1.3 * 133, 35);
+    expectNear(bestEfforts[1].avgPowerW, 1.3 * 133, 15);
+  });
+
+  test.each([
+    ['a minute at 11 W/kg', 70, [createLeg(60, 10, 7)]],
+    ['40 minutes at 6.8 W/kg', 66, [createLeg(2400, 6.2, 8)]],
+    ['a light rider’s time trial', 48, [createLeg(1800, 12.5)]],
+    [
+      'intervals at 8.5 W/kg',
+      70,
+      repeatLegs(8, [createLeg(90, 14), createLeg(60, 8)]),
+    ],
+  ])('is not limited in %s', (_, riderWeightKg, legs) => {
+    const { bestEfforts } = computeReport(
+      buildTrack([...legs, createLeg(1200, 8)]),
+      { riderWeightKg },
+    );
+    const [{ speedMps, gradePct }] = legs;
+    const model = { ...BIKE_PROFILES.road, massKg: riderWeightKg + 9 };
+    expect(bestEfforts[0].avgPowerW).toBeGreaterThan(
+      0.9 * computePowerW(model, speedMps, gradePct / 100, 0),
+    );
+  });
+
+  test('is not limited in an interval soon after a drive in a car', () => {
+    const { bestEfforts } = computeReport(
+      buildTrack([createLeg(900, 25), createLeg(400, 11), createLeg(1200, 6)]),
+    );
+    const model = { ...BIKE_PROFILES.road, massKg: 79 };
+    expectNear(bestEfforts[1].avgPowerW, computePowerW(model, 11, 0, 0), 2);
+  });
+
+  test('is limited by a typical power where the whole ride is impossible', () => {
+    const { summary } = computeReport(buildTrack([createLeg(600, 20)]));
+    expectNear(summary.wattsPerKg, 1.3 * 2, 0.01);
   });
 
   test.each([
@@ -131,6 +178,11 @@ describe('measured power', () => {
       ).toMatchObject({ powerSource, avgPowerW, wattsPerKg: null });
     },
   );
+
+  test('is never limited by what the rider could do', () => {
+    const { summary } = computeReport(addMeter(flatFixes, () => 900));
+    expect(summary.avgPowerW).toBe(900);
+  });
 
   test('ignores an impossible reading', () => {
     const fixes = addMeter(flatFixes, (idx) => (idx === 100 ? 65_000 : 200));
