@@ -1,3 +1,5 @@
+/// <reference lib="dom.asynciterable" />
+
 // In a browser, expo-sqlite keeps its database and journal in a pool of OPFS files, which its worker
 // locks. The native modules use ordinary files, so a phone needs none of this.
 

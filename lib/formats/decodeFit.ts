@@ -1,5 +1,6 @@
-import { createDataView } from '@/lib/formats/bytes';
+import { concatBytes, createDataView } from '@/lib/formats/bytes';
 import { FIT_PROFILE, type FitMessage } from '@/lib/formats/fitProfile';
+import type { StreamParser } from '@/lib/formats/streamParser';
 
 interface BaseType {
   size: number;
@@ -14,6 +15,13 @@ interface Definition {
   fields: { name: string; offset: number; type: BaseType }[];
   messageSize: number;
   definitionSize: number;
+}
+
+/** The decoder's state in one of the chained files. */
+interface FileState {
+  definitions: (Definition | undefined)[];
+  lastTimestamp?: number;
+  remainingByteCount: number;
 }
 
 const { getInt8, getUint8, getInt16, getUint16, getInt32, getUint32 } =
@@ -37,18 +45,21 @@ const COMPRESSED_TIMESTAMP_FLAG = 0x80;
 const DEFINITION_FLAG = 0x40;
 const DEVELOPER_DATA_FLAG = 0x20;
 const TIMESTAMP_FIELD_NUMBER = 253;
+const MIN_HEADER_BYTES = 12;
 const CRC_BYTES = 2;
+const BIG_ENDIAN = 1;
 
 export const isFit = (bytes: Uint8Array) =>
-  bytes[0] >= 12 && String.fromCharCode(...bytes.subarray(8, 12)) === '.FIT';
+  bytes[0] >= MIN_HEADER_BYTES &&
+  String.fromCharCode(...bytes.subarray(8, 12)) === '.FIT';
 
-/** `bytes` starts after the record header. Returns null for a truncated or invalid definition. */
+/** `bytes` starts after the record header. Returns null for a truncated definition. */
 function decodeDefinition(
   bytes: Uint8Array,
   hasDeveloperData: boolean,
 ): Definition | null {
-  if (bytes.length < 5 || bytes[1] > 1) return null;
-  const isLittleEndian = bytes[1] === 0;
+  if (bytes.length < 5) return null;
+  const isLittleEndian = bytes[1] !== BIG_ENDIAN;
   const entry =
     PROFILE[
       isLittleEndian ? bytes[2] | (bytes[3] << 8) : (bytes[2] << 8) | bytes[3]
@@ -84,32 +95,38 @@ function decodeDefinition(
   };
 }
 
+/** Stops at the first record that is incomplete or invalid, and returns its offset. */
 function decodeRecords(
   bytes: Uint8Array,
+  file: FileState,
   visit: (message: FitMessage) => void,
-): void {
+): { endOffset: number; isInvalid?: boolean } {
   const view = createDataView(bytes);
-  const definitions: (Definition | undefined)[] = [];
-  let lastTimestamp: number | undefined;
+  const { definitions } = file;
+  const { length } = bytes;
 
-  for (let offset = 0; offset < bytes.length;) {
+  for (let offset = 0; offset < length;) {
+    const endOffset = offset;
     const header = bytes[offset++];
     const isCompressed = (header & COMPRESSED_TIMESTAMP_FLAG) !== 0;
     const localType = isCompressed ? (header >> 5) & 0x03 : header & 0x0f;
 
     if (!isCompressed && header & DEFINITION_FLAG) {
+      if (bytes[offset + 1] > BIG_ENDIAN) return { endOffset, isInvalid: true };
       const definition = decodeDefinition(
         bytes.subarray(offset),
         (header & DEVELOPER_DATA_FLAG) !== 0,
       );
-      if (!definition) return;
+      if (!definition) return { endOffset };
       definitions[localType] = definition;
       offset += definition.definitionSize;
       continue;
     }
 
     const definition = definitions[localType];
-    if (!definition || offset + definition.messageSize > bytes.length) return;
+    if (!definition) return { endOffset, isInvalid: true };
+    if (offset + definition.messageSize > length) return { endOffset };
+    const { lastTimestamp } = file;
     const { name, fields, isLittleEndian } = definition;
     const message: { timestamp?: number; [field: string]: unknown } = { name };
     if (isCompressed && lastTimestamp !== undefined) {
@@ -125,10 +142,11 @@ function decodeRecords(
       );
       if (value !== field.type.invalidValue) message[field.name] = value;
     }
-    lastTimestamp = message.timestamp ?? lastTimestamp;
+    file.lastTimestamp = message.timestamp ?? lastTimestamp;
     offset += definition.messageSize;
     if (name) visit(message as FitMessage);
   }
+  return { endOffset: length };
 }
 
 /**
@@ -138,15 +156,54 @@ function decodeRecords(
  * fit-file-parser is not used here because it decodes every field, which takes several times as
  * long, and because it gives nothing for a file whose tail is damaged.
  */
-export function decodeFit(
-  bytes: Uint8Array,
+export function createFitDecoder(
   visit: (message: FitMessage) => void,
-): void {
-  for (let file = bytes; isFit(file);) {
-    const headerSize = file[0];
+): StreamParser<{ hasInvalidRecord: boolean }> {
+  let buffer: Uint8Array = new Uint8Array();
+  /** Of the next header or record. It is past the buffer's end while bytes are skipped. */
+  let offset = 0;
+  let file: FileState | null = null;
+  let hasInvalidRecord = false;
+
+  /** Returns false if it needs more input. */
+  function decodeHeader(bytes: Uint8Array): boolean {
+    if (bytes.length < MIN_HEADER_BYTES) return false;
     // The data size stays 0 until the device closes the file.
-    const dataSize = createDataView(file).getUint32(4, true) || file.length;
-    decodeRecords(file.subarray(headerSize, headerSize + dataSize), visit);
-    file = file.subarray(headerSize + dataSize + CRC_BYTES);
+    const dataSize = createDataView(bytes).getUint32(4, true) || Infinity;
+    file = { definitions: [], remainingByteCount: dataSize };
+    offset += isFit(bytes) ? bytes[0] : Infinity;
+    return true;
   }
+
+  /** Returns false if it needs more input. */
+  function decodeData(bytes: Uint8Array, state: FileState): boolean {
+    const { remainingByteCount } = state;
+    const { endOffset, isInvalid = false } = decodeRecords(
+      bytes.subarray(0, remainingByteCount),
+      state,
+      visit,
+    );
+    if (!isInvalid && bytes.length < remainingByteCount) {
+      offset += endOffset;
+      state.remainingByteCount -= endOffset;
+      return false;
+    }
+    hasInvalidRecord ||= endOffset < remainingByteCount;
+    offset += remainingByteCount + CRC_BYTES;
+    file = null;
+    return true;
+  }
+
+  return {
+    writeChunk(chunk) {
+      const remainder = buffer.subarray(offset);
+      offset = Math.max(0, offset - buffer.length);
+      buffer = concatBytes([remainder, chunk]);
+      while (offset < buffer.length) {
+        const bytes = buffer.subarray(offset);
+        if (!(file ? decodeData(bytes, file) : decodeHeader(bytes))) return;
+      }
+    },
+    endInput: () => ({ hasInvalidRecord }),
+  };
 }

@@ -42,7 +42,6 @@ export function assertArchiveDepth(depth: number): void {
   }
 }
 
-/** Call this with a file's size before loading it, so that an oversized file is never in memory. */
 export function assertFileSize(byteCount: number): void {
   if (byteCount > MAX_FILE_SIZE_MB * 1e6) {
     throw new RideFileError(

@@ -6,6 +6,7 @@ import { classifySport } from '@/lib/formats/classifySport';
 import { readGeoJson } from '@/lib/formats/readGeoJson';
 import { isJsonObject, readTrackFile } from '@/lib/formats/readTrackFile';
 import { RideFileError } from '@/lib/formats/RideFileError';
+import { createByteCollector, mapResult } from '@/lib/formats/streamParser';
 import { type FileTrack, hasPosition } from '@/lib/formats/trackFile';
 import type { CourseFile, CoursePoint } from '@/types/course';
 
@@ -13,6 +14,11 @@ const MAX_JOIN_DISTANCE_M = 500;
 /** Values outside this range are markers for "unknown", such as -9999. */
 const MIN_ALTITUDE_M = -450;
 const MAX_ALTITUDE_M = 9000;
+
+const createGeoJsonParser = () =>
+  mapResult(createByteCollector(), (bytes) =>
+    readGeoJson(new TextDecoder().decode(bytes)),
+  );
 
 function toCoursePoints({ points }: FileTrack): CoursePoint[] {
   // Planners without elevation data write 0 throughout.
@@ -63,8 +69,8 @@ export function readCourseFile(
   fileName: string,
   bytes: Uint8Array,
 ): CourseFile {
-  const file = readTrackFile(bytes, (text) => {
-    if (isJsonObject(text)) return readGeoJson(text);
+  const file = readTrackFile(bytes, (headText) => {
+    if (isJsonObject(headText)) return createGeoJsonParser();
     throw new RideFileError(
       'unsupportedFormat',
       `"${fileName}" is not a course file: expected FIT, or GPX, TCX or GeoJSON in UTF-8.`,

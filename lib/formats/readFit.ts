@@ -1,13 +1,14 @@
 import { getFitSportName } from 'fit-file-parser/profile';
 
-import { decodeFit } from '@/lib/formats/decodeFit';
+import { createFitDecoder } from '@/lib/formats/decodeFit';
 import type { FitMessage } from '@/lib/formats/fitProfile';
 import {
   assertRecordCount,
   MAX_UTC_OFFSET_MINUTES,
 } from '@/lib/formats/limits';
 import { RideFileError } from '@/lib/formats/RideFileError';
-import type { TrackFile, FilePoint } from '@/lib/formats/trackFile';
+import { mapResult, type StreamParser } from '@/lib/formats/streamParser';
+import type { FilePoint, FileTrack, TrackFile } from '@/lib/formats/trackFile';
 
 const FIT_EPOCH_MS = Date.UTC(1989, 11, 31);
 // A smaller timestamp counts seconds since the device was switched on.
@@ -32,6 +33,14 @@ interface TimerEvent {
 interface Leg {
   sport: number | undefined;
   startIndex: number;
+}
+
+interface FitContent {
+  points: FilePoint[];
+  timerEvents: TimerEvent[];
+  sessions: Message<'session'>[];
+  sportChanges: Leg[];
+  fileTypes: Set<number>;
 }
 
 const toEpochMs = (timestamp: number | undefined) =>
@@ -109,16 +118,54 @@ function locateSessions(
   });
 }
 
-export function readFit(bytes: Uint8Array): TrackFile {
-  const points: FilePoint[] = [];
-  const timerEvents: TimerEvent[] = [];
-  const sessions: Message<'session'>[] = [];
-  const sportChanges: Leg[] = [];
-  const fileTypes = new Set<number>();
+function createTracks({
+  points,
+  timerEvents,
+  sessions,
+  sportChanges,
+  fileTypes,
+}: FitContent): FileTrack[] {
+  const isPlanned = fileTypes.has(COURSE_FILE_TYPE);
+  if (
+    points.length === 0 &&
+    fileTypes.size > 0 &&
+    !isPlanned &&
+    !fileTypes.has(ACTIVITY_FILE_TYPE)
+  ) {
+    throw new RideFileError(
+      'notActivity',
+      'The file holds settings or health data, not an activity.',
+    );
+  }
+  markPauses(points, timerEvents);
+
+  // A truncated file lacks its last sessions, but has a sport message at the start of each leg.
+  const legs =
+    sessions.length >= sportChanges.length
+      ? locateSessions(points, sessions)
+      : sportChanges;
+  legs[0] = { sport: legs.at(0)?.sport, startIndex: 0 };
+  return legs.map(({ sport, startIndex }, index) => ({
+    name: null,
+    sport: getFitSportName(sport),
+    isPlanned,
+    points: points.slice(startIndex, legs.at(index + 1)?.startIndex),
+  }));
+}
+
+export function createFitParser(): StreamParser<TrackFile> {
+  const content: FitContent = {
+    points: [],
+    timerEvents: [],
+    sessions: [],
+    sportChanges: [],
+    fileTypes: new Set(),
+  };
+  const { points, timerEvents, sessions, sportChanges, fileTypes } = content;
   let utcOffsetMinutes: number | null = null;
   let messageCount = 0;
 
-  decodeFit(bytes, (message) => {
+  const decoder = createFitDecoder((message) => {
     assertRecordCount(++messageCount);
     switch (message.name) {
       case 'record':
@@ -150,31 +197,9 @@ export function readFit(bytes: Uint8Array): TrackFile {
         fileTypes.add(message.type ?? ACTIVITY_FILE_TYPE);
     }
   });
-  const isPlanned = fileTypes.has(COURSE_FILE_TYPE);
-  if (
-    points.length === 0 &&
-    fileTypes.size > 0 &&
-    !isPlanned &&
-    !fileTypes.has(ACTIVITY_FILE_TYPE)
-  ) {
-    throw new RideFileError(
-      'notActivity',
-      'The file holds settings or health data, not an activity.',
-    );
-  }
-  markPauses(points, timerEvents);
-
-  // A truncated file lacks its last sessions, but has a sport message at the start of each leg.
-  const legs =
-    sessions.length >= sportChanges.length
-      ? locateSessions(points, sessions)
-      : sportChanges;
-  legs[0] = { sport: legs.at(0)?.sport, startIndex: 0 };
-  const tracks = legs.map(({ sport, startIndex }, index) => ({
-    name: null,
-    sport: getFitSportName(sport),
-    isPlanned,
-    points: points.slice(startIndex, legs.at(index + 1)?.startIndex),
+  return mapResult(decoder, (result) => ({
+    ...result,
+    tracks: createTracks(content),
+    utcOffsetMinutes,
   }));
-  return { tracks, utcOffsetMinutes };
 }

@@ -1,6 +1,6 @@
-import type { Coroutine } from '@/lib/analysis/coroutine';
+import { mapResult, type StreamParser } from '@/lib/formats/streamParser';
 import type { TrackFile } from '@/lib/formats/trackFile';
-import { findChild, getText, visitElements } from '@/lib/formats/xml';
+import { findChild, getText, XmlParser } from '@/lib/formats/xml';
 import {
   type PointFields,
   XmlTrackBuilder,
@@ -31,12 +31,12 @@ const STRAVA_SPORTS = new Map([
   ['10', 'walking'],
 ]);
 
-export function* readGpx(xml: string): Coroutine<TrackFile> {
+export function createGpxParser(): StreamParser<TrackFile> {
   const builder = new XmlTrackBuilder(POINT_FIELDS);
   let documentName: string | null = null;
   let isFromStrava = false;
 
-  yield* visitElements(xml, CONTAINER_NAMES, (localName, element) => {
+  const parser = new XmlParser(CONTAINER_NAMES, (localName, element) => {
     switch (localName) {
       case 'trkpt':
       case 'rtept':
@@ -77,5 +77,5 @@ export function* readGpx(xml: string): Coroutine<TrackFile> {
         isFromStrava = /strava/i.test(element.attributes.creator ?? '');
     }
   });
-  return builder.file;
+  return mapResult(parser, (result) => ({ ...builder.file, ...result }));
 }

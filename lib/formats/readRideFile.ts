@@ -1,15 +1,20 @@
-import { type Coroutine, runToCompletion } from '@/lib/analysis/coroutine';
 import { classifySport, isElectricSport } from '@/lib/formats/classifySport';
 import { assertRideDuration } from '@/lib/formats/limits';
-import { readTrackFileInSteps } from '@/lib/formats/readTrackFile';
+import { createTrackFileParser } from '@/lib/formats/readTrackFile';
 import { RideFileError } from '@/lib/formats/RideFileError';
 import { parseRideSettings } from '@/lib/formats/rideSettings';
+import {
+  mapResult,
+  parseBytes,
+  type StreamParser,
+} from '@/lib/formats/streamParser';
 import { clearZeroChannels, toFixes } from '@/lib/formats/toFixes';
 import {
   appendSegmentStart,
   type FileTrack,
   hasPosition,
   type FilePoint,
+  type TrackFile,
 } from '@/lib/formats/trackFile';
 import type { PortableRide } from '@/types/files';
 
@@ -62,24 +67,10 @@ function joinTracks(tracks: FileTrack[]): FilePoint[] {
   return joined;
 }
 
-/**
- * Reads the cycling part of a GPX, TCX or FIT file, plain or gzipped. Fixes keep the file's order
- * and are not cleaned. Throws `RideFileError` for a file that holds no ride.
- *
- * `listedSport` comes from an archive's activity list, where the rider may have corrected it.
- */
-export function* readRideFileInSteps(
-  fileName: string,
-  bytes: Uint8Array,
-  listedSport: string | null = null,
-): Coroutine<PortableRide> {
-  assertNotOtherSport(listedSport);
-  const file = yield* readTrackFileInSteps(bytes, () => {
-    throw new RideFileError(
-      'unsupportedFormat',
-      `“${fileName}” is not a ride file. Wheelwake reads FIT, and GPX or TCX saved as UTF-8.`,
-    );
-  });
+function extractRide(
+  file: TrackFile,
+  listedSport: string | null,
+): PortableRide {
   const tracks = selectRideTracks(file.tracks, listedSport).sort(
     (a, b) => getStartT(a) - getStartT(b),
   );
@@ -111,5 +102,29 @@ export function* readRideFileInSteps(
   };
 }
 
-export const readRideFile = (fileName: string, bytes: Uint8Array) =>
-  runToCompletion(readRideFileInSteps(fileName, bytes));
+/**
+ * Reads the cycling part of a GPX, TCX or FIT file, plain or gzipped. Fixes keep the file's order
+ * and are not cleaned. Throws `RideFileError` for a file that holds no ride.
+ *
+ * `listedSport` comes from an archive's activity list, where the rider may have corrected it.
+ */
+export function createRideParser(
+  fileName: string,
+  listedSport: string | null = null,
+): StreamParser<PortableRide> {
+  assertNotOtherSport(listedSport);
+  const parser = createTrackFileParser(() => {
+    throw new RideFileError(
+      'unsupportedFormat',
+      `“${fileName}” is not a ride file. Wheelwake reads FIT, and GPX or TCX saved as UTF-8.`,
+    );
+  });
+  return mapResult(parser, (file) => extractRide(file, listedSport));
+}
+
+export function readRideFile(
+  fileName: string,
+  bytes: Uint8Array,
+): PortableRide {
+  return parseBytes(bytes, createRideParser(fileName));
+}

@@ -1,6 +1,6 @@
-import type { Coroutine } from '@/lib/analysis/coroutine';
+import { mapResult, type StreamParser } from '@/lib/formats/streamParser';
 import type { TrackFile } from '@/lib/formats/trackFile';
-import { getText, visitElements } from '@/lib/formats/xml';
+import { getText, XmlParser } from '@/lib/formats/xml';
 import {
   type PointFields,
   XmlTrackBuilder,
@@ -32,10 +32,10 @@ const POINT_FIELDS: PointFields = new Map([
   ['watts', 'powerW'],
 ]);
 
-export function* readTcx(xml: string): Coroutine<TrackFile> {
+export function createTcxParser(): StreamParser<TrackFile> {
   const builder = new XmlTrackBuilder(POINT_FIELDS);
 
-  yield* visitElements(xml, CONTAINER_NAMES, (localName, element) => {
+  const parser = new XmlParser(CONTAINER_NAMES, (localName, element) => {
     switch (localName) {
       case 'Trackpoint':
         builder.addPoint(element);
@@ -60,5 +60,5 @@ export function* readTcx(xml: string): Coroutine<TrackFile> {
         }
     }
   });
-  return builder.file;
+  return mapResult(parser, (result) => ({ ...builder.file, ...result }));
 }

@@ -1,60 +1,63 @@
-import { type Coroutine, runToCompletion } from '@/lib/analysis/coroutine';
 import { isFit } from '@/lib/formats/decodeFit';
-import { decompressGzip, isGzip } from '@/lib/formats/gzip';
-import { assertFileSize } from '@/lib/formats/limits';
-import { readFit } from '@/lib/formats/readFit';
-import { readGpx } from '@/lib/formats/readGpx';
-import { readTcx } from '@/lib/formats/readTcx';
+import {
+  createGzipParser,
+  GZIP_SIGNATURE_BYTES,
+  isGzip,
+} from '@/lib/formats/gzip';
+import { createFitParser } from '@/lib/formats/readFit';
+import { createGpxParser } from '@/lib/formats/readGpx';
+import { createTcxParser } from '@/lib/formats/readTcx';
 import { RideFileError } from '@/lib/formats/RideFileError';
+import {
+  createSniffingParser,
+  parseBytes,
+  type StreamParser,
+} from '@/lib/formats/streamParser';
 import type { TrackFile } from '@/lib/formats/trackFile';
 import { findRootName } from '@/lib/formats/xml';
 
-const TEXT_CHUNK_BYTES = 65_536;
+/** Holds an XML document's prolog and the start tag of its root. */
+const HEAD_BYTES = 65_536;
 
-function* decodeText(bytes: Uint8Array): Coroutine<string> {
-  const decoder = new TextDecoder();
-  const chunks: string[] = [];
-  for (let offset = 0; offset < bytes.length; offset += TEXT_CHUNK_BYTES) {
-    chunks.push(
-      decoder.decode(bytes.subarray(offset, offset + TEXT_CHUNK_BYTES), {
-        stream: true,
-      }),
-    );
-    yield;
-  }
-  return chunks.join('');
-}
-
-const XML_READERS = new Map<string | null, typeof readGpx>([
-  ['gpx', readGpx],
-  ['TrainingCenterDatabase', readTcx],
+const XML_PARSER_FACTORIES = new Map<string | null, typeof createGpxParser>([
+  ['gpx', createGpxParser],
+  ['TrainingCenterDatabase', createTcxParser],
 ]);
+
+/** Gets the start of a file that is not FIT, GPX or TCX. It throws to refuse the file. */
+type FallbackSelector = (headText: string) => StreamParser<TrackFile>;
 
 export const isJsonObject = (text: string) => /^\s*\{/.test(text);
 
-/**
- * The content decides the format, since downloads are often renamed ("ride.gpx.xml").
- * `readOtherText` reads, or refuses, a file that is not FIT, GPX or TCX.
- */
-export function* readTrackFileInSteps(
-  bytes: Uint8Array,
-  readOtherText: (text: string) => TrackFile,
-): Coroutine<TrackFile> {
-  assertFileSize(bytes.length);
-  const content = isGzip(bytes) ? yield* decompressGzip(bytes) : bytes;
-  if (content.length === 0)
+function selectContentParser(
+  head: Uint8Array,
+  selectFallback: FallbackSelector,
+): StreamParser<TrackFile> {
+  if (head.length === 0)
     throw new RideFileError('unsupportedFormat', 'The file is empty.');
-  if (isFit(content)) return readFit(content);
+  if (isFit(head)) return createFitParser();
 
-  const text = yield* decodeText(content);
+  const text = new TextDecoder().decode(head.subarray(0, HEAD_BYTES));
   // JSON may hold markup in its strings.
   const rootName = isJsonObject(text) ? null : findRootName(text);
-  const readXml = XML_READERS.get(rootName);
-  if (!readXml) return readOtherText(text);
-  const hasEndTag = new RegExp(`</([\\w.-]+:)?${rootName}\\s*>`).test(text);
-  return { ...(yield* readXml(text)), isTruncatedXml: !hasEndTag };
+  return XML_PARSER_FACTORIES.get(rootName)?.() ?? selectFallback(text);
 }
 
-export const readTrackFile = (
-  ...args: Parameters<typeof readTrackFileInSteps>
-) => runToCompletion(readTrackFileInSteps(...args));
+/** The content decides the format, since downloads are often renamed ("ride.gpx.xml"). */
+export function createTrackFileParser(
+  selectFallback: FallbackSelector,
+): StreamParser<TrackFile> {
+  const contentParser = createSniffingParser(HEAD_BYTES, (head) =>
+    selectContentParser(head, selectFallback),
+  );
+  return createSniffingParser(GZIP_SIGNATURE_BYTES, (head) =>
+    isGzip(head) ? createGzipParser(contentParser) : contentParser,
+  );
+}
+
+export function readTrackFile(
+  bytes: Uint8Array,
+  selectFallback: FallbackSelector,
+): TrackFile {
+  return parseBytes(bytes, createTrackFileParser(selectFallback));
+}

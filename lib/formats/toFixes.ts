@@ -1,4 +1,4 @@
-import { roundFix } from '@/lib/formats/roundFix';
+import { roundFixInPlace } from '@/lib/formats/roundFix';
 import { hasPosition, type FilePoint } from '@/lib/formats/trackFile';
 import type { Fix } from '@/types/track';
 
@@ -27,14 +27,13 @@ const keepKnownValue = (value: number | null, minValue: number) =>
     ? value
     : null;
 
-function clearPlaceholders(fix: Fix): Fix {
+function clearPlaceholders(fix: Fix): void {
   fix.altM = keepKnownValue(fix.altM, -MAX_CHANNEL_VALUE);
   fix.speedMps = keepKnownValue(fix.speedMps, 0);
   fix.accuracyM = keepKnownValue(fix.accuracyM, 0);
   fix.hr = keepKnownValue(fix.hr, 1);
   fix.cadence = keepKnownValue(fix.cadence, 0);
   fix.powerW = keepKnownValue(fix.powerW, 0);
-  return fix;
 }
 
 /** Some writers fill the channel of an absent sensor with zeros. */
@@ -68,5 +67,6 @@ export function toFixes(points: FilePoint[]): Fix[] {
     }
   }
 
-  return located.map((fix) => clearPlaceholders(roundFix(fix)));
+  for (const fix of located) clearPlaceholders(roundFixInPlace(fix));
+  return located;
 }

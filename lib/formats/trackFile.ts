@@ -25,6 +25,8 @@ export interface TrackFile {
   tracks: FileTrack[];
   utcOffsetMinutes: number | null;
   isTruncatedXml?: boolean;
+  /** A FIT record could not be decoded, which truncation alone does not cause. */
+  hasInvalidRecord?: boolean;
 }
 
 const MIN_PAUSE_MS = 10_000;

@@ -1,16 +1,19 @@
 import { parse, type TNode } from 'txml/txml';
 
-import type { Coroutine } from '@/lib/analysis/coroutine';
 import {
   assertElementLength,
   assertRecordCount,
   MAX_ELEMENT_LENGTH,
 } from '@/lib/formats/limits';
 import { RideFileError } from '@/lib/formats/RideFileError';
+import type { StreamParser } from '@/lib/formats/streamParser';
 
 export type XmlElement = TNode;
 
-const ELEMENTS_PER_STEP = 128;
+/** The element that the buffer ends in is parsed again, so a small buffer wastes work. */
+const MIN_BUFFER_LENGTH = 32_768;
+/** At an unclosed <style> or <script>, txml continues from offset 7 or 8. This ends that loop with an error. */
+const BUFFER_PREFIX = '        </>';
 
 const getLocalName = (tagName: string) =>
   tagName.slice(tagName.indexOf(':') + 1);
@@ -32,71 +35,123 @@ function parseElement(xml: string, pos: number) {
   }
 }
 
-function throwMalformedXml(xml: string, offset: number): never {
-  let lineNumber = 1;
-  for (let index = 0; index < offset; index++) {
-    if (xml[index] === '\n') lineNumber++;
-  }
-  throw new RideFileError(
-    'malformedXml',
-    `The file is damaged: the XML element at line ${lineNumber} is not closed properly.`,
-  );
+function countLineBreaks(text: string, endOffset: number): number {
+  let count = 0;
+  let offset = text.indexOf('\n');
+  for (; offset >= 0 && offset < endOffset; count++)
+    offset = text.indexOf('\n', offset + 1);
+  return count;
 }
 
-// Comments match too, so that a tag inside one is skipped.
-const createStartTagPattern = () =>
-  /<!--[^]*?(?:-->|$)|<([A-Za-z_][\w.:-]*)(?:[\s/][^<>]*)?>/g;
+// Captures the name of a start tag, or of an end tag. Comments match too, so that a tag inside one is skipped.
+const createTagPattern = () =>
+  /<!--[^]*?(?:-->|$)|<([A-Za-z_][\w.:-]*)(?:[\s/][^<>]*)?>|<\/([\w.:-]+)\s*>/g;
 
 export function findRootName(xml: string): string | null {
-  for (const [, tagName] of xml.matchAll(createStartTagPattern())) {
+  for (const [, tagName] of xml.matchAll(createTagPattern())) {
     if (tagName) return getLocalName(tagName);
   }
   return null;
 }
 
 /**
- * Visits elements in document order without building the document's tree, which would take many
- * times the file's size. An element in `containerNames` is visited without its children, which
- * follow it. Any other is visited whole, unless the file ends inside it.
+ * Visits the elements of a UTF-8 document in order, holding neither its text nor its tree. An element
+ * in `containerNames` is visited without its children, which follow it. Any other is visited whole,
+ * unless the file ends inside it.
  */
-export function* visitElements(
-  xml: string,
-  containerNames: ReadonlySet<string>,
-  visit: (localName: string, element: XmlElement) => void,
-): Coroutine<void> {
-  const pattern = createStartTagPattern();
-  // txml sees only this window, which bounds the tree of one element.
-  let window = '';
-  let windowOffset = -Infinity;
+export class XmlParser implements StreamParser<{ isTruncatedXml: boolean }> {
+  private readonly decoder = new TextDecoder();
+  private buffer = BUFFER_PREFIX;
+  private parseThreshold = MIN_BUFFER_LENGTH;
+  /** Of the buffer's first line. */
+  private lineNumber = 1;
+  private recordCount = 0;
+  private rootName: string | undefined;
+  private isRootClosed = false;
 
-  for (let match, count = 1; (match = pattern.exec(xml)); count++) {
-    assertRecordCount(count);
-    if (count % ELEMENTS_PER_STEP === 0) yield;
-    if (!match[1]) continue;
-    const startOffset = match.index;
-    const localName = getLocalName(match[1]);
-    if (containerNames.has(localName)) {
-      visit(
+  constructor(
+    private readonly containerNames: ReadonlySet<string>,
+    private readonly visit: (localName: string, element: XmlElement) => void,
+  ) {}
+
+  writeChunk(chunk: Uint8Array): void {
+    this.buffer += this.decoder.decode(chunk, { stream: true });
+    if (this.buffer.length < this.parseThreshold) return;
+    const parsedLength = this.parseBuffer(false);
+    this.lineNumber += countLineBreaks(this.buffer, parsedLength);
+    assertElementLength(this.buffer.length - parsedLength);
+    this.buffer = BUFFER_PREFIX + this.buffer.slice(parsedLength);
+    // Doubling keeps the cost of a long element linear.
+    this.parseThreshold = Math.max(MIN_BUFFER_LENGTH, 2 * this.buffer.length);
+  }
+
+  endInput() {
+    this.parseBuffer(true);
+    return { isTruncatedXml: !this.isRootClosed };
+  }
+
+  /** Returns the offset of the first tag, comment or element that may be incomplete. */
+  private parseBuffer(isFinal: boolean): number {
+    const { buffer } = this;
+    const pattern = createTagPattern();
+    let offset = 0;
+    for (
+      let match;
+      (match = pattern.exec(buffer));
+      offset = pattern.lastIndex
+    ) {
+      if (match[2]) {
+        this.isRootClosed ||= getLocalName(match[2]) === this.rootName;
+        continue;
+      }
+      if (pattern.lastIndex === buffer.length) return match.index;
+      if (match[1]) {
+        const endOffset = this.visitElement(match, isFinal);
+        if (endOffset === null) return match.index;
+        pattern.lastIndex = endOffset;
+      }
+      assertRecordCount(++this.recordCount);
+    }
+    const tagOffset = buffer.lastIndexOf('<');
+    return tagOffset >= Math.max(offset, BUFFER_PREFIX.length)
+      ? tagOffset
+      : buffer.length;
+  }
+
+  /** Returns the offset to continue from, or null if the buffer ends inside the element. */
+  private visitElement(startTag: RegExpExecArray, isFinal: boolean) {
+    const { buffer } = this;
+    const startOffset = startTag.index;
+    const localName = getLocalName(startTag[1]);
+    this.rootName ??= localName;
+    if (this.containerNames.has(localName)) {
+      this.visit(
         localName,
-        parseElement(match[0], 0) ?? throwMalformedXml(xml, startOffset),
+        parseElement(startTag[0], 0) ?? this.throwMalformedXml(startOffset),
       );
-      continue;
+      return startOffset + startTag[0].length;
     }
-    if (startOffset - windowOffset >= MAX_ELEMENT_LENGTH) {
-      windowOffset = startOffset;
-      window = xml.slice(startOffset, startOffset + 2 * MAX_ELEMENT_LENGTH);
+
+    const element = parseElement(buffer, startOffset);
+    if (!element) {
+      const mayBeIncomplete =
+        !isFinal && buffer.length - startOffset <= MAX_ELEMENT_LENGTH;
+      return mayBeIncomplete ? null : this.throwMalformedXml(startOffset);
     }
-    const element =
-      parseElement(window, startOffset - windowOffset) ??
-      throwMalformedXml(xml, startOffset);
-    // txml's offset is unusable if the window ends inside a tag.
-    const endOffset =
-      windowOffset +
-      (windowOffset + element.pos > startOffset ? element.pos : window.length);
+    // txml's offset is unusable if the buffer ends inside a tag.
+    const endOffset = element.pos > startOffset ? element.pos : buffer.length;
     assertElementLength(endOffset - startOffset);
-    if (endOffset >= xml.length) return;
-    pattern.lastIndex = endOffset;
-    visit(localName, element);
+    if (endOffset >= buffer.length) return null;
+    this.visit(localName, element);
+    return endOffset;
+  }
+
+  private throwMalformedXml(offset: number): never {
+    const lineNumber = this.lineNumber + countLineBreaks(this.buffer, offset);
+    throw new RideFileError(
+      'malformedXml',
+      `The file is damaged: the XML element at line ${lineNumber} is not closed properly.`,
+    );
   }
 }
 

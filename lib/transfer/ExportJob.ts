@@ -1,5 +1,6 @@
 import type { Database } from '@/lib/database/database';
 import { selectRidePage } from '@/lib/database/finishedRides';
+import { runInSlices } from '@/lib/database/runInSlices';
 import { rides, type RideRow } from '@/lib/database/schema';
 import { writeGpx } from '@/lib/formats/writeGpx';
 import {
@@ -37,12 +38,13 @@ export class ExportJob extends TransferJob<ExportProgress> {
   private pendingByteCount = 0;
 
   constructor(
-    private readonly database: Database,
+    database: Database,
     private readonly storage: ExportStorage,
     private readonly archiveStem: string,
     private readonly options: ExportOptions = {},
   ) {
     super(
+      database,
       {
         ...INITIAL_PROGRESS,
         exportedCount: 0,
@@ -97,7 +99,11 @@ export class ExportJob extends TransferJob<ExportProgress> {
       return;
     }
     const fileName = `${this.deduplicateStem(getRideFileStem(row))}.gpx`;
-    const file = await this.runCoroutine(deflateFile(fileName, writeGpx(ride)));
+    const file = await runInSlices(
+      this.database,
+      deflateFile(fileName, writeGpx(ride)),
+    );
+    await this.yieldIfDue();
     const byteCount = countArchivedBytes(file);
     if (
       this.pendingByteCount + byteCount >

@@ -1,16 +1,21 @@
 import { sum } from 'd3-array';
 
+import type { Database, Transaction } from '@/lib/database/database';
 import { findTimeRange } from '@/lib/database/rideDefaults';
-import { assertArchiveDepth, assertFileSize } from '@/lib/formats/limits';
-import { readRideFileInSteps } from '@/lib/formats/readRideFile';
+import { assertArchiveDepth } from '@/lib/formats/limits';
+import { createRideParser } from '@/lib/formats/readRideFile';
 import { RideFileError } from '@/lib/formats/RideFileError';
+import { parseSource, type StreamParser } from '@/lib/formats/streamParser';
 import {
   isZip,
   readZipDirectory,
   type ZipEntry,
 } from '@/lib/formats/zip/zipDirectory';
-import { loadZipEntry, openZipEntry } from '@/lib/formats/zip/zipEntry';
-import { describeFailure, ExplainedError } from '@/lib/text/failures';
+import {
+  loadZipEntry,
+  openZipEntry,
+  parseZipEntry,
+} from '@/lib/formats/zip/zipEntry';
 import { ActivityIndex, isActivityList } from '@/lib/transfer/ActivityIndex';
 import { createBufferedSource } from '@/lib/transfer/bufferedSource';
 import { getBaseName } from '@/lib/transfer/fileNames';
@@ -20,8 +25,10 @@ import {
   countOutcomes,
   INITIAL_IMPORT_PROGRESS,
 } from '@/lib/transfer/importProgress';
+import { insertImportedRide } from '@/lib/transfer/insertImportedRide';
 import {
   CancellationError,
+  DatabaseError,
   type JobControls,
   TransferJob,
 } from '@/lib/transfer/TransferJob';
@@ -31,6 +38,7 @@ import type {
   PickedFile,
   PortableRide,
 } from '@/types/files';
+import type { Adapters } from '@/types/services';
 
 const MACOS_METADATA_PATH = /(^|\/)(__MACOSX\/|\._)/;
 const ARCHIVE_PATH = /\.zip$/i;
@@ -49,21 +57,16 @@ const isUnrelatedEntry = ({ path }: ZipEntry, error: unknown) =>
   (error.code === 'notActivity' ||
     (error.code === 'unsupportedFormat' && !RIDE_PATH.test(path)));
 
-class DatabaseError extends ExplainedError {
-  constructor(cause: unknown) {
-    super('storeRide failed', describeFailure(cause), { cause });
-  }
-}
-
 /** Imports one ride at a time, each in its own transaction, so an interruption keeps the earlier ones. */
 export class ImportJob extends TransferJob<ImportProgress> {
   private readonly activityIndex = new ActivityIndex();
 
   constructor(
-    private readonly storeRide: (ride: PortableRide) => Promise<string | null>,
+    database: Database,
+    private readonly adapters: Pick<Adapters, 'clock' | 'createId'>,
     controls?: JobControls<ImportProgress>,
   ) {
-    super(INITIAL_IMPORT_PROGRESS, controls);
+    super(database, INITIAL_IMPORT_PROGRESS, controls);
   }
 
   async importFiles(files: PickedFile[]): Promise<ImportProgress> {
@@ -97,12 +100,10 @@ export class ImportJob extends TransferJob<ImportProgress> {
   }
 
   private async importFile(file: PickedFile, fraction: number): Promise<void> {
-    const source = createBufferedSource(file, () => this.yieldIfDue());
+    const source = createBufferedSource(file, this.yieldIfDue);
     if (!(await isZip(source))) {
-      assertFileSize(source.byteCount);
-      return this.importRide(
-        file.name,
-        await source.readRange(0, source.byteCount),
+      return this.importRide(file.name, (parser) =>
+        parseSource(source, parser, this.yieldIfDue),
       );
     }
     const outcomeCount = countOutcomes(this.progress);
@@ -148,9 +149,8 @@ export class ImportJob extends TransferJob<ImportProgress> {
               depth + 1,
             );
           } else {
-            await this.importRide(
-              entry.path,
-              await loadZipEntry(archive, entry),
+            await this.importRide(entry.path, (parser) =>
+              parseZipEntry(archive, entry, parser, this.yieldIfDue),
             );
           }
         } catch (error) {
@@ -160,19 +160,28 @@ export class ImportJob extends TransferJob<ImportProgress> {
     );
   }
 
-  private async importRide(path: string, bytes: Uint8Array): Promise<void> {
+  private async importRide(
+    path: string,
+    parseFile: (parser: StreamParser<PortableRide>) => Promise<PortableRide>,
+  ): Promise<void> {
     const activity = this.activityIndex.findByPath(path);
-    const ride = await this.runCoroutine(
-      readRideFileInSteps(getBaseName(path), bytes, activity?.sport),
+    const ride = await parseFile(
+      createRideParser(getBaseName(path), activity?.sport),
     );
     const name =
       activity?.name ??
       this.activityIndex.findNameByStart(findTimeRange(ride.fixes).startedAt) ??
       ride.name;
-    const rideId = await this.storeRide({ ...ride, name }).catch((error) => {
+    const rideId = await this.runTransaction((tx) =>
+      insertImportedRide(tx, { ...ride, name }, this.adapters),
+    );
+    this.updateProgress(addRide(this.progress, rideId));
+  }
+
+  private runTransaction<T>(operation: (tx: Transaction) => Promise<T>) {
+    return this.database.runTransaction(operation).catch((error) => {
       throw error instanceof RideFileError ? error : new DatabaseError(error);
     });
-    this.updateProgress(addRide(this.progress, rideId));
   }
 
   /** Rethrows an error that would also stop every later file. */

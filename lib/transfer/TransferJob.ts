@@ -1,9 +1,8 @@
-import type { Coroutine } from '@/lib/analysis/coroutine';
-import { describeFailure } from '@/lib/text/failures';
+import type { Database } from '@/lib/database/database';
+import { createTimeSlicer } from '@/lib/database/runInSlices';
+import { describeFailure, ExplainedError } from '@/lib/text/failures';
 import type { TransferProgress } from '@/types/files';
 
-/** After this much work, the screen and the recorder get a turn. */
-const TIME_SLICE_MS = 30;
 const PROGRESS_INTERVAL_MS = 200;
 
 export interface JobControls<Progress> {
@@ -20,15 +19,24 @@ export const INITIAL_PROGRESS: TransferProgress = {
 
 export class CancellationError extends Error {}
 
+export class DatabaseError extends ExplainedError {
+  constructor(cause: unknown) {
+    super('runTransaction failed', describeFailure(cause), { cause });
+  }
+}
+
 /** Time slicing, cancellation and progress for an import or an export. */
 export class TransferJob<Progress extends TransferProgress> {
-  private resumedAt = performance.now();
+  private readonly yieldThreadIfDue: ReturnType<typeof createTimeSlicer>;
   private publishedAt = 0;
 
   constructor(
+    protected readonly database: Database,
     public progress: Progress,
     private readonly controls: JobControls<Progress> = {},
-  ) {}
+  ) {
+    this.yieldThreadIfDue = createTimeSlicer(database);
+  }
 
   /** Resolves with the final progress. Never rejects. */
   async runTask(task: () => Promise<void>): Promise<Progress> {
@@ -52,23 +60,14 @@ export class TransferJob<Progress extends TransferProgress> {
   }
 
   /** Yields to the event loop if the time slice has ended. Throws `CancellationError` if cancelled. */
-  async yieldIfDue(): Promise<void> {
-    if (performance.now() - this.resumedAt >= TIME_SLICE_MS) {
-      if (performance.now() - this.publishedAt >= PROGRESS_INTERVAL_MS)
-        this.publishProgress();
-      await new Promise((resolve) => setTimeout(resolve));
-      this.resumedAt = performance.now();
-    }
+  readonly yieldIfDue = async (): Promise<void> => {
+    if (performance.now() - this.publishedAt >= PROGRESS_INTERVAL_MS)
+      this.publishProgress();
+    await this.yieldThreadIfDue()?.catch((error) => {
+      throw new DatabaseError(error);
+    });
     if (this.controls.isCancelled?.()) throw new CancellationError();
-  }
-
-  async runCoroutine<Result>(coroutine: Coroutine<Result>): Promise<Result> {
-    for (;;) {
-      const step = coroutine.next();
-      await this.yieldIfDue();
-      if (step.done) return step.value;
-    }
-  }
+  };
 
   private publishProgress(): void {
     this.controls.onProgress?.(this.progress);

@@ -2,11 +2,11 @@ import { trimFixes } from '@/lib/analysis/trimRange';
 import type { Database, Transaction } from '@/lib/database/database';
 import { requireRide } from '@/lib/database/finishedRides';
 import { selectFixes } from '@/lib/database/fixBatches';
+import { createTimeSlicer } from '@/lib/database/runInSlices';
 import type { RideRow } from '@/lib/database/schema';
 import { concatBytes } from '@/lib/formats/bytes';
 import { writeGpx } from '@/lib/formats/writeGpx';
 import { getRideFileStem } from '@/lib/transfer/fileNames';
-import { INITIAL_PROGRESS, TransferJob } from '@/lib/transfer/TransferJob';
 import type { PortableRide } from '@/types/files';
 
 export interface RideExportRequest {
@@ -48,21 +48,21 @@ export async function loadPortableRide(
 }
 
 export async function createRideFile(
-  { runTransaction }: Database,
+  database: Database,
   { rideId, isTrimApplied }: RideExportRequest,
 ) {
-  const { fileName, ride } = await runTransaction(async (tx) => {
+  const { fileName, ride } = await database.runTransaction(async (tx) => {
     const row = await requireRide(tx, rideId);
     return {
       fileName: `${getRideFileStem(row)}.gpx`,
       ride: await loadPortableRide(tx, row, isTrimApplied),
     };
   });
-  const job = new TransferJob(INITIAL_PROGRESS);
+  const yieldIfDue = createTimeSlicer(database);
   const chunks: Uint8Array[] = [];
   for (const chunk of writeGpx(ride)) {
     chunks.push(chunk);
-    await job.yieldIfDue();
+    await yieldIfDue();
   }
   return { fileName, bytes: concatBytes(chunks) };
 }

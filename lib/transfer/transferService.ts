@@ -7,7 +7,6 @@ import {
 import { ExportStorage } from '@/lib/transfer/ExportStorage';
 import { formatLocalDate } from '@/lib/transfer/fileNames';
 import { ImportJob } from '@/lib/transfer/ImportJob';
-import { insertImportedRide } from '@/lib/transfer/insertImportedRide';
 import type { JobControls } from '@/lib/transfer/TransferJob';
 import type {
   ExportProgress,
@@ -41,13 +40,7 @@ export function createTransferService(
 
   return {
     importFiles: (files, controls) =>
-      new ImportJob(
-        (ride) =>
-          database.runTransaction((tx) =>
-            insertImportedRide(tx, ride, adapters),
-          ),
-        controls,
-      ).importFiles(files),
+      new ImportJob(database, adapters, controls).importFiles(files),
 
     exportRides(options) {
       archiveStorage.removeFiles();

@@ -1,3 +1,5 @@
+import { setTimeout as delay } from 'node:timers/promises';
+
 import { pairs } from 'd3-array';
 import { zipSync } from 'fflate';
 
@@ -88,6 +90,11 @@ test('publishes progress that rises through a nested archive', async () => {
 });
 
 test('yields to the event loop while it parses one long file', async () => {
+  // On a phone, SQLite answers from another thread.
+  const { executeQuery } = phone.connection;
+  phone.connection.executeQuery = (sql, parameters) =>
+    delay().then(() => executeQuery(sql, parameters));
+  phone.launchApp();
   expireEveryTimeSlice();
   let turnCount = 0;
   const timer = setInterval(() => turnCount++);
@@ -112,4 +119,15 @@ test('imports a ride with absurd sensor values as one with gaps', async () => {
     powerW: null,
     hr: 140,
   });
+});
+
+test.each([
+  ['file', (entries) => createFile('long.gpx', entries['0.gpx'])],
+  ['archive entry', (entries) => createArchive(entries, { level: 0 })],
+])('never loads a long %s whole', async (_kind, createInput) => {
+  const file = createInput(createRideEntries(1, 5000));
+  const readRange = jest.spyOn(file, 'readRange');
+  expect(await phone.importFiles(file)).toMatchObject({ importedCount: 1 });
+  for (const [, length] of readRange.mock.calls)
+    expect(length).toBeLessThan(file.byteCount / 2);
 });

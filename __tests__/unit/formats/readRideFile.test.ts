@@ -10,10 +10,24 @@ import {
   formatGpx,
   RIDE_ENCODERS,
 } from '@/__tests__/helpers/rideFiles';
-import { readRideFile } from '@/lib/formats/readRideFile';
+import { createRideParser, readRideFile } from '@/lib/formats/readRideFile';
 import { RideFileError } from '@/lib/formats/RideFileError';
 
 const HALF_HOUR_MS = 1_800_000;
+
+const flipBit = (bytes, offset) => bytes.with(offset, bytes[offset] ^ 4);
+
+const GZIP_FAULTS = {
+  'a flipped bit': flipBit,
+  'a flipped bit and a truncated size field': (bytes, offset) =>
+    flipBit(bytes, offset).subarray(0, -1 - (offset % 4)),
+  'a flipped bit and a trailing line break': (bytes, offset) =>
+    Uint8Array.of(...flipBit(bytes, offset), 13, 10),
+  'a missing range': (bytes, offset) =>
+    Buffer.concat([bytes.subarray(0, offset), bytes.subarray(-9)]),
+  'a tail of zeros': (bytes, offset) => bytes.fill(0, offset),
+  'a tail of spaces': (bytes, offset) => bytes.fill(' ', offset),
+};
 
 const readFixes = (bytes) => readRideFile('ride', bytes).fixes;
 
@@ -66,6 +80,41 @@ describe.each(Object.entries(RIDE_ENCODERS))('%s', (_format, encodeRide) => {
     const actual = readFixes(compressed.subarray(0, compressed.length / 2));
     expect(actual.length).toBeGreaterThan(800);
     expect(actual).toEqual(longRide.slice(0, actual.length));
+  });
+
+  test.each(Object.entries(GZIP_FAULTS))(
+    'gives no altered fix for a gzip stream with %s',
+    (_fault, applyFault) => {
+      const ride = createFileFixes(100);
+      const compressed = gzipSync(encodeRide(ride));
+      fc.assert(
+        fc.property(fc.noBias(fc.nat(compressed.length - 20)), (offset) => {
+          const actual = readFixesOrNone(
+            applyFault(Buffer.from(compressed), offset),
+          );
+          expect(actual).toEqual(ride.slice(0, actual.length));
+        }),
+        { seed: 1, numRuns: 60 },
+      );
+    },
+  );
+
+  test('reads the same fixes from chunks of any size', () => {
+    const ride = createFileFixes(400);
+    const plain = encodeRide(ride);
+    fc.assert(
+      fc.property(
+        fc.constantFrom(plain, gzipSync(plain)),
+        fc.integer({ min: 1, max: 5000 }),
+        (file, chunkSize) => {
+          const parser = createRideParser('ride');
+          for (let offset = 0; offset < file.length; offset += chunkSize)
+            parser.writeChunk(file.subarray(offset, offset + chunkSize));
+          expect(parser.endInput().fixes).toEqual(ride);
+        },
+      ),
+      { seed: 1, numRuns: 15 },
+    );
   });
 
   test('reads a view into a larger buffer', () => {
@@ -176,6 +225,28 @@ test('checks the CRC of each gzip member', () => {
   expect(readFixes(members)).toEqual(fixes);
   for (const offset of [200, 500])
     expectRejection(members.with(offset, members[offset] ^ 1), 'corruptGzip');
+});
+
+test('reads the same XML wherever a chunk ends', () => {
+  const fixes = createFileFixes(2);
+  const name = 'Col de l’Iseran 山';
+  const padding = '\n'.repeat(70_000);
+  const xml = formatGpx({ name, segments: [fixes] })
+    .replace('<trk>', `${padding}<!-- <trk> --><trk>`)
+    .replace('<ele>', '<style>a</style><cmt><![CDATA[</a>]]></cmt><ele>');
+  const bytes = encodeText(xml);
+  const startOffset = xml.indexOf('<!--');
+  for (let offset = startOffset; offset < startOffset + 250; offset++) {
+    const parser = createRideParser('ride');
+    parser.writeChunk(bytes.subarray(0, offset));
+    parser.writeChunk(bytes.subarray(offset));
+    expect(parser.endInput()).toMatchObject({ name, fixes });
+  }
+});
+
+test('gives the line of a malformed element after many chunks', () => {
+  const xml = `<gpx><trk>${'<trkpt lat="45" lon="6"/>\n'.repeat(9000)}<trkpt></ele></trk></gpx>`;
+  expect(() => readFixes(encodeText(xml))).toThrow('at line 9001 ');
 });
 
 test('rejects more than 2 million records', () => {

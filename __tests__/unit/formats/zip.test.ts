@@ -173,3 +173,11 @@ test('reads any range of a deflated stream, and restarts only behind its window'
   expect(await countInputBytes(9e6, 2e6)).toBe(0);
   expect(await countInputBytes(7, 50_000)).toBeLessThan(100_000);
 });
+
+test('refuses a directory in which a damaged length hides an entry', async () => {
+  const bytes = Buffer.from(zipSync(createRideEntries(2, 2)));
+  const commentLengthOffset = bytes.indexOf('PK\x01\x02') + 32;
+  await expect(
+    readZipDirectory(createSource(bytes.with(commentLengthOffset, 200))),
+  ).rejects.toThrow('incomplete or damaged');
+});

@@ -73,6 +73,7 @@ async function locateDirectory(archive: ByteSource) {
     tail.getUint32(locatorIndex, true) !== ZIP64_LOCATOR_SIGNATURE
   ) {
     return {
+      entryCount: tail.getUint16(index + 10, true),
       byteCount: tail.getUint32(index + 12, true),
       offset: tail.getUint32(index + 16, true),
     };
@@ -84,7 +85,11 @@ async function locateDirectory(archive: ByteSource) {
       ZIP64_END_BYTES,
     ),
   );
-  return { byteCount: getUint64(record, 40), offset: getUint64(record, 48) };
+  return {
+    entryCount: getUint64(record, 32),
+    byteCount: getUint64(record, 40),
+    offset: getUint64(record, 48),
+  };
 }
 
 /** Replaces the values that did not fit in 32 bits. */
@@ -151,6 +156,8 @@ export async function readZipDirectory(
     entries.push(entry);
     offset = commentOffset + view.getUint16(offset + 32, true);
   }
+  // A damaged length hides the entries after it. Old writers let the 16-bit count overflow.
+  assertIntact(entries.length >= directory.entryCount);
 
   entries.sort((a, b) => a.headerOffset - b.headerOffset);
   for (let index = 1; index < entries.length; index++) {

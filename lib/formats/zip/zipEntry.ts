@@ -1,8 +1,13 @@
 import { buf as computeCrc } from 'crc-32';
 
 import { createDataView } from '@/lib/formats/bytes';
-import { assertFileSize } from '@/lib/formats/limits';
 import { RideFileError } from '@/lib/formats/RideFileError';
+import {
+  createByteCollector,
+  deferErrors,
+  parseSource,
+  type StreamParser,
+} from '@/lib/formats/streamParser';
 import {
   createCorruptEntryError,
   createInflatedSource,
@@ -61,14 +66,27 @@ export async function openZipEntry(
     : createInflatedSource(data, entry.byteCount);
 }
 
-/** Loads an entry and verifies its checksum. */
-export async function loadZipEntry(
+/** Streams an entry into `parser`, whose result or error counts only if the entry's CRC is right. */
+export async function parseZipEntry<Result>(
   archive: ByteSource,
   entry: ZipEntry,
-): Promise<Uint8Array> {
-  const content = await openZipEntry(archive, entry);
-  assertFileSize(content.byteCount);
-  const bytes = await content.readRange(0, content.byteCount);
-  if (computeCrc(bytes) !== entry.crc) throw createCorruptEntryError();
-  return bytes;
+  parser: StreamParser<Result>,
+  afterWrite?: () => Promise<void>,
+): Promise<Result> {
+  const content = deferErrors(parser);
+  let crc = 0;
+  const verifier: StreamParser<Result> = {
+    writeChunk(chunk) {
+      crc = computeCrc(chunk, crc);
+      content.writeChunk(chunk);
+    },
+    endInput() {
+      if (crc !== entry.crc) throw createCorruptEntryError();
+      return content.endInput();
+    },
+  };
+  return parseSource(await openZipEntry(archive, entry), verifier, afterWrite);
 }
+
+export const loadZipEntry = (archive: ByteSource, entry: ZipEntry) =>
+  parseZipEntry(archive, entry, createByteCollector());
