@@ -1,6 +1,7 @@
 import {
   accumulateRows,
   clamp,
+  createColumn,
   createIntegrator,
   divideOrZero,
   getTotal,
@@ -29,7 +30,7 @@ function estimateNoiseM(
       Math.sqrt(2 * (1 - weight + weight * weight))
     );
   });
-  return altitudesM.map((_, index) => {
+  return createColumn(altitudesM.length, (index) => {
     const start = Math.max(0, index - NOISE_WINDOW_RADIUS);
     const end = Math.min(residualSumsM.length - 1, index + NOISE_WINDOW_RADIUS);
     return (
@@ -53,7 +54,8 @@ export function smoothAltitudes(
   const getEndArea = createIntegrator(distancesM, altitudesM);
   const firstM = distancesM[0];
   const lastM = getTotal(distancesM);
-  const smoothedM = distancesM.map((distanceM, index) => {
+  const smoothedM = createColumn(distancesM.length, (index) => {
+    const distanceM = distancesM[index];
     const fullRadiusM = Math.min(
       MAX_RADIUS_M,
       MIN_RADIUS_M + RADIUS_PER_NOISE * noiseM[index],

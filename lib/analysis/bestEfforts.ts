@@ -43,13 +43,43 @@ function accumulateGapS({
   });
 }
 
+/** The window over which the non-decreasing `scores` rise most. Null if each has too much signal gap. */
+function findBestWindow(
+  clockS: Float64Array,
+  scores: Float64Array,
+  durationS: number,
+  getGapS: (startS: number, endS: number) => number,
+) {
+  const getScoreAt = createInterpolator(clockS, scores);
+  let best: { score: number; endS: number } | null = null;
+  let bestScore = -Infinity;
+  let startScore = 0;
+  // All rows within the first window would score that same window.
+  const firstRow = Math.max(1, bisectRight(clockS, durationS) - 1);
+  for (let row = firstRow, rowCount = clockS.length; row < rowCount; row++) {
+    // The start of an earlier window gives an upper bound, which rules out most rows.
+    if (scores[row] - startScore <= bestScore) continue;
+    const endS = Math.max(durationS, clockS[row]);
+    const endScore = row > firstRow ? scores[row] : getScoreAt(endS);
+    startScore = getScoreAt(endS - durationS);
+    const score = endScore - startScore;
+    if (
+      score <= bestScore ||
+      getGapS(endS - durationS, endS) > MAX_GAP_SHARE * durationS
+    )
+      continue;
+    bestScore = score;
+    best = { score, endS };
+  }
+  return best;
+}
+
 /** For each duration, the window of clock time with the most work, or with the most distance if `workJ` is null. */
 export function computeBestEfforts(
   track: CleanTrack,
   workJ: Float64Array | null,
 ): BestEffort[] {
   const { clockS, distanceM, movingS } = track;
-  const rowCount = clockS.length;
   const scores = workJ ?? distanceM;
   const getGapS = createWindowDelta(clockS, accumulateGapS(track));
   const getDistanceDeltaM = createWindowDelta(clockS, distanceM);
@@ -57,29 +87,13 @@ export function computeBestEfforts(
   return BEST_EFFORT_DURATIONS_S.filter(
     (durationS) => durationS <= Math.round(getTotal(movingS)),
   ).flatMap((durationS) => {
-    const getScoreAt = createInterpolator(clockS, scores);
-    let bestScore = -Infinity;
-    let bestEndS: number | null = null;
-    // All rows within the first window would score that same window.
-    const firstRow = Math.max(1, bisectRight(clockS, durationS) - 1);
-    for (let row = firstRow; row < rowCount; row++) {
-      const endS = Math.max(durationS, clockS[row]);
-      const endScore = row > firstRow ? scores[row] : getScoreAt(endS);
-      const score = endScore - getScoreAt(endS - durationS);
-      if (
-        score <= bestScore ||
-        getGapS(endS - durationS, endS) > MAX_GAP_SHARE * durationS
-      )
-        continue;
-      bestScore = score;
-      bestEndS = endS;
-    }
-    if (bestEndS === null) return [];
+    const best = findBestWindow(clockS, scores, durationS, getGapS);
+    if (!best) return [];
     return {
       durationS,
-      avgPowerW: workJ && bestScore / durationS,
+      avgPowerW: workJ && best.score / durationS,
       avgSpeedMps:
-        getDistanceDeltaM(bestEndS - durationS, bestEndS) / durationS,
+        getDistanceDeltaM(best.endS - durationS, best.endS) / durationS,
     };
   });
 }

@@ -17,7 +17,8 @@ export function* createCleanTrackInSteps(
   fixes: readonly Fix[],
 ): Coroutine<CleanTrack> {
   const motion = yield* createMotionColumnsInSteps(fixes);
-  return { ...motion, ...(yield* computeElevation(motion)) };
+  // With a spread, V8 gives tracks different hidden classes, and then recompiles every function that reads one.
+  return Object.assign(motion, yield* computeElevation(motion));
 }
 
 export const createCleanTrack = (fixes: readonly Fix[]) =>

@@ -5,6 +5,7 @@ import type { MotionColumns } from '@/lib/analysis/motionColumns';
 import type { Coroutine } from '@/lib/analysis/coroutine';
 import {
   clamp,
+  createColumn,
   createInterpolator,
   createWindowDelta,
   getTotal,
@@ -68,57 +69,78 @@ export function computeGrades(
 ): Float64Array {
   const getRiseM = createWindowDelta(distanceM, riseM);
   const lastStartM = Math.max(0, getTotal(distanceM) - GRADE_WINDOW_M);
-  return distanceM.map((centreM) => {
-    const startM = clamp(centreM - GRADE_WINDOW_M / 2, 0, lastStartM);
+  return createColumn(distanceM.length, (row) => {
+    const startM = clamp(distanceM[row] - GRADE_WINDOW_M / 2, 0, lastStartM);
     return getRiseM(startM, startM + GRADE_WINDOW_M) / GRADE_WINDOW_M;
   });
+}
+
+type Profile = Pick<ElevationColumns, 'altitudeM' | 'riseM'> & {
+  noiseM: Float64Array;
+};
+
+function smoothSection({ fixes, distanceM }: MotionColumns, rows: number[]) {
+  const distancesM = createColumn(
+    rows.length,
+    (index) => distanceM[rows[index]],
+  );
+  const { smoothedM, noiseM } = smoothAltitudes(
+    distancesM,
+    createColumn(rows.length, (index) => fixes[rows[index]].altM!),
+  );
+  return { rows, distancesM, smoothedM, noiseM };
+}
+
+/** Writes the rows of `profile` from `startRow` up to `endRow`. Their rise continues that of the row before. */
+function writeSection(
+  profile: Profile,
+  { distanceM }: MotionColumns,
+  { rows, distancesM, smoothedM, noiseM }: ReturnType<typeof smoothSection>,
+  startRow: number,
+  endRow: number,
+) {
+  const getAltitudeM = createInterpolator(distancesM, smoothedM);
+  const startRiseM = startRow === 0 ? 0 : profile.riseM[startRow - 1];
+  for (let row = startRow, reading = 0; row < endRow; row++) {
+    if (reading + 1 < rows.length && rows[reading + 1] === row) reading++;
+    const isReading = rows[reading] === row;
+    const altitudeM = isReading
+      ? smoothedM[reading]
+      : getAltitudeM(distanceM[row]);
+    profile.riseM[row] = startRiseM + (altitudeM - smoothedM[0]);
+    profile.noiseM[row] = noiseM[reading];
+    if (
+      isReading ||
+      Math.abs(distanceM[row] - distancesM[reading]) <= MAX_CHARTED_GAP_M
+    )
+      profile.altitudeM[row] = altitudeM;
+  }
 }
 
 export function* computeElevation(
   motion: MotionColumns,
 ): Coroutine<ElevationColumns> {
-  const { fixes, distanceM } = motion;
-  const altitudeM = new Float64Array(fixes.length).fill(NaN);
-  const riseM = new Float64Array(fixes.length);
-  const noiseM = new Float64Array(fixes.length);
+  const rowCount = motion.fixes.length;
+  const altitudeM = new Float64Array(rowCount).fill(NaN);
+  const riseM = new Float64Array(rowCount);
+  const noiseM = new Float64Array(rowCount);
   const sections = findSections(motion);
 
-  for (const [sectionIndex, rows] of sections.entries()) {
+  for (const [index, rows] of sections.entries()) {
     yield;
-    const readingDistancesM = new Float64Array(
-      rows.map((row) => distanceM[row]),
-    );
-    const readings = smoothAltitudes(
-      readingDistancesM,
-      new Float64Array(rows.map((row) => fixes[row].altM!)),
-    );
+    const section = smoothSection(motion, rows);
     yield;
-    const getAltitudeM = createInterpolator(
-      readingDistancesM,
-      readings.smoothedM,
+    writeSection(
+      { altitudeM, riseM, noiseM },
+      motion,
+      section,
+      index === 0 ? 0 : rows[0],
+      index + 1 < sections.length ? sections[index + 1][0] : rowCount,
     );
-    const startRow = sectionIndex === 0 ? 0 : rows[0];
-    const endRow = sections[sectionIndex + 1]?.[0] ?? fixes.length;
-    const startRiseM = startRow === 0 ? 0 : riseM[startRow - 1];
-    for (let row = startRow, reading = 0; row < endRow; row++) {
-      if (reading + 1 < rows.length && rows[reading + 1] === row) reading++;
-      const isReading = rows[reading] === row;
-      const smoothedM = isReading
-        ? readings.smoothedM[reading]
-        : getAltitudeM(distanceM[row]);
-      riseM[row] = startRiseM + (smoothedM - readings.smoothedM[0]);
-      noiseM[row] = readings.noiseM[reading];
-      if (
-        isReading ||
-        Math.abs(distanceM[row] - readingDistancesM[reading]) <=
-          MAX_CHARTED_GAP_M
-      )
-        altitudeM[row] = smoothedM;
-    }
   }
 
   yield;
-  const grade = computeGrades(distanceM, riseM);
+  const grade = computeGrades(motion.distanceM, riseM);
   yield;
   for (const rows of sections) adjustNoiseForDrift(motion, rows, grade, noiseM);
 

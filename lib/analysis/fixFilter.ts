@@ -40,9 +40,10 @@ const isPositionFrozen = (from: Fix, to: Fix) =>
  * Streaming removal of position spikes, repeated fixes and wrong timestamps. A fix that does not
  * continue the track is held as a candidate until later fixes confirm or contradict it. One that
  * continues it implausibly is held as a suspect, and accepted unless the next fixes show a spike.
+ * For a continuous `link`, `stepM` is the distance from the fix that was accepted before.
  */
 export function createFixFilter(
-  onAccept: (fix: Fix, idx: number, link: Link) => void,
+  onAccept: (fix: Fix, idx: number, link: Link, stepM: number) => void,
 ) {
   const acceptedFixes: Fix[] = [];
   let last: Step | null = null;
@@ -64,7 +65,7 @@ export function createFixFilter(
     segmentFixCount++;
     last = step;
     acceptedFixes.push(step.fix);
-    onAccept(step.fix, step.idx, link);
+    onAccept(step.fix, step.idx, link, step.distanceM);
   }
 
   /** Whether the segment is too long for a `restart` to void it. */
@@ -148,7 +149,9 @@ export function createFixFilter(
       acceptStep(createFirstStep(fix, idx));
       return;
     }
-    const newest = candidates.at(-1) ?? suspects.at(-1) ?? last;
+    const heldSteps = candidates.length > 0 ? candidates : suspects;
+    const newest =
+      heldSteps.length > 0 ? heldSteps[heldSteps.length - 1] : last;
     if (
       fix.t === newest.fix.t ||
       isPositionFrozen(newest.fix, fix) ||

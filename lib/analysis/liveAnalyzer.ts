@@ -15,8 +15,8 @@ export function createLiveAnalyzer(): LiveAnalyzer {
   const odometer = createOdometer();
   const grade = createLiveGrade();
   let last: TrackPoint | null = null;
-  const { addFix } = createFixFilter((fix, idx, link) => {
-    last = odometer.addFix(fix, idx, link);
+  const { addFix } = createFixFilter((fix, idx, link, stepM) => {
+    last = odometer.addFix(fix, idx, link, stepM);
     grade.addPoint(last);
   });
 

@@ -76,9 +76,9 @@ export function* createMotionColumnsInSteps(
     points.forEach((point, index) => writeTotals(point, startRow + index));
   });
 
-  function addRow(fix: Fix, idx: number, link: Link) {
+  function addRow(fix: Fix, idx: number, link: Link, stepM: number) {
     if (link === 'unfreeze') dropFrozenRows();
-    const point = odometer.addFix(fix, idx, link);
+    const point = odometer.addFix(fix, idx, link, stepM);
     const row = fixes.push(fix) - 1;
     sourceIdx[row] = idx;
     elapsedS[row] = point.elapsedS;

@@ -50,19 +50,30 @@ export function createInterpolator(
   ys: ArrayLike<number>,
 ): (x: number) => number {
   const lastIndex = xs.length - 1;
-  let previousIndex = 0;
+  if (lastIndex < 1) return () => ys[0];
+  let previousEnd = 1;
   return (x) => {
-    let index = previousIndex;
-    while (index < lastIndex && xs[index + 1] <= x) index++;
-    let startX = xs[index];
-    while (index > 0 && startX > x) startX = xs[--index];
-    previousIndex = index;
-    const startY = ys[index];
-    if (index === lastIndex || x <= startX) return startY;
-    return (
-      startY +
-      ((ys[index + 1] - startY) * (x - startX)) / (xs[index + 1] - startX)
-    );
+    // Without a JIT each read of a column allocates, so none is repeated.
+    let end = previousEnd;
+    let startX = xs[end];
+    let endX = startX;
+    if (endX <= x) {
+      do {
+        if (end === lastIndex) return ys[(previousEnd = end)];
+        startX = endX;
+        endX = xs[++end];
+      } while (endX <= x);
+    } else {
+      while ((startX = xs[end - 1]) > x) {
+        if (end === 1) return ys[(previousEnd = end) - 1];
+        endX = startX;
+        end--;
+      }
+    }
+    previousEnd = end;
+    const startY = ys[end - 1];
+    if (x === startX) return startY;
+    return startY + ((ys[end] - startY) * (x - startX)) / (endX - startX);
   };
 }
 
@@ -99,6 +110,16 @@ export function createWindowDelta(
   const getStartY = createInterpolator(xs, ys);
   const getEndY = createInterpolator(xs, ys);
   return (startX, endX) => getEndY(endX) - getStartY(startX);
+}
+
+/** Faster than `map` on a typed array, which boxes each value twice. */
+export function createColumn(
+  rowCount: number,
+  getValue: (row: number) => number,
+): Float64Array {
+  const column = new Float64Array(rowCount);
+  for (let row = 0; row < rowCount; row++) column[row] = getValue(row);
+  return column;
 }
 
 /** A cumulative column that starts at 0. `getIncrement(row)` covers the interval from `row - 1` to `row`. */

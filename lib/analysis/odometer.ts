@@ -65,7 +65,10 @@ export function createOdometer(onDeparture?: (points: TrackPoint[]) => void) {
   }
 
   function addProgress(previous: TrackPoint, point: TrackPoint) {
-    const chordM = getDistanceM(chordStart, point.fix);
+    const chordM =
+      chordStart === previous.fix
+        ? point.stepM
+        : getDistanceM(chordStart, point.fix);
     point.distanceM = Math.max(previous.distanceM, chordStartM + chordM);
     point.isUnderway = true;
     if (chordM >= getMinChordM(point))
@@ -81,7 +84,7 @@ export function createOdometer(onDeparture?: (points: TrackPoint[]) => void) {
   }
 
   function continueSegment(previous: TrackPoint, point: TrackPoint) {
-    point.stepSpeedMps = getMeanSpeedMps(previous, point);
+    point.stepSpeedMps = point.stepM / (point.elapsedS - previous.elapsedS);
     point.jitterM = measureJitterM(previous, point);
     measureSpeed(speedWindow, point);
     const speedMps = getIntervalSpeedMps(previous, point);
@@ -125,13 +128,19 @@ export function createOdometer(onDeparture?: (points: TrackPoint[]) => void) {
     stopWindow = [point];
   }
 
-  function addFix(fix: Fix, idx: number, link: Link): TrackPoint {
+  function addFix(
+    fix: Fix,
+    idx: number,
+    link: Link,
+    stepM: number,
+  ): TrackPoint {
     const intervalS =
       last && link !== 'pause' ? (fix.t - last.fix.t) / 1000 : 0;
     const point: TrackPoint = {
       fix,
       idx,
       link,
+      stepM,
       elapsedS: (last?.elapsedS ?? 0) + intervalS,
       movingS: last?.movingS ?? 0,
       distanceM: last?.distanceM ?? 0,

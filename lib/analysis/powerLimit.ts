@@ -105,7 +105,8 @@ export function limitEstimatedWorkJ(
   const meanPowerW =
     (otherJ + TYPICAL_POWER_W_PER_KG * riderWeightKg * missingS) /
     (otherS + missingS);
-  const limitW = LIMIT_PER_MEAN_POWER * meanPowerW;
+  // Rounding can leave `otherJ` just below 0.
+  const limitW = LIMIT_PER_MEAN_POWER * Math.max(0, meanPowerW);
   return accumulateRows(workJ.length, (row) => {
     const rowWorkJ = workJ[row] - workJ[row - 1];
     return isUnreliable[row]

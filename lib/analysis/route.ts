@@ -88,6 +88,20 @@ export function simplifyRoute<Point>(
   );
 }
 
+/** For each segment, its first row and the rows that add distance. */
+function findLineRows(
+  segment: Uint32Array,
+  distanceM: Float64Array,
+): number[][] {
+  const lines: number[][] = [];
+  for (let row = 0; row < distanceM.length; row++) {
+    if (segment[row] === lines.length) lines.push([]);
+    else if (distanceM[row] === distanceM[row - 1]) continue;
+    lines[segment[row]].push(row);
+  }
+  return lines;
+}
+
 /** The ridden lines, without the drift at stops. A ride that never moved is a single point. */
 export function createRoute({
   fixes,
@@ -97,12 +111,7 @@ export function createRoute({
 }: Pick<CleanTrack, 'segment' | 'distanceM' | 'grade'> & {
   fixes: readonly LatLon[];
 }): Route {
-  const lines: number[][] = [];
-  for (let row = 0; row < fixes.length; row++) {
-    if (segment[row] === lines.length) lines.push([]);
-    else if (distanceM[row] === distanceM[row - 1]) continue;
-    lines[segment[row]].push(row);
-  }
+  const lines = findLineRows(segment, distanceM);
   const riddenLines = lines.filter((line) => line.length > 1);
   const keptLines =
     riddenLines.length > 0

@@ -11,6 +11,7 @@ export function computeSensorReport(
   channel: 'hr' | 'cadence',
 ): SensorReport | null {
   const { fixes, elapsedS } = track;
+  if (fixes.every((fix) => fix[channel] === null)) return null;
   const values = new Float64Array(fixes.length);
   let maxValue = -Infinity;
   let weightedSum = 0;
@@ -28,7 +29,6 @@ export function computeSensorReport(
       durationS += spanS;
     }
   }
-  if (maxValue === -Infinity) return null;
   return {
     avgValue: durationS > 0 ? weightedSum / durationS : maxValue,
     maxValue,

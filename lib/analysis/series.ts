@@ -1,4 +1,4 @@
-import { clamp, getTotal, roundTo } from '@/lib/analysis/numeric';
+import { clamp, createColumn, getTotal, roundTo } from '@/lib/analysis/numeric';
 import type { Series } from '@/types/report';
 
 export const MAX_SERIES_POINTS = 600;
@@ -48,8 +48,9 @@ export function createSeries(
 /** Running median of three, which removes a single wrong reading and keeps real edges. */
 export function applyMedianFilter(values: Float64Array): Float64Array {
   if (values.length < 3) return values;
-  return values.map((_, row) => {
-    const centre = clamp(row, 1, values.length - 2);
+  const lastCentre = values.length - 2;
+  return createColumn(values.length, (row) => {
+    const centre = clamp(row, 1, lastCentre);
     const before = values[centre - 1];
     const after = values[centre + 1];
     return clamp(

@@ -1,6 +1,6 @@
 import type { CleanTrack } from '@/lib/analysis/cleanTrack';
 import {
-  createWindowDelta,
+  createInterpolator,
   divideOrZero,
   getTotal,
 } from '@/lib/analysis/numeric';
@@ -16,9 +16,14 @@ export function computeSplits(
   const totalM = getTotal(distanceM);
   const toleranceM = BOUNDARY_TOLERANCE_SHARE * splitLengthM;
   const splitCount = Math.ceil((totalM - toleranceM) / splitLengthM);
-  const getMovingS = createWindowDelta(distanceM, movingS);
-  const getMovingDistanceM = createWindowDelta(distanceM, movingDistanceM);
-  const getRiseM = createWindowDelta(distanceM, riseM);
+  // Splits follow each other, so one cursor serves both ends.
+  const createDelta = (column: Float64Array) => {
+    const getValue = createInterpolator(distanceM, column);
+    return (startM: number, endM: number) => -getValue(startM) + getValue(endM);
+  };
+  const getMovingS = createDelta(movingS);
+  const getMovingDistanceM = createDelta(movingDistanceM);
+  const getRiseM = createDelta(riseM);
   return Array.from({ length: splitCount }, (_, index) => {
     const isLast = index === splitCount - 1;
     // Open ends take in the time spent at the first and the last distance.

@@ -16,6 +16,8 @@ export interface TrackPoint {
   /** Index of `fix` in the input. */
   readonly idx: number;
   readonly link: Link;
+  /** The distance from the previous point, if `link` is continuous. */
+  readonly stepM: number;
   readonly elapsedS: number;
   movingS: number;
   distanceM: number;

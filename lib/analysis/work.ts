@@ -4,6 +4,7 @@ import type { CleanTrack } from '@/lib/analysis/cleanTrack';
 import { GRADE_WINDOW_M } from '@/lib/analysis/elevation';
 import {
   accumulateRows,
+  createColumn,
   createWindowDelta,
   divideOrZero,
   getTotal,
@@ -72,7 +73,8 @@ function estimateWorkJ(
 ): Float64Array {
   const getDistanceDeltaM = createWindowDelta(elapsedS, distanceM);
   const totalS = getTotal(elapsedS);
-  const speedsMps = elapsedS.map((timeS) => {
+  const speedsMps = createColumn(elapsedS.length, (row) => {
+    const timeS = elapsedS[row];
     const startS = Math.max(0, timeS - SPEED_RADIUS_S);
     const endS = Math.min(totalS, timeS + SPEED_RADIUS_S);
     return divideOrZero(getDistanceDeltaM(startS, endS), endS - startS);
@@ -122,10 +124,8 @@ export function computeWork(
   const measuredJ = measureWorkJ(track, fixes);
   if (measuredJ) return { powerSource: 'measured', workJ: measuredJ };
   if (riderWeightKg === null) return { powerSource: 'estimated', workJ: null };
-  const model = {
-    ...BIKE_PROFILES[bikeType],
-    massKg: riderWeightKg + bikeWeightKg,
-  };
+  const { crr, cdA } = BIKE_PROFILES[bikeType];
+  const model = { crr, cdA, massKg: riderWeightKg + bikeWeightKg };
   return {
     powerSource: 'estimated',
     workJ: limitEstimatedWorkJ(

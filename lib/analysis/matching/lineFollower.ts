@@ -137,8 +137,8 @@ export function createLineFollower(
     if (isAtEnd) segmentStartState = state;
   }
 
-  const filter = createFixFilter((fix, idx, link) => {
-    lastPoint = odometer.addFix(fix, idx, link);
+  const filter = createFixFilter((fix, idx, link, stepM) => {
+    lastPoint = odometer.addFix(fix, idx, link, stepM);
     if (link !== 'continuous') segmentStartM = lastPoint.distanceM;
     if (!isSkipping) matchPoint(lastPoint);
   });
