@@ -1,16 +1,12 @@
-import { useDispatch } from 'react-redux';
-
 import { describeSignOut, SESSION_END_TEXTS } from '@/app/account/accountTexts';
 import { ActionDialog, type DialogAction } from '@/components/ui/ActionDialog';
 import { useServices } from '@/hooks/useServices';
 import { useGetBackupStatusQuery } from '@/lib/store/accountEndpoints';
-import { resetTransfer } from '@/lib/store/transferSlice';
 import type { SessionEndCause } from '@/types/account';
 import type { BackupStatus } from '@/types/backup';
 
 function useSignOutActions(): DialogAction[] {
   const { account } = useServices();
-  const dispatch = useDispatch();
   return [
     {
       label: 'Keep rides on this phone',
@@ -19,10 +15,7 @@ function useSignOutActions(): DialogAction[] {
     {
       label: 'Remove from this phone',
       variant: 'destructive',
-      async onPress() {
-        await account.signOut({ shouldKeepRides: false });
-        dispatch(resetTransfer('export'));
-      },
+      onPress: () => account.signOut({ shouldKeepRides: false }),
     },
   ];
 }

@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useSelector } from 'react-redux';
 
 import { describePartialExport } from '@/app/account/accountTexts';
@@ -8,9 +9,13 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Metric } from '@/components/ui/Metric';
 import { FailureNotice, Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { useGetBackupStatusQuery } from '@/lib/store/accountEndpoints';
 import { useCountRidesQuery } from '@/lib/store/rideEndpoints';
-import { useExportRidesMutation } from '@/lib/store/transferEndpoints';
+import {
+  useExportRidesMutation,
+  useValidateArchiveQuery,
+} from '@/lib/store/transferEndpoints';
 import { selectExportProgress } from '@/lib/store/transferSlice';
 import type { StackScreenProps } from '@/types/navigation';
 
@@ -21,10 +26,11 @@ export function ExportScreen({ navigation }: StackScreenProps<'Export'>) {
   const partialExportText = backupStatus && describePartialExport(backupStatus);
   const [exportRides] = useExportRidesMutation();
   const isRunning = progress?.status === 'running';
-  // An export that lacks newer rides is no longer offered.
-  const isCompleted =
-    progress?.status === 'completed' &&
-    progress.exportedCount + progress.unreadableRideNames.length === rideCount;
+  const archiveKey = progress?.archives.at(0)?.key;
+  const { currentData: isValid, isLoading: isValidating } =
+    useValidateArchiveQuery(archiveKey ?? skipToken);
+  const isOutdated = isValid === false;
+  const isCompleted = progress?.status === 'completed' && !isOutdated;
 
   function renderContent() {
     if (isRunning) {
@@ -46,12 +52,13 @@ export function ExportScreen({ navigation }: StackScreenProps<'Export'>) {
         />
       );
     }
+    if (isValidating) return <Skeleton heights={[110, 60]} />;
     if (isCompleted) return <ExportResult progress={progress} />;
     return (
       <EmptyState
         icon="tray-arrow-up"
         title="Take everything with you"
-        message="Each ride becomes a GPX file that other apps can read, packed in ZIP files. Back in Wheelwake, rides keep their names, trims, pauses and sensor data."
+        message="Each ride becomes a GPX file that other apps can read, packed in ZIP files. Back in Wheelwake, rides keep their names, trims, sensor data and ghosts, and climbs keep their names."
       />
     );
   }
@@ -77,6 +84,14 @@ export function ExportScreen({ navigation }: StackScreenProps<'Export'>) {
         message={progress?.failureMessage}
       />
       {partialExportText && <Notice {...partialExportText} />}
+      {isOutdated && rideCount !== 0 && (
+        <Notice
+          icon="history"
+          tone="accent"
+          title="Your rides have changed"
+          message="The last export is out of date. Start a new one for a current copy."
+        />
+      )}
       {renderContent()}
     </Screen>
   );

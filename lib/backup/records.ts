@@ -34,6 +34,15 @@ export async function updateRecord(
   await tx.update(backupRecords).set(changes).where(eq(backupRecords.id, id));
 }
 
+/** For a climb that arrives with its name, which no trigger records. */
+export async function insertClimbRecord(
+  tx: Transaction,
+  id: string,
+): Promise<void> {
+  const ownerUid = (await selectBoundAccount(tx))?.uid;
+  await tx.insert(backupRecords).values({ id, kind: 'climb', ownerUid });
+}
+
 /** A subquery. */
 export const selectOwnedIds = (tx: Transaction, uid: string) =>
   tx

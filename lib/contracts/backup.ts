@@ -78,7 +78,7 @@ export const rideDocumentSchema = z.extend(rideEditsSchema, {
   eventEntryId: z.nullable(idSchema),
 });
 
-const climbViewSchema = z.object({
+export const climbViewSchema = z.object({
   route: z.array(
     z.array(
       z.extend(latLonSchema, { distanceM: z.number(), gradePct: z.number() }),

@@ -1,9 +1,5 @@
-import {
-  createTrimPreview,
-  type TrimPreview,
-} from '@/lib/analysis/trimPreview';
+import type { TrimPreview } from '@/lib/analysis/trimPreview';
 import { api, createQueryFn } from '@/lib/store/api';
-import { discardExport } from '@/lib/store/transferSlice';
 import type { TrimRange } from '@/types/report';
 import type { RideWithReport } from '@/types/ride';
 
@@ -28,8 +24,8 @@ export const {
       providesTags: ['Rides'],
     }),
     getTrimPreview: build.query<TrimPreview, string>({
-      queryFn: createQueryFn(async ({ rides }, rideId) =>
-        createTrimPreview(await rides.loadFixes(rideId)),
+      queryFn: createQueryFn(({ rides }, rideId) =>
+        rides.getTrimPreview(rideId),
       ),
       // It holds the whole track, so it is released with its screen.
       keepUnusedDataFor: 0,
@@ -38,7 +34,6 @@ export const {
       queryFn: createQueryFn(({ rides }, { rideId, name }) =>
         rides.renameRide(rideId, name),
       ),
-      onQueryStarted: discardExport,
       invalidatesTags: ['Rides'],
     }),
     trimRide: build.mutation<void, { rideId: string; range: TrimRange }>({
@@ -46,7 +41,6 @@ export const {
         await rides.trimRide(rideId, range);
         void health.flushSaveQueue();
       }),
-      onQueryStarted: discardExport,
       invalidatesTags: ['Rides'],
     }),
     setRideExcluded: build.mutation<
@@ -56,7 +50,6 @@ export const {
       queryFn: createQueryFn(({ rides }, { rideId, isExcluded }) =>
         rides.setRideExcluded(rideId, isExcluded),
       ),
-      onQueryStarted: discardExport,
       invalidatesTags: ['Rides'],
     }),
     deleteRide: build.mutation<void, string>({
@@ -65,7 +58,6 @@ export const {
         // Erases the live track of an event ride.
         void uploader.flushUploadQueue();
       }),
-      onQueryStarted: discardExport,
       invalidatesTags: ['Rides'],
     }),
   }),

@@ -3,7 +3,6 @@ import { getLocales } from 'expo-localization';
 import { z } from 'zod';
 
 import { api, createQueryFn } from '@/lib/store/api';
-import { discardExport } from '@/lib/store/transferSlice';
 import { getDefaultUnits } from '@/lib/text/defaultUnits';
 import type { Appearance, Profile, RiderSetup } from '@/types/profile';
 
@@ -25,14 +24,12 @@ const settingsApi = api.injectEndpoints({
       queryFn: createQueryFn(({ profile }, changes) =>
         profile.updateProfile(changes),
       ),
-      onQueryStarted: discardExport,
       invalidatesTags: ['Profile', 'Rides'],
     }),
     applySetupToPastRides: build.mutation<unknown, Partial<RiderSetup>>({
       queryFn: createQueryFn(({ profile }, changes) =>
         profile.applySetupToPastRides(changes),
       ),
-      onQueryStarted: discardExport,
       invalidatesTags: ['Rides'],
     }),
     getAppearance: build.query<Appearance, void>({

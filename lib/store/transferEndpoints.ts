@@ -42,6 +42,7 @@ function createJobQueryFn<Kind extends TransferKind>(
 export const {
   useImportFilesMutation,
   useExportRidesMutation,
+  useValidateArchiveQuery,
   useShareArchiveMutation,
   useShareRideMutation,
 } = api.injectEndpoints({
@@ -66,6 +67,12 @@ export const {
       ),
       // The ride count is outdated if an import is running.
       invalidatesTags: ['Rides'],
+    }),
+    validateArchive: build.query<boolean, string>({
+      queryFn: createQueryFn(({ transfer }, key) =>
+        transfer.validateArchive(key),
+      ),
+      providesTags: ['Rides'],
     }),
     shareArchive: build.mutation<void, string>({
       queryFn: createQueryFn(({ transfer }, key) => transfer.shareArchive(key)),

@@ -1,8 +1,4 @@
-import {
-  createSlice,
-  type Dispatch,
-  type PayloadAction,
-} from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { ExportProgress, ImportProgress } from '@/types/files';
 
@@ -52,11 +48,3 @@ export type TransferRootState = { transfer: typeof initialState };
 
 export const { selectIsCancelled, selectImportProgress, selectExportProgress } =
   transferSlice.selectors;
-
-/** The `onQueryStarted` of a mutation that changes rides, and so outdates a finished export. */
-export function discardExport(
-  _argument: unknown,
-  { dispatch }: { dispatch: Dispatch },
-): void {
-  dispatch(resetTransfer('export'));
-}

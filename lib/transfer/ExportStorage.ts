@@ -35,6 +35,10 @@ export class ExportStorage {
     return key;
   }
 
+  hasFile(key: string): boolean {
+    return this.keys.includes(key);
+  }
+
   /** Does not wait, since a store that fails here must not hold up the next export. */
   removeFiles(): void {
     for (const key of this.keys.splice(0))

@@ -27,6 +27,11 @@ import {
 } from '@/lib/transfer/importProgress';
 import { insertImportedRide } from '@/lib/transfer/insertImportedRide';
 import {
+  applyManifest,
+  MANIFEST_FILE_NAME,
+  parseManifest,
+} from '@/lib/transfer/manifest';
+import {
   CancellationError,
   DatabaseError,
   type JobControls,
@@ -158,6 +163,22 @@ export class ImportJob extends TransferJob<ImportProgress> {
         }
       },
     );
+    // After the rides, which its ghost links refer to.
+    for (const entry of entries) {
+      if (getBaseName(entry.path) === MANIFEST_FILE_NAME)
+        await this.importManifest(archive, entry);
+    }
+  }
+
+  private async importManifest(archive: ByteSource, entry: ZipEntry) {
+    try {
+      const manifest = parseManifest(await loadZipEntry(archive, entry));
+      await this.runTransaction((tx) =>
+        applyManifest(tx, manifest, this.adapters.createId),
+      );
+    } catch (error) {
+      this.skipFile(entry.path, error);
+    }
   }
 
   private async importRide(

@@ -1,4 +1,5 @@
 import type { Database } from '@/lib/database/database';
+import { ExplainedError } from '@/lib/text/failures';
 import { ExportJob, type ExportOptions } from '@/lib/transfer/ExportJob';
 import {
   createRideFile,
@@ -7,6 +8,7 @@ import {
 import { ExportStorage } from '@/lib/transfer/ExportStorage';
 import { formatLocalDate } from '@/lib/transfer/fileNames';
 import { ImportJob } from '@/lib/transfer/ImportJob';
+import { selectExportFingerprint } from '@/lib/transfer/selectExportFingerprint';
 import type { JobControls } from '@/lib/transfer/TransferJob';
 import type {
   ExportProgress,
@@ -24,6 +26,9 @@ export interface TransferService {
   ): Promise<ImportProgress>;
   /** Never rejects. Replaces the archives of the previous export. */
   exportRides(options?: ExportOptions): Promise<ExportProgress>;
+  /** Resolves with whether the archive still matches the rides. If not, its export is removed. */
+  validateArchive(key: string): Promise<boolean>;
+  /** Rejects if the archive no longer matches the rides. */
   shareArchive(key: string): Promise<void>;
   shareRide(request: RideExportRequest): Promise<void>;
   removeExportedFiles(): void;
@@ -37,26 +42,44 @@ export function createTransferService(
   // A file stays until the next export, since the receiving app may read it after the share sheet closes.
   const archiveStorage = new ExportStorage(mediaStore, createId);
   const rideStorage = new ExportStorage(mediaStore, createId);
+  let exportJob: ExportJob | undefined;
+
+  async function validateArchive(key: string): Promise<boolean> {
+    const fingerprint = await database.runTransaction(selectExportFingerprint);
+    if (archiveStorage.hasFile(key) && fingerprint !== exportJob?.fingerprint)
+      archiveStorage.removeFiles();
+    return archiveStorage.hasFile(key);
+  }
 
   return {
     importFiles: (files, controls) =>
       new ImportJob(database, adapters, controls).importFiles(files),
 
     exportRides(options) {
-      archiveStorage.removeFiles();
       const date = formatLocalDate(
         clock.now(),
         clock.getUtcOffsetMinutes(clock.now()),
       );
-      return new ExportJob(
+      exportJob = new ExportJob(
         database,
         archiveStorage,
         `wheelwake-${date}`,
         options,
-      ).exportRides();
+      );
+      return exportJob.exportRides();
     },
 
-    shareArchive: (key) => fileSharer.shareFile(key, 'application/zip'),
+    validateArchive,
+
+    async shareArchive(key) {
+      if (!(await validateArchive(key))) {
+        throw new ExplainedError(
+          `Archive ${key} is outdated`,
+          'Your rides have changed since this export. Export them again.',
+        );
+      }
+      await fileSharer.shareFile(key, 'application/zip');
+    },
 
     async shareRide(request) {
       rideStorage.removeFiles();

@@ -14,6 +14,7 @@ import {
   SYNCED,
 } from '@/__tests__/helpers/backupPhone';
 import { ALL, buildHillRide } from '@/__tests__/helpers/testLog';
+import { createFile } from '@/__tests__/helpers/testTransfer';
 import { adminApp } from '@/dev/firebase/accounts';
 import { createEmulatorBackend } from '@/dev/firebase/createEmulatorBackend';
 import { createProfile } from '@/lib/contracts/backup';
@@ -212,4 +213,18 @@ describe('after a deletion elsewhere', () => {
     await newPhone.syncBackup();
     expect(await newPhone.listRideIds()).toEqual([rideId]);
   });
+});
+
+it('backs up a named climb that is imported from an export', async () => {
+  const source = await createBackupPhone();
+  await source.addRide(1, buildHillRide(1));
+  await nameFirstClimb(source);
+  await source.transfer.exportRides();
+  const [archive] = source.mediaStore.files;
+
+  const uid = randomUUID();
+  const phone = await createBackupPhone(uid);
+  await phone.transfer.importFiles([createFile(...archive)]);
+  expect(await phone.syncBackup()).toMatchObject(SYNCED);
+  expect(await listServerIds(uid, 'climbs')).toHaveLength(1);
 });

@@ -2,15 +2,21 @@ import '@/lib/store/rideEndpoints';
 import '@/lib/store/settingsEndpoints';
 import '@/lib/store/transferEndpoints';
 
-import { createFileFixes } from '@/__tests__/helpers/rideFiles';
-import { createTestPhone } from '@/__tests__/helpers/testPhone';
+import { createRideEntries } from '@/__tests__/helpers/rideFiles';
+import {
+  createArchive,
+  createTransferPhone,
+} from '@/__tests__/helpers/testTransfer';
 import { api } from '@/lib/store/api';
 import { createAppStore } from '@/lib/store/createAppStore';
 import { selectExportProgress } from '@/lib/store/transferSlice';
 
 jest.mock('expo-localization', () => ({}));
 
-test.each([
+const listRidesWithoutIds = async (phone) =>
+  (await phone.listRides()).map(({ id, ...ride }) => ride);
+
+describe.each([
   ['deleteRide', (rideId) => rideId],
   ['renameRide', (rideId) => ({ rideId, name: 'Renamed' })],
   [
@@ -20,20 +26,57 @@ test.each([
   ['setRideExcluded', (rideId) => ({ rideId, isExcluded: true })],
   ['updateProfile', () => ({ riderWeightKg: 70 })],
   ['applySetupToPastRides', () => ({ bikeType: 'gravel' })],
-])('%s discards a finished export', async (endpointName, createArgument) => {
-  const phone = await createTestPhone();
-  const rideId = await phone.rides.insertRide({
-    name: null,
-    utcOffsetMinutes: 0,
-    fixes: createFileFixes(60),
-  });
-  const store = createAppStore(phone);
-  const runMutation = (name, argument?) =>
+])('%s', (endpointName, createArgument) => {
+  let phone, store, editNewestRide;
+  const runEndpoint = (name, argument?) =>
     store.dispatch(api.endpoints[name].initiate(argument)).unwrap();
 
-  await runMutation('exportRides');
-  expect(selectExportProgress(store.getState()).status).toBe('completed');
+  beforeEach(async () => {
+    phone = await createTransferPhone();
+    await phone.importFiles(createArchive(createRideEntries(3)));
+    store = createAppStore(phone);
+    const [{ id }] = await phone.listRides();
+    editNewestRide = () => runEndpoint(endpointName, createArgument(id));
+  });
 
-  await runMutation(endpointName, createArgument(rideId));
-  expect(selectExportProgress(store.getState())).toBeUndefined();
+  test('discards a finished export', async () => {
+    await runEndpoint('exportRides');
+    const [{ key }] = selectExportProgress(store.getState()).archives;
+    expect(await runEndpoint('validateArchive', key)).toBe(true);
+
+    await editNewestRide();
+    await Promise.all(store.dispatch(api.util.getRunningQueriesThunk()));
+    expect(await runEndpoint('validateArchive', key)).toBe(false);
+    expect(phone.mediaStore.files.size).toBe(0);
+  });
+
+  test('keeps a finished export from being shared', async () => {
+    const { archives } = await phone.transfer.exportRides();
+    await editNewestRide();
+    await expect(phone.transfer.shareArchive(archives[0].key)).rejects.toThrow(
+      'outdated',
+    );
+    expect(phone.fileSharer.sharedFiles).toEqual([]);
+  });
+
+  test('restarts a running export', async () => {
+    const { mediaStore } = phone;
+    jest.spyOn(mediaStore, 'put').mockImplementationOnce(async (key, bytes) => {
+      await editNewestRide();
+      return mediaStore.put(key, bytes);
+    });
+    const { archives } = await phone.transfer.exportRides({
+      maxArchiveBytes: 1,
+    });
+    expect([...mediaStore.files.keys()]).toEqual(
+      archives.map(({ key }) => key),
+    );
+
+    const target = await createTransferPhone();
+    for (const { key } of archives)
+      await target.importFiles(await phone.readMediaFile(key));
+    expect(await listRidesWithoutIds(target)).toEqual(
+      await listRidesWithoutIds(phone),
+    );
+  });
 });
