@@ -2,6 +2,7 @@ import {
   type CallableRequest,
   type FunctionsErrorCode,
   HttpsError,
+  type HttpsFunction,
   onCall,
 } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
@@ -36,6 +37,28 @@ function toHttpsError(error: unknown): HttpsError {
   return new HttpsError(code, message, { reason, userMessage });
 }
 
+/** No input has a value that needs the protocol's `@type` wrapper. */
+function isPlainJson(body: unknown): boolean {
+  try {
+    return !JSON.stringify(body ?? null).includes('"@type":');
+  } catch {
+    // Nested too deeply.
+    return false;
+  }
+}
+
+/**
+ * firebase-functions answers data that it cannot decode with a bare 500, before any hook. Every input schema
+ * refuses null with a reason. A proxy keeps the function's metadata: through `onRequest` it would deploy as another type.
+ */
+const guardDecoding = <Target extends HttpsFunction>(httpsFunction: Target) =>
+  new Proxy(httpsFunction, {
+    apply(target, _, [request, response]: Parameters<HttpsFunction>) {
+      if (!isPlainJson(request.body)) request.body = { data: null };
+      return target(request, response);
+    },
+  });
+
 /** Checks the caller, then the input's size and schema. Fields outside the output schema are dropped. */
 export function defineCallable<
   Input extends z.ZodMiniType,
@@ -52,7 +75,7 @@ export function defineCallable<
     maxInstances: 20,
     timeoutSeconds: serverTimeoutS,
   } as const;
-  return onCall(options, async (request) => {
+  const httpsFunction = onCall(options, async (request) => {
     try {
       const caller = identifyCaller(request);
       if (Buffer.byteLength(JSON.stringify(request.data)) > maxInputBytes)
@@ -63,4 +86,5 @@ export function defineCallable<
       throw toHttpsError(error);
     }
   });
+  return guardDecoding(httpsFunction);
 }

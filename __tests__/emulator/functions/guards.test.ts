@@ -58,8 +58,9 @@ test.each(listNames(allCalls))(
       Object.fromEntries(fields.map((field) => [field, value]));
     const badObjects =
       fields.length > 0 ? [{}, ...['a/b/c', -1, { a: 1 }].map(fillFields)] : [];
+    const undecodable = { a: [{ '@type': 'unknown' }] };
 
-    for (const badInput of [null, 'text', [], ...badObjects])
+    for (const badInput of [null, 'text', [], undecodable, ...badObjects])
       await expectRefusal(
         callUnchecked(otherOrganiser, name, badInput),
         'invalid_input',

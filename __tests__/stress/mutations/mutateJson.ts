@@ -14,8 +14,7 @@ const WRAPPED_NUMBERS = ['7', '1e999'].map((value) => ({
   '@type': 'type.googleapis.com/google.protobuf.Int64Value',
   value,
 }));
-/** firebase-functions answers this with status 500 before it calls a handler. */
-export const UNDECODABLE_VALUE = { '@type': 'unknown' };
+const UNDECODABLE_VALUE = { '@type': 'unknown' };
 // prettier-ignore
 const VALUES = [
   null, true, [], [null], {}, UNDECODABLE_VALUE, { length: 1e9 }, JSON.parse('{"__proto__":{"a":1}}'),

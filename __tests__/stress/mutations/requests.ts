@@ -8,10 +8,7 @@ import { TEAMS } from '@/__tests__/helpers/emulatorEvent';
 import { createGuest } from '@/__tests__/helpers/emulatorRider';
 import { createLiveEvent } from '@/__tests__/helpers/livePhone';
 import { assertMessageLength } from '@/__tests__/stress/mutations/files';
-import {
-  mutateJson,
-  UNDECODABLE_VALUE,
-} from '@/__tests__/stress/mutations/mutateJson';
+import { mutateJson } from '@/__tests__/stress/mutations/mutateJson';
 import { createEventInput } from '@/dev/firebase/sampleEvent';
 import * as handlers from '@/functions/src';
 import * as accountCalls from '@/lib/contracts/account';
@@ -108,8 +105,6 @@ export async function runCase(random) {
     await call(calls.listOwnEvents);
     return ['accepted'];
   }
-  if (JSON.stringify(input).includes(JSON.stringify(UNDECODABLE_VALUE)))
-    return ['refused by firebase-functions, with no reason'];
   const { reason = 'server_error', userMessage } = error.details ?? {};
   assert.notEqual(
     reason,
