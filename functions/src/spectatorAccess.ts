@@ -34,7 +34,7 @@ function checkInvite(entry: EventEntry, { link }: AccessRequest): void {
     link.invite?.keyVersion !== entry.keyVersion ||
     !isSameSecret(link.invite.key, entry.shareKey)
   )
-    throw new CallError('link_invalid');
+    throw new CallError('invite_required');
 }
 
 /** Returns the team's token. */

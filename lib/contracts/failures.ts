@@ -23,6 +23,7 @@ const USER_MESSAGES = {
   entry_not_found: 'You are no longer entered in this event.',
   ride_superseded: 'Another phone is now sharing this event ride.',
   link_invalid: 'Link no longer valid',
+  invite_required: 'Link no longer valid',
   track_expired: 'This ride is over, and its live track has been erased.',
   team_code_required: 'Enter the team code to watch.',
   team_code_wrong: 'That isn’t the code for this team.',

@@ -39,10 +39,10 @@ describe('a client that keeps its link, feedId and listener', () => {
     ['invite', 'a revoke', revoke, 'link_invalid'],
     ['public', 'a revoke', revoke, 'link_invalid'],
     ['team', 'a revoke', revoke, 'link_invalid'],
-    ['public', 'a change to invite', setMode('invite'), 'link_invalid'],
+    ['public', 'a change to invite', setMode('invite'), 'invite_required'],
     ['public', 'a change to team', setMode('team'), 'team_code_required'],
     ['invite', 'a change to team', setMode('team'), 'team_code_required'],
-    ['team', 'a change to invite', setMode('invite'), 'link_invalid'],
+    ['team', 'a change to invite', setMode('invite'), 'invite_required'],
     ['team', 'a change of team', changeTeam, 'team_code_wrong'],
     ['team', 'a replaced team code', replaceCode, 'team_code_wrong'],
   ])(
@@ -108,7 +108,7 @@ test('invite mode needs the current key and keyVersion', async () => {
     { ...oldInvite, keyVersion: 2 },
     { ...link.invite, keyVersion: 1 },
   ])
-    await expectRefusal(openLink({ ...link, invite }), 'link_invalid');
+    await expectRefusal(openLink({ ...link, invite }), 'invite_required');
 });
 
 test('a delayed request undoes no later one', async () => {

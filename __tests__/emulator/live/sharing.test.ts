@@ -84,7 +84,7 @@ it('offers a new link only after a change of mode that ends the shared one', asy
   await phone.shareLink();
   expect(phone.link.invite).toBeNull();
   expect(await changeMode('invite')).toBe(true);
-  await expectRefusal(phone.openSharedLink(), 'link_invalid');
+  await expectRefusal(phone.openSharedLink(), 'invite_required');
 });
 
 it('stays in invite mode when an abandoned change to public arrives late', async () => {
@@ -100,7 +100,7 @@ it('stays in invite mode when an abandoned change to public arrives late', async
   await network.releaseRequests();
 
   phone.link.invite = null;
-  await expectRefusal(phone.openSharedLink(), 'link_invalid');
+  await expectRefusal(phone.openSharedLink(), 'invite_required');
 });
 
 it('falls back from public to invite mode if the chosen team is gone', async () => {

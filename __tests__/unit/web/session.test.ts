@@ -4,6 +4,7 @@ import { CallError } from '@/lib/contracts/failures';
 import { HEARTBEAT_INTERVAL_MS } from '@/lib/contracts/spectatorCalls';
 import { RECONNECT_INTERVAL_MS } from '@/web/spectator/FeedFollower';
 import {
+  MAX_RECHECK_DELAY_MS,
   MAX_RETRY_DELAY_MS,
   SpectatorSession,
 } from '@/web/spectator/SpectatorSession';
@@ -168,7 +169,11 @@ test('keeps the prompt after a wrong team code, and never retries that code', as
   const { session, gateway } = await openSession();
   gateway.authorizeSpectator
     .mockRejectedValueOnce(new CallError('team_code_required'))
-    .mockRejectedValueOnce(new CallError('team_code_wrong'));
+    .mockRejectedValueOnce(new CallError('team_code_wrong'))
+    .mockImplementation(async ({ teamCode }) => {
+      if (!teamCode) throw new CallError('team_code_required');
+      return createAccess();
+    });
   session.openLink(LINK);
   await advanceTime();
   await expect(session.submitTeamCode('00000000')).rejects.toMatchObject({
@@ -178,6 +183,78 @@ test('keeps the prompt after a wrong team code, and never retries that code', as
   expect(session.getState().status).toBe('team_code_required');
   await session.submitTeamCode('11111111');
   expect(session.getState().status).toBe('watching');
+});
+
+describe('a refused page', () => {
+  async function openRefusedSession(reason) {
+    const context = await openSession();
+    const { authorizeSpectator } = context.gateway;
+    authorizeSpectator.mockRejectedValue(new CallError(reason));
+    context.server.sendFeed({ isOpen: false });
+    await advanceTime();
+    authorizeSpectator.mockClear();
+    return { ...context, authorizeSpectator };
+  }
+
+  test.each([
+    ['invite_required', 'link_invalid'],
+    ['team_code_required', 'team_code_required'],
+    ['track_expired', 'track_expired'],
+  ])(
+    'recovers from %s, and keeps its message through an outage',
+    async (reason, status) => {
+      const { session, authorizeSpectator } = await openRefusedSession(reason);
+      const statuses = new Set([session.getState().status]);
+      session.subscribe(() => statuses.add(session.getState().status));
+      authorizeSpectator.mockRejectedValueOnce(new CallError('unreachable'));
+      await advanceTime(100 * MAX_RECHECK_DELAY_MS);
+      expect(authorizeSpectator).toHaveBeenCalledTimes(102);
+
+      authorizeSpectator.mockResolvedValue(createAccess());
+      await advanceTime(MAX_RECHECK_DELAY_MS);
+      expect([...statuses]).toEqual([status, 'watching']);
+    },
+  );
+
+  test('stops checking once its link is revoked', async () => {
+    const { session, authorizeSpectator } =
+      await openRefusedSession('team_code_required');
+    authorizeSpectator.mockRejectedValue(new CallError('link_invalid'));
+    await advanceTime(10 * MAX_RECHECK_DELAY_MS);
+    session.checkConnection();
+    expect(session.getState()).toEqual({ status: 'link_invalid' });
+    expect(authorizeSpectator).toHaveBeenCalledTimes(1);
+  });
+
+  test('makes no call while hidden, and one as soon as it is shown', async () => {
+    const { session, viewer, authorizeSpectator } =
+      await openRefusedSession('invite_required');
+    viewer.isVisible.mockReturnValue(false);
+    session.checkConnection();
+    await advanceTime(10 * MAX_RECHECK_DELAY_MS);
+    expect(authorizeSpectator).not.toHaveBeenCalled();
+    viewer.isVisible.mockReturnValue(true);
+    session.checkConnection();
+    expect(authorizeSpectator).toHaveBeenCalledTimes(1);
+  });
+
+  test('lets a slow team code finish, then checks again without it', async () => {
+    const { session, authorizeSpectator } =
+      await openRefusedSession('team_code_required');
+    const resolveSubmission = deferNextCall(authorizeSpectator);
+    const submission = session.submitTeamCode('00000000');
+    session.checkConnection();
+    await advanceTime(MAX_RECHECK_DELAY_MS);
+    resolveSubmission(Promise.reject(new CallError('team_code_wrong')));
+    await expect(submission).rejects.toMatchObject({
+      reason: 'team_code_wrong',
+    });
+
+    await advanceTime(MAX_RECHECK_DELAY_MS);
+    expect(
+      authorizeSpectator.mock.calls.map(([{ teamCode }]) => teamCode),
+    ).toEqual(['00000000', undefined, undefined]);
+  });
 });
 
 test('reloads a changed event, and replaces a failed listener, with the rider on screen', async () => {
