@@ -1,6 +1,9 @@
+import { buildCoursePoints, parsePath } from '@/__tests__/helpers/pathBuilder';
 import { seedEvent } from '@/dev/firebase/sampleEvent';
+import { encodeCourse } from '@/lib/contracts/courseCodec';
 import { getRoster, replaceTeamCode } from '@/lib/contracts/organiserCalls';
 import { authorizeSpectator } from '@/lib/contracts/spectatorCalls';
+import { intersectsBox } from '@/lib/drawing/geometry';
 import { callFunction } from '@/lib/firebase/callFunction';
 
 import { expect, test as base } from './fixtures';
@@ -210,6 +213,61 @@ test('asks for the team code once, and again when it is replaced', async ({
     teamCode,
   });
   await expectState(supporter, 'Enter the team code');
+});
+
+test('admits a refused page by itself when the rider loosens the mode', async ({
+  supporter,
+  rider,
+  browserErrors,
+}) => {
+  browserErrors.allowRefusal(authorizeSpectator);
+  await rider.setShareMode('public');
+  await supporter.goto(rider.getLink());
+  await expectState(supporter, 'Rider has not started');
+
+  for (const [shareMode, refusal] of [
+    ['invite', 'Link no longer valid'],
+    ['team', 'Enter the team code'],
+  ]) {
+    await rider.setShareMode(shareMode);
+    await expectState(supporter, refusal);
+    await rider.setShareMode('public');
+    await expectState(supporter, 'Rider has not started');
+  }
+});
+
+test('on a small phone, breaks no word of a long name and puts no label under the zoom button', async ({
+  supporter,
+  organiser,
+  siteUrl,
+}) => {
+  const event = await seedEvent(organiser, {
+    course: encodeCourse(
+      buildCoursePoints(parsePath('0,0 0,5000 4000,5000 4000,4300')),
+    ),
+    restStops: [{ name: 'Col de la Croix', distanceM: 8000 }],
+  });
+  const displayName = 'Venkatanarasimha';
+  const rider = await createScriptedRider(event, siteUrl, { displayName });
+  await supporter.setViewportSize(SMALL_PHONE);
+  await supporter.goto(rider.getLink());
+  const labels = supporter.locator('.map-label');
+  await expect(labels).toHaveCount(3);
+
+  const buttonBox = await supporter
+    .getByRole('button', { name: 'Zoom in' })
+    .boundingBox();
+  for (const label of await labels.all())
+    expect
+      .soft(intersectsBox(await label.boundingBox(), buttonBox))
+      .toBe(false);
+  const lineCount = await supporter.getByText(displayName).evaluate((name) => {
+    const range = document.createRange();
+    range.selectNodeContents(name);
+    return range.getClientRects().length;
+  });
+  expect(lineCount).toBe(1);
+  await expectAccessiblePage(supporter);
 });
 
 test('keeps the ride on screen while offline, then backfills the track', async ({

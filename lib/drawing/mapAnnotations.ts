@@ -52,10 +52,14 @@ export function locateMarkers(
   ];
 }
 
-function computeEndpoints(layout: MapLayout, range: DistanceRange): Endpoint[] {
+function computeEndpoints(
+  layout: MapLayout,
+  range: DistanceRange,
+  reservedBoxes: Box[] = [],
+): Endpoint[] {
   const start = layout.locateDistance(range.startDistanceM + PAUSE_EPSILON_M);
   const finish = layout.locateDistance(range.endDistanceM);
-  const occupied = [start, finish].map(getSymbolBox);
+  const occupied = [...reservedBoxes, ...[start, finish].map(getSymbolBox)];
   const createEndpoint = (
     kind: Endpoint['kind'],
     label: string,
@@ -79,14 +83,15 @@ function computeEndpoints(layout: MapLayout, range: DistanceRange): Endpoint[] {
       ];
 }
 
-/** Start, finish, distance markers and direction arrows of `range`, none overlapping another. */
+/** Start, finish, distance markers and direction arrows of `range`, none overlapping another. Labels also avoid `reservedBoxes`. */
 export function computeMapAnnotations(
   layout: MapLayout,
   range: DistanceRange,
+  reservedBoxes?: Box[],
 ): MapAnnotations {
   const { locateDistance } = layout;
   const { metresPerPoint } = layout.projection;
-  const endpoints = computeEndpoints(layout, range);
+  const endpoints = computeEndpoints(layout, range, reservedBoxes);
   const occupied: Point[] = [...endpoints];
   const reservePoint = (point: Point & { distanceM: number }) => {
     // Only the first pass of a road is marked, or the numbers of both passes would alternate.

@@ -31,8 +31,10 @@ export function positionMarkerLabels<
   layout: MapLayout,
   endpoints: (Point & { labelBox: Box })[],
   markers: Marker[],
+  reservedBoxes: Box[] = [],
 ) {
   const occupied = [
+    ...reservedBoxes,
     ...endpoints.map(({ labelBox }) => labelBox),
     ...[...endpoints, ...markers].map(getSymbolBox),
   ];

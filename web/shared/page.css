@@ -43,12 +43,17 @@ ul {
   display: flex;
   flex-wrap: wrap;
   align-items: center;
+  justify-content: flex-end;
   gap: var(--space-sm) var(--space-md);
   min-height: 64px;
   padding-block: var(--space-sm);
 
+  /* The actions move to a row of their own before a word of the title breaks. */
   .grow {
     flex-basis: 7rem;
+    min-width: auto;
+    max-width: calc(100% - var(--touch-size) - var(--space-md));
+    overflow-wrap: break-word;
   }
 
   h1 {
