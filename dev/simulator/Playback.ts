@@ -114,10 +114,16 @@ export class Playback {
       : null;
   }
 
+  private async findCourse(entryId: string) {
+    const { events } = this.services;
+    const joined = (await events.listJoinedEvents()).find(
+      ({ entry }) => entry.id === entryId,
+    );
+    return joined && events.getCourse(joined.event);
+  }
+
   private async loadCourse(entryId: string): Promise<void> {
-    const course = await this.services.events
-      .getEntryCourse(entryId)
-      .catch(() => null);
+    const course = await this.findCourse(entryId).catch(() => null);
     const { progress, interruptedProgress, nowMs } = this.world.state;
     if (progress?.eventEntryId !== entryId) return;
     // A rider who left the event during the ride no longer has its course.

@@ -91,11 +91,6 @@ export function createEventService(
     getCourse: (key: CourseKey) =>
       runTransaction((tx) => selectCourse(tx, key)),
 
-    getEntryCourse: (entryId: string) =>
-      runTransaction(async (tx) =>
-        selectCourse(tx, (await requireEntry(tx, entryId)).event),
-      ),
-
     /** Latest date first. */
     listJoinedEvents: async (): Promise<JoinedEvent[]> =>
       (await runTransaction(selectEntries))

@@ -51,7 +51,13 @@ function launchApp(events, state = {}, connection = openNodeConnection()) {
   const playback = new Playback(
     world,
     location,
-    { recorder, events: { getEntryCourse: async () => COURSE } },
+    {
+      recorder,
+      events: {
+        listJoinedEvents: async () => [{ entry: { id: 'entry' } }],
+        getCourse: async () => COURSE,
+      },
+    },
     createSchedule(events),
   );
 
