@@ -35,7 +35,7 @@ service cloud.firestore {
 
     function isPosition(position) {
       return position.keys().hasOnly(['index', 't', 'lat', 'lon', 'speedMps',
-          'courseDistanceM', 'isOffCourse', 'isPaused', 'pace'])
+          'courseDistanceM', 'courseLengthM', 'isOffCourse', 'isPaused', 'pace'])
         && position.index is int && isInRange(position.index, 0, 60479)
         && isRiderTime(position.t)
         && (position.lat == null && position.lon == null
@@ -44,6 +44,7 @@ service cloud.firestore {
             && isInRange(position.lon, -180, 180))
         && isNullOrInRange(position.speedMps, 0, 1000)
         && isInRange(position.courseDistanceM, 0, 10000000)
+        && isInRange(position.get('courseLengthM', 1), 1, 10000000)
         && position.isOffCourse is bool
         && position.isPaused is bool
         && position.pace.keys().hasOnly(['recentSpeedMps', 'terrainEffort'])

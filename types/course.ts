@@ -51,14 +51,19 @@ export interface CourseProgress extends LatLon {
   t: number;
   /** 0 while the rider is stationary. */
   speedMps: number;
-  /** While the rider is off course, it keeps its last value. */
+  /** While the rider is off course, it keeps its last value, unless they turn out to be on the way to the start. */
   courseDistanceM: number;
+  courseLengthM: number;
   /** More than 100 m from the course. */
   isOffCourse: boolean;
   /** More than 2 km from the course. */
   isFarFromCourse: boolean;
   /** The rider has been on the course. It stays true, unless those positions prove wrong. */
   hasReachedCourse: boolean;
+  /** The rider is following the course, and has done so for longer than a way to or from the event would. */
+  isRidingCourse: boolean;
+  /** The rider has left the finish line behind, so this position may be on the way home. */
+  isPastFinish: boolean;
   /** The rider has reached the finish. It stays true. */
   isComplete: boolean;
   pace: Pace;

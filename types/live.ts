@@ -36,6 +36,8 @@ export interface ModeChange {
 export interface EventRideStatus {
   rideId: string;
   state: EventRideState;
+  /** The ride follows a finish. */
+  isRepeat: boolean;
   endReason: EndReason | null;
   lastPosition: LivePosition | null;
   /** Positions newer than the one that supporters have. */

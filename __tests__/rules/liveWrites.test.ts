@@ -70,6 +70,7 @@ describe('a feed update', () => {
           pace: { recentSpeedMps: null, terrainEffort: null },
         },
       },
+      'a courseLengthM': { position: { courseLengthM: 25_000.5 } },
       'a clock that is years ahead': {
         position: { t: 4e12 },
         write: { sentAt: 4e12 + 0.5 },
@@ -107,6 +108,7 @@ describe('a feed update', () => {
       'a lower positionCount': { write: { positionCount: 5 } },
       'a lower index': { position: { index: 4 } },
       'an index past the limit': { position: { index: MAX_POSITION_COUNT } },
+      'a courseLengthM that is text': { position: { courseLengthM: '25' } },
       'lat > 90': { position: { lat: 90.1 } },
       'lat without lon': { position: { lon: null } },
       'speedMps NaN': { position: { speedMps: NaN } },

@@ -12,7 +12,7 @@ import { useDialog } from '@/hooks/useDialog';
 import { useProfile } from '@/hooks/useProfile';
 import { useTheme } from '@/hooks/useTheme';
 import { findStopsAhead } from '@/lib/live/milestones';
-import { formatNumber, QUANTITIES } from '@/lib/text/quantities';
+import { formatCourseDistance } from '@/lib/text/quantities';
 import type { EntryStatus, EventDetails } from '@/types/live';
 import type { Units } from '@/types/profile';
 
@@ -21,7 +21,6 @@ function describeAudience({ shareMode, viewerCount }: EntryStatus): string {
   return viewerCount === null ? label : `${label} · ${viewerCount} watching`;
 }
 
-/** One decimal, because the distance advances only with each position. */
 function describeNextStop(
   event: EventDetails,
   courseDistanceM: number | null,
@@ -30,10 +29,9 @@ function describeNextStop(
   if (courseDistanceM === null || courseDistanceM >= event.lengthM) return null;
   const stop = findStopsAhead(event, courseDistanceM).at(0);
   const remainingM = (stop?.distanceM ?? event.lengthM) - courseDistanceM;
-  const { factor, unit } = QUANTITIES.distance[units];
   return {
     label: stop ? 'Next stop' : 'To finish',
-    value: `${formatNumber(remainingM * factor, 1)} ${unit}`,
+    value: formatCourseDistance(remainingM, units),
   };
 }
 

@@ -85,6 +85,13 @@ export const RIDE_TEXTS = {
     title: 'Course finished',
     message: 'Nothing after the finish line is shared.',
   },
+  awaitingRepeat: {
+    icon: 'eye-off-outline',
+    tone: 'textMuted',
+    title: 'Not shared yet',
+    message:
+      'Supporters still see your finish. If you set off along the course again, this ride replaces it.',
+  },
   connecting: {
     icon: 'cloud-sync-outline',
     tone: 'textMuted',
@@ -176,7 +183,8 @@ export function describeDelivery(
   ride: EventRideStatus | undefined,
   nowMs: number,
 ): StatusText {
-  if (!ride?.lastPosition) return RIDE_TEXTS.connecting;
+  if (!ride?.lastPosition)
+    return ride?.isRepeat ? RIDE_TEXTS.awaitingRepeat : RIDE_TEXTS.connecting;
   const { unsentCount, lastPosition } = ride;
   // One unsent position is the one in flight.
   if (unsentCount > 1) return RIDE_TEXTS.delayed;

@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 
+import { COURSE_RADIUS_M } from '@/lib/analysis/course/course';
 import { countSchema } from '@/lib/contracts/callable';
 
 export const POSITION_INTERVAL_MS = 10_000;
@@ -16,6 +17,8 @@ export const livePositionSchema = z.object({
   lon: z.nullable(z.number().check(z.gte(-180), z.lte(180))),
   speedMps: z.nullable(z.number()),
   courseDistanceM: z.number(),
+  /** The course's length at the time, which the organiser can change. Older stored positions lack it. */
+  courseLengthM: z.optional(z.number()),
   isOffCourse: z.boolean(),
   isPaused: z.boolean(),
   pace: z.object({
@@ -24,6 +27,15 @@ export const livePositionSchema = z.object({
   }),
 });
 export type LivePosition = z.output<typeof livePositionSchema>;
+
+/** A ride that ends with `position` has finished the course as it then was. */
+export function isAtFinish(
+  position: LivePosition,
+  event: { lengthM: number },
+): boolean {
+  const { courseDistanceM, courseLengthM = event.lengthM } = position;
+  return courseLengthM - courseDistanceM <= COURSE_RADIUS_M;
+}
 
 /** Epoch milliseconds, from a number or from the Timestamp of any Firestore SDK. */
 const serverTimeSchema = z.pipe(

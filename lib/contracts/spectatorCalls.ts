@@ -30,6 +30,11 @@ const spectatorEventSchema = z.omit(eventSchema, {
   teams: true,
 });
 
+/** The page reads `courseLengthM` from the feed alone. */
+const trackSchema = z.array(
+  z.omit(livePositionSchema, { courseLengthM: true }),
+);
+
 export const authorizeSpectator = {
   name: 'authorizeSpectator',
   input: z.object({
@@ -47,7 +52,7 @@ export const authorizeSpectator = {
     }),
     feedId: idSchema,
     feed: openFeedSchema,
-    positions: z.array(livePositionSchema),
+    positions: trackSchema,
     /** In team mode: replaces the team code in later calls, and is never rate-limited. */
     teamToken: z.nullable(idSchema),
     serverNow: z.number(),
@@ -58,7 +63,7 @@ export type SpectatorAccess = z.output<typeof authorizeSpectator.output>;
 export const getMissedPositions = {
   name: 'getMissedPositions',
   input: z.object({ feedId: idSchema, fromIndex: countSchema }),
-  output: z.object({ positions: z.array(livePositionSchema) }),
+  output: z.object({ positions: trackSchema }),
 } satisfies Callable;
 
 export const sendHeartbeat = {

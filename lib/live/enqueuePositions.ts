@@ -1,7 +1,7 @@
 import { CONTINUE_WINDOW_MS } from '@/lib/contracts/entry';
+import { isAtFinish } from '@/lib/contracts/feed';
 import type { Transaction } from '@/lib/database/database';
 import {
-  isRideOpen,
   selectEntries,
   updateEventRide,
   type StoredEntry,
@@ -14,7 +14,7 @@ import {
   type EventRideRow,
 } from '@/lib/database/schema';
 import { findMilestones } from '@/lib/live/milestones';
-import type { RideSampler } from '@/lib/live/rideSampler';
+import { isRideSampled, type RideSampler } from '@/lib/live/rideSampler';
 import { isPaused } from '@/lib/recording/timeline';
 import type { EventDetails } from '@/types/live';
 
@@ -27,10 +27,10 @@ function insertEventRide(
   const previous = entry.rides.findLast(
     (ride) => ride.lastPosition && !ride.isDeleted,
   )?.lastPosition;
+  const isRecent = !!previous && startedAt - previous.t <= CONTINUE_WINDOW_MS;
+  const isRepeat = isRecent && isAtFinish(previous, entry.event);
   const resumeDistanceM =
-    previous && startedAt - previous.t <= CONTINUE_WINDOW_MS
-      ? previous.courseDistanceM
-      : null;
+    isRecent && !isRepeat ? previous.courseDistanceM : null;
   return tx
     .insert(eventRides)
     .values({
@@ -39,6 +39,7 @@ function insertEventRide(
       startedAt,
       state: 'starting',
       resumeDistanceM,
+      isRepeat,
       notifiedDistanceM: 0,
     })
     .returning()
@@ -47,7 +48,7 @@ function insertEventRide(
 
 interface QueueContext {
   now: number;
-  sampleRide: RideSampler;
+  sampleRide: RideSampler['sampleRide'];
 }
 
 async function enqueueRidePositions(
@@ -89,6 +90,8 @@ async function enqueueRidePositions(
     lastPosition,
     endReason,
     notifiedDistanceM,
+    // The server never learns of a repeat that did not set off.
+    ...(ride.isRepeat && isStopped && !lastPosition && { state: 'uploaded' }),
   });
   return { messages, lastPosition };
 }
@@ -106,9 +109,7 @@ export async function enqueuePositions(tx: Transaction, context: QueueContext) {
     if (entry.state !== 'active') continue;
     const addNotification = (message: string) =>
       notifications.push({ entryId: entry.id, message });
-    const rides: EventRideRow[] = entry.rides.filter(
-      (ride) => isRideOpen(ride) && !ride.endReason && !ride.isDeleted,
-    );
+    const rides: EventRideRow[] = entry.rides.filter(isRideSampled);
     if (
       activeRide?.eventEntryId === entry.id &&
       !entry.rides.some(({ rideId }) => rideId === activeRide.id)

@@ -37,6 +37,7 @@ export function getEntryStatus(stored: StoredEntry, now: number): EntryStatus {
       .map((ride) => ({
         rideId: ride.rideId,
         state: ride.state,
+        isRepeat: ride.isRepeat,
         endReason: ride.endReason,
         lastPosition: ride.lastPosition,
         unsentCount:

@@ -86,7 +86,8 @@ export async function planUploadStep(
 
   const { entry, polledAt } = stored;
   const ride = stored.rides.find(isRideOpen);
-  if (ride) {
+  // The start of a repeat erases the finished track.
+  if (ride && (!ride.isRepeat || ride.lastPosition)) {
     if (ride.state === 'starting' || !entry.ride) return createStartStep(ride);
     const positionStep = await planPositionStep(
       tx,

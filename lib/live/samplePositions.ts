@@ -1,4 +1,5 @@
 import type { CourseTracker } from '@/lib/analysis/course/courseTracker';
+import { roundTo } from '@/lib/analysis/numeric';
 import { POSITION_INTERVAL_MS, type LivePosition } from '@/lib/contracts/feed';
 import type { StoredFix } from '@/lib/database/storedFixes';
 import type { CourseProgress } from '@/types/course';
@@ -12,32 +13,40 @@ export interface SamplerInput {
   tracker: CourseTracker;
   checkpoint: SamplerCheckpoint;
   lastPosition: LivePosition | null;
+  /** A ride that follows a finish has no position until the rider sets off on the course again. */
+  isRepeat: boolean;
   /** The ride's fixes from `checkpoint.nextFixIdx` on. */
   fixes: StoredFix[];
   rideStatus: 'recording' | 'paused' | 'finished';
   now: number;
 }
 
-/** The only code that puts coordinates in a position. */
+/** The only code that puts coordinates in a position. It rounds, because each viewer downloads the whole track as text. */
 function createPosition(
   progress: CourseProgress,
   fields: Pick<LivePosition, 'index' | 't' | 'isPaused'>,
 ): LivePosition {
-  // After a pause or a signal gap, the fix that completes the course can be at the rider's home.
-  const isPastFinish = progress.isComplete && progress.isOffCourse;
+  const { courseDistanceM, courseLengthM, pace } = progress;
   const isVisible =
     progress.hasReachedCourse &&
     !progress.isFarFromCourse &&
-    !isPastFinish &&
+    !progress.isPastFinish &&
     !fields.isPaused;
   return {
     ...fields,
     lat: isVisible ? progress.lat : null,
     lon: isVisible ? progress.lon : null,
-    speedMps: isVisible ? progress.speedMps : null,
-    courseDistanceM: progress.courseDistanceM,
+    speedMps: isVisible ? roundTo(progress.speedMps, 2) : null,
+    courseDistanceM:
+      courseDistanceM === courseLengthM
+        ? courseLengthM
+        : roundTo(courseDistanceM, 1),
+    courseLengthM,
     isOffCourse: progress.isOffCourse,
-    pace: progress.pace,
+    pace: {
+      recentSpeedMps: pace.recentSpeedMps && roundTo(pace.recentSpeedMps, 2),
+      terrainEffort: pace.terrainEffort && roundTo(pace.terrainEffort, 3),
+    },
   };
 }
 
@@ -46,6 +55,7 @@ export function samplePositions({
   tracker,
   checkpoint,
   lastPosition,
+  isRepeat,
   fixes,
   rideStatus,
   now,
@@ -58,14 +68,12 @@ export function samplePositions({
   // Absolute, because the clock can be set back.
   const isDue = (t: number) =>
     Math.abs(t - (getLast()?.t ?? Infinity)) >= MIN_POSITION_INTERVAL_MS;
-  const addPosition = (source: CourseProgress, t: number, isPaused = false) =>
-    positions.push(
-      createPosition(source, {
-        index: (getLast()?.index ?? -1) + 1,
-        t,
-        isPaused,
-      }),
-    );
+  function addPosition(source: CourseProgress, t: number, isPaused = false) {
+    const index = (getLast()?.index ?? -1) + 1;
+    const hasSetOff = index > 0 || source.isRidingCourse || source.isComplete;
+    if (hasSetOff || !isRepeat)
+      positions.push(createPosition(source, { index, t, isPaused }));
+  }
 
   for (const fix of fixes) {
     if (progress?.isComplete) break;

@@ -5,7 +5,7 @@ import type { Adapters } from '@/types/services';
 
 export interface StepContext extends Pick<Adapters, 'clock' | 'createId'> {
   client: EventClient;
-  sampleRide: RideSampler;
+  sampleRide: RideSampler['sampleRide'];
 }
 
 /** Stores the outcome of a request. Until it has, the same step is planned again. */

@@ -1,3 +1,5 @@
+import { Mutex } from 'async-mutex';
+
 import { createEmitter } from '@/lib/async/emitter';
 import type { Database } from '@/lib/database/database';
 import { selectEntries } from '@/lib/database/eventQueries';
@@ -33,7 +35,9 @@ export function createUploader(
   adapters: Adapters,
 ): Uploader {
   const { clock, createId, network, notifier } = adapters;
-  const sampleRide = createRideSampler();
+  const { restoreTracker, sampleRide } = createRideSampler(database);
+  /** A flush during a long replay must not start a second one. */
+  const queueMutex = new Mutex();
   const statuses = createEmitter<UploadStatus>();
   /** Defined while there is work. */
   let unsubscribeFromNetwork: (() => void) | undefined;
@@ -69,8 +73,8 @@ export function createUploader(
     { onProgress: publishStatus, onFailure: logFailure },
   );
 
-  async function updateQueue() {
-    const now = (intervalStartedAt = clock.now());
+  async function updateQueue(now: number) {
+    await restoreTracker();
     const { notifications, lastPositionAt } = await database.runTransaction(
       (tx) => enqueuePositions(tx, { now, sampleRide }),
     );
@@ -84,7 +88,8 @@ export function createUploader(
   async function flushUploadQueue(options = { isUrgent: false }) {
     // If the database cannot be read now, `flushIfDue` must try again.
     hasWork = true;
-    await updateQueue().catch(logFailure);
+    const now = (intervalStartedAt = clock.now());
+    await queueMutex.runExclusive(() => updateQueue(now)).catch(logFailure);
     await publishStatus().catch(logFailure);
     await runSteps(options);
   }

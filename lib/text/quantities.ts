@@ -78,6 +78,12 @@ export function formatQuantity(
   return value === MISSING_VALUE ? value : `${value} ${unit}`;
 }
 
+/** "25.1 km": a second decimal would be finer than a live position every 10 s. */
+export function formatCourseDistance(distanceM: number, units: Units): string {
+  const { factor, unit } = QUANTITIES.distance[units];
+  return `${formatNumber(distanceM * factor, 1)}\u00a0${unit}`;
+}
+
 /** "1 ride" or "1,200 rides", for a noun with a regular plural. */
 export function formatCount(count: number, noun: string): string {
   return `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;

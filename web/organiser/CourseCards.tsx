@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 
 import { MAX_REST_STOP_COUNT } from '@/lib/contracts/eventInput';
-import { formatQuantity } from '@/lib/text/quantities';
+import { formatCourseDistance, formatQuantity } from '@/lib/text/quantities';
 import type { Course } from '@/types/course';
 import type { Units } from '@/types/profile';
 import { loadCourse } from '@/web/map/loadCourse';
@@ -13,7 +13,6 @@ import type { EventFormValues } from '@/web/organiser/eventFormValues';
 import { RestStopRow } from '@/web/organiser/RestStopRow';
 import { Button } from '@/web/shared/Button';
 import { Card } from '@/web/shared/Card';
-import { formatCourseDistance } from '@/web/shared/format';
 
 function describeCourse({ lengthM, altM, elevGainM }: Course, units: Units) {
   const climbing = altM

@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { findNearestCourseDistances } from '@/lib/analysis/course/course';
+import { formatCourseDistance } from '@/lib/text/quantities';
 import type { Units } from '@/types/profile';
 import type { LatLon } from '@/types/track';
 import { CourseMap } from '@/web/map/CourseMap';
@@ -11,7 +12,6 @@ import { WHOLE_COURSE_VIEW } from '@/web/map/useMapView';
 import { Dialog } from '@/web/organiser/Dialog';
 import type { EventFormValues } from '@/web/organiser/eventFormValues';
 import { Button } from '@/web/shared/Button';
-import { formatCourseDistance } from '@/web/shared/format';
 
 /** In screen points. */
 const CLICK_RADIUS = 16;

@@ -3,13 +3,12 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import type { EventSummary } from '@/lib/contracts/organiserCalls';
 import { formatDay } from '@/lib/text/days';
-import { formatCount } from '@/lib/text/quantities';
+import { formatCount, formatCourseDistance } from '@/lib/text/quantities';
 import { organiserApi } from '@/web/organiser/api';
 import { QueryFallback } from '@/web/organiser/QueryFallback';
 import { NEW_EVENT_ROUTE } from '@/web/organiser/useRoute';
 import { Button } from '@/web/shared/Button';
 import { MessageCard } from '@/web/shared/Card';
-import { formatCourseDistance } from '@/web/shared/format';
 import { Icon } from '@/web/shared/Icon';
 import { Page } from '@/web/shared/Page';
 import { useUnits } from '@/web/shared/UnitsSwitch';

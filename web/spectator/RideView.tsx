@@ -7,14 +7,13 @@ import {
 import { useMemo, useSyncExternalStore } from 'react';
 
 import { getCoursePointAt } from '@/lib/analysis/course/course';
-import { formatQuantity } from '@/lib/text/quantities';
+import { formatCourseDistance, formatQuantity } from '@/lib/text/quantities';
 import { CourseMap } from '@/web/map/CourseMap';
 import { ElevationProfile } from '@/web/map/ElevationProfile';
 import { loadCourse } from '@/web/map/loadCourse';
 import { mapViewSchema, WHOLE_COURSE_VIEW } from '@/web/map/useMapView';
 import { Card } from '@/web/shared/Card';
 import { SelectField } from '@/web/shared/Field';
-import { formatCourseDistance } from '@/web/shared/format';
 import { Icon } from '@/web/shared/Icon';
 import { Page } from '@/web/shared/Page';
 import { UnitsSwitch, useUnits } from '@/web/shared/UnitsSwitch';

@@ -10,9 +10,8 @@ import {
   mdiSignalOff,
 } from '@mdi/js';
 
-import { formatQuantity } from '@/lib/text/quantities';
+import { formatCourseDistance, formatQuantity } from '@/lib/text/quantities';
 import type { Units } from '@/types/profile';
-import { formatCourseDistance } from '@/web/shared/format';
 import { IconBadge, type Tone } from '@/web/shared/Icon';
 import { describeStatus } from '@/web/spectator/describeStatus';
 import type { LiveRide } from '@/web/spectator/FeedFollower';
@@ -38,7 +37,7 @@ interface Props {
 
 export function StatusCard({ ride, status, units }: Props) {
   const { title, detail } = describeStatus(ride, status, units);
-  const { percent, distanceM, speedMps } = status;
+  const { percent, distanceM, courseLengthM, speedMps } = status;
   return (
     <section className="card status-card" aria-label="Progress">
       <div className="row">
@@ -56,7 +55,7 @@ export function StatusCard({ ride, status, units }: Props) {
       <div className="row wrap status-figures">
         <p>
           <strong>{formatCourseDistance(distanceM, units)}</strong> of{' '}
-          {formatCourseDistance(ride.event.lengthM, units)}
+          {formatCourseDistance(courseLengthM, units)}
         </p>
         {speedMps !== null && (
           <strong>{formatQuantity('speed', speedMps, units)}</strong>

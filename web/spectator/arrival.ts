@@ -38,7 +38,7 @@ export function getArrival(
     const time = passTime === undefined ? null : toServerTime(feed, passTime);
     return { kind: 'passed', time };
   }
-  if (state === 'endedEarly') return { kind: 'notReached' };
+  if (feed.liveState === 'finished') return { kind: 'notReached' };
   // The pace of a rider who is on the way to the start, or hidden off the course, predicts nothing.
   const isHiddenOffCourse = position?.lat === null && position.isOffCourse;
   if (!position || distanceM === 0 || isHiddenOffCourse)

@@ -1,11 +1,11 @@
-import { formatCourseDistance } from '@/web/shared/format';
+import { formatCourseDistance } from '@/lib/text/quantities';
 import type { Units } from '@/types/profile';
 import { formatElapsedTime } from '@/web/spectator/eventClock';
 import type { LiveRide } from '@/web/spectator/FeedFollower';
 import type { RiderStatus } from '@/web/spectator/riderStatus';
 
 export function describeStatus(
-  { event, feed, isConnected }: LiveRide,
+  { feed, isConnected }: LiveRide,
   status: RiderStatus,
   units: Units,
 ): { title: string; detail?: string } {
@@ -54,7 +54,7 @@ export function describeStatus(
     case 'endedEarly': {
       const ridden = formatCourseDistance(status.distanceM, units);
       const left = formatCourseDistance(
-        event.lengthM - status.distanceM,
+        status.courseLengthM - status.distanceM,
         units,
       );
       return {

@@ -1,6 +1,5 @@
-import { COURSE_RADIUS_M } from '@/lib/analysis/course/course';
 import { clamp } from '@/lib/analysis/numeric';
-import { toServerTime } from '@/lib/contracts/feed';
+import { isAtFinish, toServerTime } from '@/lib/contracts/feed';
 import type { LatLon } from '@/types/track';
 import type { LiveRide } from '@/web/spectator/FeedFollower';
 import { getCoordinates, isStationary } from '@/web/spectator/track';
@@ -21,6 +20,8 @@ export type RiderState =
 export interface RiderStatus {
   state: RiderState;
   distanceM: number;
+  /** A ride that has ended keeps the length that the course had then. */
+  courseLengthM: number;
   /** Rounded down, so it is 100 only at the finish. */
   percent: number;
   /** Null unless it is current. */
@@ -37,10 +38,8 @@ export interface RiderStatus {
 function getRiderState({ feed, event }: LiveRide, ageS: number): RiderState {
   const { position, liveState } = feed;
   if (liveState === 'not_started') return 'notStarted';
-  if (liveState === 'finished') {
-    const remainingM = event.lengthM - (position?.courseDistanceM ?? 0);
-    return remainingM <= COURSE_RADIUS_M ? 'finished' : 'endedEarly';
-  }
+  if (liveState === 'finished')
+    return position && isAtFinish(position, event) ? 'finished' : 'endedEarly';
   if (!position) return 'awaitingPosition';
   if (ageS > MAX_FRESH_AGE_S) return 'stale';
   if (position.isPaused) return 'paused';
@@ -54,10 +53,12 @@ export function getRiderStatus(ride: LiveRide, serverNow: number): RiderStatus {
   const positionTime = toServerTime(feed, position?.t ?? feed.sentAt);
   const ageS = Math.max(0, serverNow - positionTime) / 1000;
   const state = getRiderState(ride, ageS);
+  const courseLengthM =
+    (feed.liveState === 'finished' && position?.courseLengthM) || event.lengthM;
   const distanceM =
     state === 'finished'
-      ? event.lengthM
-      : clamp(position?.courseDistanceM ?? 0, 0, event.lengthM);
+      ? courseLengthM
+      : clamp(position?.courseDistanceM ?? 0, 0, courseLengthM);
   const isCurrent = ['riding', 'stopped', 'offCourse'].includes(state);
   const coordinates = position && getCoordinates(position);
   // While positions are missing, the rider may have moved between two stops.
@@ -69,7 +70,8 @@ export function getRiderStatus(ride: LiveRide, serverNow: number): RiderStatus {
   return {
     state,
     distanceM,
-    percent: Math.floor(100 * (distanceM / event.lengthM)),
+    courseLengthM,
+    percent: Math.floor(100 * (distanceM / courseLengthM)),
     speedMps: isCurrent ? position!.speedMps : null,
     coordinates:
       coordinates ??

@@ -7,6 +7,7 @@ import {
   startLiveRide,
   toElapsedS,
 } from '@/__tests__/helpers/livePhone';
+import { isAtFinish } from '@/lib/contracts/feed';
 import {
   deleteEvent,
   getRoster,
@@ -62,6 +63,16 @@ it('follows a course that the organiser changes during the ride', async () => {
   expect((await phone.events.getEvent(event.code)).courseVersion).toBe(
     event.courseVersion + 1,
   );
+});
+
+it('keeps the length of the course that a rider finished', async () => {
+  const { event, call } = await createLiveEvent();
+  const phone = await startLiveRide(event, 420);
+  await call(updateEvent, { ...event, course: createStraightCourse(0, 800) });
+
+  const access = await phone.openSharedLink();
+  expect(access.feed.position.courseLengthM).toBe(event.lengthM);
+  expect(isAtFinish(access.feed.position, access.event)).toBe(true);
 });
 
 it.each([

@@ -133,6 +133,30 @@ describe('the upload queue', () => {
       phone.notifier.messages.filter(({ message }) => message.includes('Mill')),
     ).toHaveLength(1);
   });
+
+  it('replaces a finished track once the rider sets off again, also after a kill', async () => {
+    const phone = await startLiveRide(event, 420);
+    await phone.recorder.finishRide();
+    phone.setElapsed(1000);
+    await phone.startEventRide();
+    async function playRepeat(fromS, toS) {
+      for (const elapsedS of range(fromS, toS + 1))
+        await phone.deliverBatch(elapsedS, [
+          createLocation(elapsedS, {
+            latitude: createFix(elapsedS - 1000).lat,
+          }),
+        ]);
+      await phone.flushUploads();
+      return phone.openSharedLink();
+    }
+    expect((await playRepeat(1000, 1030)).feed.liveState).toBe('finished');
+
+    phone.launchApp(1030);
+    const { feed, positions } = await playRepeat(1031, 1060);
+    expect(feed.liveState).toBe('live');
+    expect(positions.map(toElapsedS)).toEqual([1038, 1048, 1058]);
+    expect(feed.position.courseDistanceM).toBeCloseTo(58 * 8, -1);
+  });
 });
 
 describe('what is never uploaded', () => {
@@ -172,6 +196,25 @@ describe('what is never uploaded', () => {
     expect(new Set(laterPositions.map(({ lat }) => lat))).toEqual(
       new Set([null]),
     );
+  });
+
+  it('a ride home that the rider starts as an event ride', async () => {
+    const phone = await startLiveRide(event, 402);
+    await phone.recorder.finishRide();
+    await phone.flushUploads();
+    const { feed, positions } = await phone.openSharedLink();
+    network.requests = [];
+    await phone.startEventRide();
+    await phone.playRide(403, 460);
+    await phone.recorder.finishRide();
+    await phone.flushUploads();
+
+    expect(network.getWrites()).toEqual([]);
+    expect(await phone.openSharedLink()).toMatchObject({ feed, positions });
+    expect((await phone.getStatus()).rides[1]).toMatchObject({
+      state: 'uploaded',
+      endReason: 'stopped',
+    });
   });
 
   it('coordinates during a pause', async () => {

@@ -7,7 +7,7 @@ import { createFix } from '@/__tests__/helpers/testPhone';
 import { POSITION_INTERVAL_MS } from '@/lib/contracts/feed';
 
 /** A finished ride has a position for each interval from its first fix, and one at its last. */
-export function assertCompleteTrack({ positions, feed }, firstS, lastS) {
+export function assertCompleteTrack({ event, positions, feed }, firstS, lastS) {
   const expectedTimesS = [
     ...range(firstS, lastS, POSITION_INTERVAL_MS / 1000),
     lastS,
@@ -22,5 +22,8 @@ export function assertCompleteTrack({ positions, feed }, firstS, lastS) {
   );
   assert.equal(feed.liveState, 'finished');
   assert.equal(feed.positionCount, positions.length);
-  assert.deepEqual(feed.position, positions.at(-1));
+  assert.deepEqual(feed.position, {
+    ...positions.at(-1),
+    courseLengthM: event.lengthM,
+  });
 }

@@ -63,6 +63,63 @@ it('has no coordinates for a rider who pauses at the finish and resumes near hom
   });
 });
 
+it('has no coordinates from a finish line on the way to the start, until the start', () => {
+  const horseshoe = createCourse(
+    buildCoursePoints(parsePath('0,0 6000,0 6000,1000 0,1000')),
+  );
+  const { getVisibility } = sampleFixes(
+    buildFixes('3000,1000 0,1000 0,0 1000,0'),
+    { tracker: createCourseTracker(horseshoe) },
+  );
+  expect(getVisibility(0, 295)).toEqual([true]);
+  expect(getVisibility(300, 385)).toEqual([false]);
+  expect(getVisibility(405, 500)).toEqual([true]);
+});
+
+it('has no coordinates on the ride home after only the last part of a loop', () => {
+  const loop = createCourse(
+    buildCoursePoints(parsePath('0,0 3000,0 0,3000 -3000,0 0,0')),
+  );
+  const { getVisibility } = sampleFixes(buildFixes('-2000,0 0,0 0,-1000'), {
+    tracker: createCourseTracker(loop),
+  });
+  expect(getVisibility(0, 200)).toEqual([true]);
+  expect(getVisibility(215, 300)).toEqual([false]);
+});
+
+describe('a repeat after a finish', () => {
+  it.each([
+    ['away from the course', '5000,0,60 5000,3000'],
+    ['back along the course', '5000,0,60 0,0 -1000,0'],
+    ['along a middle part', '5000,0 3000,500 3000,0 4000,0 4000,-1000'],
+  ])('has no position on a ride home %s', (_, path) => {
+    for (const rideStatus of ['recording', 'paused', 'finished'])
+      expect(
+        sampleFixes(buildFixes(path), { isRepeat: true, rideStatus }).positions,
+      ).toEqual([]);
+  });
+
+  it('has positions from 300 m after the start', () => {
+    const { positions } = sampleFixes(buildFixes('0,-500 0,0,60 5100,0'), {
+      isRepeat: true,
+    });
+    expect(positions[0].index).toBe(0);
+    expect(positions[0].courseDistanceM).toBeCloseTo(300, -2);
+    expect(positions.at(-1).courseDistanceM).toBe(course.lengthM);
+  });
+});
+
+it('rounds the numbers that it computes', () => {
+  const { positions } = sampleFixes(buildFixes('0,0,20 1003,7'));
+  const values = positions.map(({ speedMps, courseDistanceM, pace }) => [
+    speedMps,
+    courseDistanceM,
+    pace,
+  ]);
+  expect(JSON.stringify(values)).not.toMatch(/\.\d{4}/);
+  expect(positions.at(-1).pace.terrainEffort).toBeGreaterThan(1);
+});
+
 it('times positions on the phone’s clock', () => {
   const fixes = buildFixes('0,0 500,0');
   const offsetFixes = fixes.map((fix) => ({ ...fix, clockOffsetMs: 90_000 }));

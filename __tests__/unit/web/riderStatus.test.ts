@@ -63,6 +63,33 @@ test('shows 100 % only once the rider has finished', () => {
   });
 });
 
+test('keeps a finish when the course has been lengthened since', () => {
+  const positions = createPositions(1, {
+    courseDistanceM: 200,
+    courseLengthM: 220,
+  });
+  expect(deriveView(positions, { liveState: 'finished' })).toMatchObject({
+    title: 'Finished',
+    percent: 100,
+    distanceM: 220,
+    courseLengthM: 220,
+    stop: { kind: 'notReached' },
+    finish: { kind: 'finished', time: SERVER_START_TIME },
+  });
+});
+
+test('keeps an early end when the course has been shortened since', () => {
+  const positions = createPositions(1, {
+    courseDistanceM: 12_000,
+    courseLengthM: 20_000,
+  });
+  expect(deriveView(positions, { liveState: 'finished' })).toMatchObject({
+    title: 'Finished early',
+    percent: 60,
+    detail: expect.stringMatching(/ended at 12.0\skm, 8.0\skm short/),
+  });
+});
+
 test('says where a ride ended short of the finish', () => {
   expect(
     deriveView(createPositions(2), { liveState: 'finished' }),

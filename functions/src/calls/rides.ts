@@ -18,10 +18,12 @@ import {
 import { CONTINUE_WINDOW_MS } from '@/lib/contracts/entry';
 import { CallError } from '@/lib/contracts/failures';
 import {
+  isAtFinish,
   type LivePosition,
   type OpenFeed,
   toServerTime,
 } from '@/lib/contracts/feed';
+import type { EventSummary } from '@/lib/contracts/organiserCalls';
 import * as calls from '@/lib/contracts/riderCalls';
 
 /** The feed leads the history after an outage, and trails it between two writes. */
@@ -39,10 +41,12 @@ function getLastPosition(
 function getContinuedFeed(
   feed: OpenFeed,
   history: LivePosition[],
+  event: EventSummary,
   startedAt: number,
 ): OpenFeed | null {
   const position = getLastPosition(feed, history);
   return position &&
+    !isAtFinish(position, event) &&
     startedAt - toServerTime(feed, position.t) <= CONTINUE_WINDOW_MS
     ? { ...feed, position, positionCount: position.index + 1 }
     : null;
@@ -73,7 +77,8 @@ export const startEventRide = defineCallable(
       const lastFeed = await readOpenFeed(transaction, entry.feedId);
       const chunks = await readChunks(transaction, entryId);
       const feed =
-        lastFeed && getContinuedFeed(lastFeed, toPositions(chunks), startedAt);
+        lastFeed &&
+        getContinuedFeed(lastFeed, toPositions(chunks), event, startedAt);
       if (!feed) deleteChunks(transaction, chunks);
 
       const ride = {

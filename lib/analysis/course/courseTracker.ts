@@ -1,4 +1,10 @@
 import { COURSE_RADIUS_M } from '@/lib/analysis/course/course';
+import {
+  createJoinState,
+  createJoinUpdater,
+  isRidingCourse,
+  type JoinState,
+} from '@/lib/analysis/course/courseJoin';
 import { getReferenceTimeS } from '@/lib/analysis/course/eta';
 import {
   addPaceInterval,
@@ -6,7 +12,6 @@ import {
   INITIAL_PACE_STATE,
   type PaceState,
 } from '@/lib/analysis/course/pace';
-import { START_AREA_M } from '@/lib/analysis/matching/hypothesis';
 import {
   createFollowerState,
   createLineFollower,
@@ -22,19 +27,21 @@ const FAR_RADIUS_M = 2000;
 /** An advance beyond this multiple of the distance ridden, plus the tolerance, is a skip and shows no effort. */
 const MAX_ADVANCE_FACTOR = 2;
 const ADVANCE_TOLERANCE_M = 20;
-const JOIN_CONFIRMATION_M = 2 * COURSE_RADIUS_M;
 
 /** JSON-safe. `courseDistanceM` alone is enough to continue, with a pace that starts afresh. */
 export interface CourseTrackerState {
   courseDistanceM: number;
-  /** Shows whether `follower` belongs to this version of the course. */
+  /** Shows whether `follower` and `join` belong to this version of the course. */
   courseLengthM?: number;
   follower?: FollowerState;
+  join?: JoinState;
   pace?: PaceState;
   hasReachedCourse?: boolean;
 }
 
 export interface CourseTracker {
+  /** Takes the fixes that led to the saved state, in one or more calls, to continue exactly as the tracker that was saved. */
+  skipFixes(fixes: readonly Fix[]): void;
   /** Takes each stored fix once, in order, and returns `getProgress()`. */
   addFix(fix: Fix): CourseProgress | null;
   /** Null until this tracker has accepted a fix. It lags while a suspect fix awaits confirmation. */
@@ -44,32 +51,21 @@ export interface CourseTracker {
   isStateFinal(): boolean;
 }
 
-/** The rider met the course far from its start and has not followed it, as at a crossing on the way to the start. */
-function isJoinUnconfirmed({ match }: FollowerState): boolean {
-  const best = match.hypotheses.at(0);
-  return (
-    !!best &&
-    best.joinDistanceM > START_AREA_M &&
-    best.coveredM < JOIN_CONFIRMATION_M
-  );
-}
-
-/** With the `savedFixes` that led to `savedState`, it continues exactly as the tracker that was saved. */
 export function createCourseTracker(
   course: Course,
   savedState: CourseTrackerState = { courseDistanceM: 0 },
-  savedFixes: readonly Fix[] = [],
 ): CourseTracker {
   const { lengthM } = course;
-  let follower =
-    savedState.follower && savedState.courseLengthM === Math.round(lengthM)
-      ? savedState.follower
-      : createFollowerState(savedState.courseDistanceM);
+  const updateJoin = createJoinUpdater(course);
   let { courseDistanceM } = savedState;
+  let {
+    follower = createFollowerState(courseDistanceM),
+    join = createJoinState(courseDistanceM),
+  } = savedState.courseLengthM === Math.round(lengthM) ? savedState : {};
   let pace = savedState.pace ?? INITIAL_PACE_STATE;
   let hasReachedCourse =
     savedState.hasReachedCourse ?? savedState.courseDistanceM > 0;
-  let hadReachedAtSegmentStart = hasReachedCourse;
+  let segmentStart = { hasReachedCourse, join };
   let lastPoint: TrackPoint | null = null;
   let progress: CourseProgress | null = null;
 
@@ -109,9 +105,15 @@ export function createCourseTracker(
       lon: fix.lon,
       speedMps: point.isUnderway ? point.speedMps : 0,
       courseDistanceM,
+      courseLengthM: lengthM,
       isOffCourse,
       isFarFromCourse: isOffCourse && !hasPass(course, fix, FAR_RADIUS_M),
       hasReachedCourse,
+      isRidingCourse: isRidingCourse(follower.match),
+      // After a pause or a signal gap, the fix that completes the course can be at the rider's home.
+      isPastFinish:
+        join.hasPassedEnd ||
+        (isOffCourse && (follower.hasReachedEnd || join.hasOnlyClosedLoop)),
       isComplete: follower.hasReachedEnd,
       pace: getPace(pace),
     };
@@ -121,29 +123,30 @@ export function createCourseTracker(
     course,
     COURSE_RADIUS_M,
     follower,
-    (point, next) => {
-      if (lastPoint) updatePace(lastPoint, point, next);
-      // A recording that begins on the course is a late start, and needs no confirmation.
-      const isAwaitingJoin =
-        courseDistanceM === 0 &&
-        follower.lastFix !== null &&
-        point.link !== 'restart';
-      if (!isAwaitingJoin || !isJoinUnconfirmed(next))
-        courseDistanceM = getCourseDistanceM(next);
-      follower = next;
+    (point, matched) => {
       // A cached first position on the course must not disclose where the rider really is.
-      if (point.link === 'pause') hadReachedAtSegmentStart = hasReachedCourse;
-      if (point.link === 'restart') hasReachedCourse = hadReachedAtSegmentStart;
-      hasReachedCourse ||= next.match.isNearLine;
+      if (point.link === 'pause') segmentStart = { hasReachedCourse, join };
+      if (point.link === 'restart' && !matched.hasReachedEnd)
+        ({ hasReachedCourse, join } = segmentStart);
+      const next = updateJoin(join, matched, point.fix);
+      if (lastPoint) updatePace(lastPoint, point, next.follower);
+      ({ follower, join } = next);
+      if (!join.isMatchCounted) courseDistanceM = join.resumeDistanceM;
+      else if (join.hasPassedEnd) courseDistanceM = lengthM;
+      else courseDistanceM = getCourseDistanceM(follower);
+      hasReachedCourse ||= follower.match.isNearLine;
       updateProgress(point);
+      return follower;
     },
     // The real finish line is seldom exactly where the organiser's file ends.
     COURSE_RADIUS_M,
   );
-  const savedPoint = filter.skipFixes(savedFixes);
-  if (savedPoint) updateProgress(savedPoint);
 
   return {
+    skipFixes(fixes) {
+      const point = filter.skipFixes(fixes);
+      if (point) updateProgress(point);
+    },
     addFix(fix) {
       filter.addFix(fix);
       return progress;
@@ -154,6 +157,7 @@ export function createCourseTracker(
       courseDistanceM,
       courseLengthM: Math.round(lengthM),
       follower,
+      join,
       pace,
       hasReachedCourse,
     }),

@@ -6,6 +6,8 @@ import { CREATE_SENSORS } from '@/lib/database/migrations/005-sensors';
 import { CREATE_BACKUP } from '@/lib/database/migrations/006-backup';
 import { CREATE_ACCOUNT } from '@/lib/database/migrations/007-account';
 import { CREATE_HEALTH } from '@/lib/database/migrations/008-health';
+import { ADD_REPEAT_RIDES } from '@/lib/database/migrations/009-repeatRides';
+import { CREATE_HIDDEN_RIDES } from '@/lib/database/migrations/010-hiddenRides';
 import { runInTransaction } from '@/lib/database/transaction';
 import type { SqlConnection } from '@/types/services';
 
@@ -19,6 +21,8 @@ export const MIGRATIONS: readonly string[] = [
   CREATE_BACKUP,
   CREATE_ACCOUNT,
   CREATE_HEALTH,
+  ADD_REPEAT_RIDES,
+  CREATE_HIDDEN_RIDES,
 ];
 
 /** Applies each pending migration, with its `user_version`, in a transaction of its own. */

@@ -53,6 +53,8 @@ export const eventRides = sqliteTable('eventRides', {
   state: text().$type<EventRideState>().notNull(),
   /** Progress of the track that this ride continues. */
   resumeDistanceM: real(),
+  /** It follows a finish, whose track it replaces only once the rider sets off on the course again. */
+  isRepeat: integer({ mode: 'boolean' }).notNull().default(false),
   checkpoint: text({ mode: 'json' }).$type<SamplerCheckpoint>(),
   lastPosition: text({ mode: 'json' }).$type<LivePosition>(),
   /** Once set, no further position is queued. */
