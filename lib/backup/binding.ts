@@ -10,6 +10,7 @@ import {
   sql,
 } from 'drizzle-orm';
 
+import { showOwnRides, showRidesHiddenBy } from '@/lib/backup/hiddenRides';
 import {
   hasChange,
   isDeletion,
@@ -27,6 +28,7 @@ import {
   deletedRides,
   events,
   healthSettings,
+  hiddenRides,
   profiles,
   rides,
   segments,
@@ -75,6 +77,7 @@ async function replaceDeletedAccount(
     .returning()
     .get();
   if (!deletedAccount) return;
+  await showOwnRides(tx, deletedAccount.uid);
   await markRecordsUnsent(tx, deletedAccount.uid);
   await tx
     .update(backupRecords)
@@ -94,6 +97,7 @@ export async function bindAccount(
     .insert(backupAccounts)
     .values({ uid, subject, isBound: true, cursors: {} })
     .onConflictDoUpdate({ target: backupAccounts.uid, set: { isBound: true } });
+  await showOwnRides(tx, uid);
 
   const profileRecord = await selectRecord(tx, PROFILE_RECORD_ID);
   if ((profileRecord?.ownerUid ?? uid) !== uid) await resetProfileRecord(tx);
@@ -107,6 +111,7 @@ export async function bindAccount(
 async function eraseAccountData(tx: Transaction, uid: string) {
   const ownedIds = selectOwnedIds(tx, uid);
   await tx.delete(rides).where(inArray(rides.id, ownedIds));
+  await showRidesHiddenBy(tx, uid);
   await tx.delete(segments).where(inArray(segments.id, ownedIds));
   await tx
     .delete(backupRecords)
@@ -148,6 +153,7 @@ export async function eraseLocalData(tx: Transaction): Promise<void> {
   await tx.delete(backupRecords).where(or(isOwned, not(hasChange(isDeletion))));
   const tables = [
     rides,
+    hiddenRides,
     segments,
     deletedRides,
     events,

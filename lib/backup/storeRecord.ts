@@ -1,4 +1,8 @@
 import { removeDuplicate, removeLocalRide } from '@/lib/backup/duplicates';
+import {
+  hideDuplicate,
+  selectSimultaneousRides,
+} from '@/lib/backup/hiddenRides';
 import { mergeClimb, mergeRide } from '@/lib/backup/merge';
 import type { RemoteRecord } from '@/lib/backup/parseRecord';
 import {
@@ -31,6 +35,8 @@ async function restoreRide(
   await insertFinishedRide(tx, { ...ride, setup, trimRange }, fixes);
   for (const field of Object.keys(edits))
     await tx.insert(backupChanges).values({ recordId: ride.id, field });
+  for (const pair of await selectSimultaneousRides(tx, ride.id))
+    await hideDuplicate(tx, pair);
 }
 
 /** Resolves with the changes to `record`. */

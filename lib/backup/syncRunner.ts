@@ -2,6 +2,10 @@ import { Mutex } from 'async-mutex';
 
 import { createEmitter } from '@/lib/async/emitter';
 import { createBackupClient } from '@/lib/backup/backupClient';
+import {
+  hideDuplicate,
+  selectSimultaneousRides,
+} from '@/lib/backup/hiddenRides';
 import { downloadNextRecords, pullChanges } from '@/lib/backup/pull';
 import { pushNextCommit } from '@/lib/backup/push';
 import { clearFailures, updateBoundAccount } from '@/lib/backup/records';
@@ -30,6 +34,12 @@ async function exchangeChanges(context: SyncContext) {
     )
       hasTransferred = true;
   } while (hasTransferred);
+}
+
+/** For duplicates that did not arrive by a restore, which checks each ride itself. */
+async function hideDuplicates({ runTransaction, reportProgress }: SyncContext) {
+  for (const pair of await runTransaction(selectSimultaneousRides))
+    reportProgress(await runTransaction((tx) => hideDuplicate(tx, pair)));
 }
 
 function classifyFailure(error: unknown): BackupState {
@@ -92,6 +102,7 @@ export function createSyncRunner(
     if (shouldClearFailures) {
       shouldClearFailures = false;
       await context.runTransaction(clearFailures);
+      await hideDuplicates(context);
     }
     await exchangeChanges(context);
     return context.runTransaction(async (tx) => {

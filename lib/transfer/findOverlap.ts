@@ -1,6 +1,6 @@
 import { bisector } from 'd3-array';
 import { millisecondsInDay } from 'date-fns/constants';
-import { and, between, gte } from 'drizzle-orm';
+import { and, between, gte, type SQL } from 'drizzle-orm';
 
 import { getDistanceM } from '@/lib/analysis/geometry';
 import type { Transaction } from '@/lib/database/database';
@@ -9,13 +9,14 @@ import { findTimeRange } from '@/lib/database/rideDefaults';
 import { rides } from '@/lib/database/schema';
 import type { Fix } from '@/types/track';
 
+export const MIN_DUPLICATE_FRACTION = 0.9;
 const MAX_SAMPLE_COUNT = 200;
 /** Allows for the position and clock errors of two devices on one bike. */
 const POSITION_TOLERANCE_M = 150;
 const MAX_SPEED_MPS = 20;
 const MAX_EXTRAPOLATION_S = 60;
 /** Bounds the index scan, so that its cost does not grow with the log. */
-const MAX_LOOKBACK_MS = 30 * millisecondsInDay;
+export const MAX_LOOKBACK_MS = 30 * millisecondsInDay;
 
 const timeBisector = bisector((fix: Fix) => fix.t);
 
@@ -38,10 +39,14 @@ function coversSample(sortedFixes: Fix[], sample: Fix): boolean {
 }
 
 /**
- * The fraction of `fixes` that stored rides cover, and the name of one such ride. Times and
- * positions are compared, since formats and devices differ in precision and sampling rate.
+ * The fraction of `fixes` that the stored rides meeting `condition` cover, and the name of one. Times
+ * and positions are compared, since formats and devices differ in precision and sampling rate.
  */
-export async function findOverlap(tx: Transaction, fixes: Fix[]) {
+export async function findOverlap(
+  tx: Transaction,
+  fixes: Fix[],
+  condition?: SQL,
+) {
   const { startedAt, endedAt } = findTimeRange(fixes);
   const candidates = await tx
     .select({ id: rides.id, name: rides.name })
@@ -50,6 +55,7 @@ export async function findOverlap(tx: Transaction, fixes: Fix[]) {
       and(
         between(rides.startedAt, startedAt - MAX_LOOKBACK_MS, endedAt),
         gte(rides.endedAt, startedAt),
+        condition,
       ),
     );
 

@@ -5,11 +5,13 @@ import { selectSetup } from '@/lib/database/profileRepository';
 import { findTimeRange } from '@/lib/database/rideDefaults';
 import { RideFileError } from '@/lib/formats/RideFileError';
 import { truncateText } from '@/lib/transfer/fileNames';
-import { findOverlap } from '@/lib/transfer/findOverlap';
+import {
+  findOverlap,
+  MIN_DUPLICATE_FRACTION,
+} from '@/lib/transfer/findOverlap';
 import type { PortableRide } from '@/types/files';
 import type { Adapters } from '@/types/services';
 
-const MIN_DUPLICATE_FRACTION = 0.9;
 const MAX_NEW_RIDE_FRACTION = 0.1;
 
 const normalizeName = (name: string) =>
@@ -17,22 +19,12 @@ const normalizeName = (name: string) =>
     truncateText(name.replace(/\p{Cc}/gu, ' '), MAX_NAME_LENGTH),
   ).data;
 
-/** Resolves with the new ride's id, or with null if the log already has the ride. */
-export async function insertImportedRide(
+/** Resolves with the new ride's id. */
+export async function insertPortableRide(
   tx: Transaction,
   { fixes, name, setup, utcOffsetMinutes, ...settings }: PortableRide,
   { clock, createId }: Pick<Adapters, 'clock' | 'createId'>,
-): Promise<string | null> {
-  const { coveredFraction, rideName } = await findOverlap(tx, fixes);
-  if (coveredFraction >= MIN_DUPLICATE_FRACTION) return null;
-  // Storing it would count the shared part twice, and calling it a duplicate would hide the rest.
-  if (coveredFraction > MAX_NEW_RIDE_FRACTION) {
-    throw new RideFileError(
-      'partialOverlap',
-      `Part of this ride is in your log as “${rideName}”. To use this file instead, delete that ride and import again.`,
-    );
-  }
-
+): Promise<string> {
   const id = createId();
   const { startedAt } = findTimeRange(fixes);
   await insertFinishedRide(
@@ -53,4 +45,23 @@ export async function insertImportedRide(
     fixes,
   );
   return id;
+}
+
+/** Resolves with the new ride's id, or with null if the log already has the ride. */
+export async function insertImportedRide(
+  tx: Transaction,
+  ride: PortableRide,
+  adapters: Pick<Adapters, 'clock' | 'createId'>,
+): Promise<string | null> {
+  const { coveredFraction, rideName } = await findOverlap(tx, ride.fixes);
+  if (coveredFraction >= MIN_DUPLICATE_FRACTION) return null;
+  // Storing it would count the shared part twice, and calling it a duplicate would hide the rest.
+  if (coveredFraction > MAX_NEW_RIDE_FRACTION) {
+    throw new RideFileError(
+      'partialOverlap',
+      `Part of this ride is in your log as “${rideName}”. To use this file instead, delete that ride and import again.`,
+    );
+  }
+
+  return insertPortableRide(tx, ride, adapters);
 }

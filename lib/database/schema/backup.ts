@@ -5,6 +5,9 @@ import {
   text,
 } from 'drizzle-orm/sqlite-core';
 
+import { bytes } from '@/lib/database/columns';
+import type { healthWorkouts } from '@/lib/database/schema/health';
+import type { RideRow } from '@/lib/database/schema/rides';
 import type { BackupHead, ChangeCursors, RecordKind } from '@/types/backup';
 
 const createFlagColumn = () =>
@@ -46,6 +49,25 @@ export const backupChanges = sqliteTable(
     commitId: text(),
   },
   (table) => [primaryKey({ columns: [table.recordId, table.field] })],
+);
+
+/** A signed-out account's copy of the ride `visibleRideId`, with its rows of the other tables. */
+export const hiddenRides = sqliteTable('hiddenRides', {
+  id: text().primaryKey(),
+  visibleRideId: text().notNull(),
+  ride: text({ mode: 'json' }).$type<RideRow>().notNull(),
+  workout: text({ mode: 'json' }).$type<typeof healthWorkouts.$inferSelect>(),
+  report: bytes().notNull(),
+});
+
+export const hiddenFixBatches = sqliteTable(
+  'hiddenFixBatches',
+  {
+    rideId: text().notNull(),
+    batchIndex: integer().notNull(),
+    data: bytes().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.rideId, table.batchIndex] })],
 );
 
 export type BackupAccount = typeof backupAccounts.$inferSelect;

@@ -1,0 +1,108 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  createBackupPhone,
+  createPhonePair,
+  createRideFixes,
+  getRideRef,
+  interceptBackupRequests,
+  listServerIds,
+  SYNCED,
+} from '@/__tests__/helpers/backupPhone';
+
+interceptBackupRequests();
+
+const KEEP = { shouldKeepRides: true };
+
+async function createAccount(fixes = createRideFixes(0)) {
+  const uid = randomUUID();
+  const phone = await createBackupPhone();
+  const rideId = await phone.addRide(0, fixes);
+  await phone.signIn(uid);
+  return { uid, rideId };
+}
+
+let phone, uid, rideId, other;
+beforeEach(async () => {
+  ({ uid, rideId, first: phone } = await createPhonePair());
+  other = await createAccount();
+});
+
+it("shows the signed-in account's copy, and keeps the other whole with its unsent edit", async () => {
+  await phone.rides.renameRide(rideId, 'Renamed');
+  await phone.connection.executeQuery(
+    'INSERT INTO healthWorkouts (rideId, version) VALUES (?, 3)',
+    [rideId],
+  );
+  const expected = await phone.rides.getRideWithReport(rideId);
+  expect(await phone.signIn(other.uid)).toMatchObject({
+    ...SYNCED,
+    backedUpRideCount: 1,
+    otherAccountRideCount: 0,
+  });
+  await phone.backup.unbindAccount(KEEP);
+  expect(await phone.listRideIds()).toEqual([other.rideId]);
+
+  phone.condition = 'offline';
+  await phone.signIn(uid);
+  expect(await phone.listRideIds()).toEqual([rideId]);
+  expect(await phone.rides.getRideWithReport(rideId)).toEqual(expected);
+  expect(await phone.rides.loadFixes(rideId)).toEqual(createRideFixes(0));
+  expect(await phone.queryValue('SELECT version FROM healthWorkouts')).toBe(3);
+
+  phone.condition = 'online';
+  expect(await phone.syncBackup()).toMatchObject(SYNCED);
+  expect((await getRideRef(uid, rideId).get()).get('name')).toBe('Renamed');
+});
+
+it('uploads a hidden ride that was never sent once its account returns', async () => {
+  const unsentId = await phone.addRide(1);
+  const third = await createAccount(createRideFixes(1));
+  await phone.signIn(third.uid);
+  expect(await phone.listRideIds()).toEqual([third.rideId, rideId]);
+  await phone.signIn(uid);
+  expect(await listServerIds(uid)).toEqual([rideId, unsentId].sort());
+});
+
+it('shows one kept copy as each of three accounts leaves the phone', async () => {
+  const third = await createAccount();
+  await phone.signIn(other.uid);
+  for (const account of [third, other]) {
+    await phone.signIn(account.uid);
+    expect(await phone.listRideIds()).toEqual([account.rideId]);
+    await phone.backup.unbindAccount({ shouldKeepRides: false });
+    expect(await phone.listRideIds()).toHaveLength(1);
+  }
+  expect(await phone.listRideIds()).toEqual([rideId]);
+});
+
+it('deletes the ride from the signed-in account alone', async () => {
+  await phone.signIn(other.uid);
+  await phone.rides.deleteRide(other.rideId);
+  await phone.syncBackup();
+  expect(await phone.listRideIds()).toEqual([]);
+  await phone.signIn(uid);
+  expect(await phone.listRideIds()).toEqual([rideId]);
+});
+
+it('hides a copy that is already beside the ride, but not another ride of the same time', async () => {
+  const distantId = await phone.addRide(
+    0,
+    createRideFixes(0).map((fix) => ({ ...fix, lon: 7 })),
+  );
+  await phone.signIn(randomUUID());
+  const copyId = await phone.addRide(0);
+  await phone.syncBackup();
+  expect((await phone.listRideIds()).sort()).toEqual(
+    [copyId, distantId].sort(),
+  );
+});
+
+it('erases hidden rides with the rest of the phone', async () => {
+  await phone.signIn(other.uid);
+  const countBatches = () =>
+    phone.queryValue('SELECT count(*) FROM hiddenFixBatches');
+  expect(await countBatches()).toBe(1);
+  await phone.backup.eraseLocalData();
+  expect(await countBatches()).toBe(0);
+});
