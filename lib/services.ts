@@ -53,10 +53,12 @@ export type Services = Adapters & {
 };
 
 /** Does no I/O, so an entry point can call it at module scope. */
-export function createServices(adapters: Adapters): Services {
-  const { vacuumDatabase, ...unobservedDatabase } = createDatabase(
+export function createServices(
+  adapters: Adapters,
+  { vacuumDatabase, ...unobservedDatabase } = createDatabase(
     adapters.openConnection,
-  );
+  ),
+): Services {
   const backup = createBackupService(unobservedDatabase, adapters);
   const database = observeTransactions(
     unobservedDatabase,

@@ -2,6 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import { range } from 'd3-array';
 
+import {
+  interceptFetch,
+  throwNetworkError,
+} from '@/__tests__/helpers/interceptFetch';
 import { joinEvent } from '@/__tests__/helpers/livePhone';
 import { createTestPhone } from '@/__tests__/helpers/testPhone';
 import { createFakeSignInProviders } from '@/dev/fakes/createFakeSignInProviders';
@@ -53,30 +57,37 @@ export async function createAccountPhone({
 
 /** Lets each test of the calling file disturb the requests whose URL matches a pattern. */
 export function interceptRequests() {
-  const realFetch = globalThis.fetch;
   let fault;
   const network = {
     urls: [],
     /** `onFailure` runs just before the request rejects. */
     failRequests(pattern, { isDelivered = false, onFailure = () => {} } = {}) {
-      fault = { pattern, isDelivered, onFailure };
+      async function handleRequest(sendRequest) {
+        if (isDelivered) await sendRequest();
+        onFailure();
+        throwNetworkError();
+      }
+      fault = { pattern, handleRequest };
     },
+    /** Resolves, once the request is made, with a function that sends it. */
+    holdRequest: (pattern) =>
+      new Promise((onHold) => {
+        const handleRequest = (sendRequest) =>
+          new Promise(onHold).then(sendRequest);
+        fault = { pattern, handleRequest };
+      }),
     restoreRequests: () => (fault = undefined),
   };
 
   beforeEach(() => {
     network.urls = [];
     network.restoreRequests();
-    jest.spyOn(console, 'warn').mockImplementation(() => {});
-    jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, init) => {
-      network.urls.push(String(url));
-      if (!fault?.pattern.test(String(url))) return realFetch(url, init);
-      const { isDelivered, onFailure } = fault;
-      if (isDelivered) await realFetch(url, init);
-      onFailure();
-      throw new TypeError('Network request failed');
-    });
   });
-  afterEach(() => jest.restoreAllMocks());
+  interceptFetch(({ url }, sendRequest) => {
+    network.urls.push(url);
+    return fault?.pattern.test(url)
+      ? fault.handleRequest(sendRequest)
+      : sendRequest();
+  });
   return network;
 }

@@ -6,6 +6,10 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import {
+  interceptFetch,
+  throwNetworkError,
+} from '@/__tests__/helpers/interceptFetch';
+import {
   createFix,
   createTestPhone,
   listStoredRides,
@@ -34,10 +38,8 @@ export const createRideFixes = (day, fixCount = 40) =>
   });
 
 /** Each phone's ID token names it. */
-function findSender(init) {
-  const payload = new Headers(init?.headers)
-    .get('authorization')
-    ?.split('.')[1];
+function findSender(headers) {
+  const payload = headers.get('authorization')?.split('.')[1];
   return (
     payload &&
     phonesById.get(JSON.parse(Buffer.from(payload, 'base64url')).phoneId)
@@ -46,33 +48,25 @@ function findSender(init) {
 
 /** Applies each phone's `condition` to its requests, for each test of the calling file. */
 export function interceptBackupRequests() {
-  const realFetch = globalThis.fetch;
-
-  async function fetchWithFaults(input, init) {
-    const phone = findSender(init);
-    if (!phone) return realFetch(input, init);
-    const name = String(input).match(/(\w+)(\?.*)?$/)[1];
-    await phone.onRequest(name);
-    const { condition } = phone;
-    const sendRequest = () => {
-      phone.requests.push(name);
-      return realFetch(input, init);
-    };
-    if (condition === 'online') return sendRequest();
-    if (condition !== 'offline' && name !== 'commit') return sendRequest();
-    if (condition === 'replyLost') await sendRequest();
-    if (condition === 'commitDelayed') phone.delayedCommits.push(sendRequest);
-    throw new TypeError('Network request failed');
-  }
-
-  beforeEach(() => {
-    jest.spyOn(globalThis, 'fetch').mockImplementation(fetchWithFaults);
-    jest.spyOn(console, 'warn').mockImplementation(() => {});
-  });
   afterEach(() => {
     for (const phone of phonesById.values()) phone.backup.stopSync();
     phonesById.clear();
-    jest.restoreAllMocks();
+  });
+  interceptFetch(async ({ url, headers }, sendRequest) => {
+    const phone = findSender(headers);
+    if (!phone) return sendRequest();
+    const name = url.match(/(\w+)(\?.*)?$/)[1];
+    await phone.onRequest(name);
+    const { condition } = phone;
+    const recordAndSend = () => {
+      phone.requests.push(name);
+      return sendRequest();
+    };
+    if (condition === 'online') return recordAndSend();
+    if (condition !== 'offline' && name !== 'commit') return recordAndSend();
+    if (condition === 'replyLost') await recordAndSend();
+    if (condition === 'commitDelayed') phone.delayedCommits.push(recordAndSend);
+    throwNetworkError();
   });
 }
 

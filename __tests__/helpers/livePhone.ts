@@ -3,6 +3,10 @@ import { range } from 'd3-array';
 import { createTestEvent } from '@/__tests__/helpers/emulatorEvent';
 import { openLink } from '@/__tests__/helpers/emulatorViewer';
 import {
+  interceptFetch,
+  throwNetworkError,
+} from '@/__tests__/helpers/interceptFetch';
+import {
   createFix,
   createLocation,
   createTestPhone,
@@ -46,7 +50,6 @@ function getRequestName(url, body) {
 
 /** Records and disturbs the requests of riders, for each test of the calling file. */
 export function interceptRiderRequests() {
-  const realFetch = globalThis.fetch;
   const network = {
     /** 'online', 'offline', 'replyLost', or 'hung' until `releaseRequests`. */
     condition: 'online',
@@ -61,21 +64,21 @@ export function interceptRiderRequests() {
       Promise.all(network.hungRequests.splice(0).map((release) => release())),
   };
 
-  async function fetchWithFaults(input, init) {
-    const name = getRequestName(String(input), String(init?.body));
-    if (!name) return realFetch(input, init);
-    const sendRequest = () => {
+  async function applyCondition({ url, body }, sendRequest) {
+    const name = getRequestName(url, body);
+    if (!name) return sendRequest();
+    const recordAndSend = () => {
       network.requests.push(name);
-      return realFetch(input, init);
+      return sendRequest();
     };
     const { condition } = network;
-    if (condition === 'online') return sendRequest();
+    if (condition === 'online') return recordAndSend();
     if (condition === 'hung')
       return new Promise((resolve) =>
-        network.hungRequests.push(() => sendRequest().then(resolve)),
+        network.hungRequests.push(() => recordAndSend().then(resolve)),
       );
-    if (condition === 'replyLost') await sendRequest();
-    throw new TypeError('Network request failed');
+    if (condition === 'replyLost') await recordAndSend();
+    throwNetworkError();
   }
 
   beforeEach(() => {
@@ -84,13 +87,9 @@ export function interceptRiderRequests() {
       requests: [],
       hungRequests: [],
     });
-    jest.spyOn(globalThis, 'fetch').mockImplementation(fetchWithFaults);
-    jest.spyOn(console, 'warn').mockImplementation(() => {});
   });
-  afterEach(async () => {
-    await network.releaseRequests();
-    jest.restoreAllMocks();
-  });
+  afterEach(() => network.releaseRequests());
+  interceptFetch(applyCondition);
   return network;
 }
 

@@ -3,6 +3,7 @@ import { createRequire } from 'node:module';
 
 import express from 'express';
 
+import { wrapFetch } from '@/__tests__/helpers/interceptFetch';
 import {
   EMULATOR_ENV,
   EMULATOR_HOST,
@@ -18,27 +19,22 @@ export const network = {
   interceptRequest: (_request, sendRequest) => sendRequest(),
 };
 
-export function throwNetworkError() {
-  throw new TypeError('Network request failed');
+export { throwNetworkError } from '@/__tests__/helpers/interceptFetch';
+
+async function fetchFromEmulator(input, init) {
+  const url = String(input);
+  if (!functionsOrigin || !EMULATOR_ORIGINS.includes(new URL(url).origin))
+    throw new Error(`url (${url}) must be that of a running emulator`);
+  return realFetch(
+    url.replace(getEmulatorOrigin('functions'), functionsOrigin),
+    init,
+  );
 }
 
 // At import, because Firebase Auth keeps the `fetch` that it finds when it loads.
-globalThis.fetch = async (input, init) => {
-  const url = String(input);
-  const request = {
-    url,
-    body: String(init?.body),
-    headers: new Headers(init?.headers),
-  };
-  return network.interceptRequest(request, async () => {
-    if (!functionsOrigin || !EMULATOR_ORIGINS.includes(new URL(url).origin))
-      throw new Error(`url (${url}) must be that of a running emulator`);
-    return realFetch(
-      url.replace(getEmulatorOrigin('functions'), functionsOrigin),
-      init,
-    );
-  });
-};
+globalThis.fetch = wrapFetch(fetchFromEmulator, (request, sendRequest) =>
+  network.interceptRequest(request, sendRequest),
+);
 
 /** Serves the real handlers here. The Functions emulator starts a process for each simultaneous call, then drops calls. */
 export async function serveFunctions() {

@@ -1,8 +1,8 @@
+import type { DevServices } from '@/dev/history/createDevServices';
 import {
   generateHistory,
   type HistoryPlan,
 } from '@/dev/history/generateHistory';
-import type { Services } from '@/lib/services';
 import type { RideFile } from '@/types/track';
 
 const SAMPLE_RIDER_WEIGHT_KG = 70;
@@ -11,7 +11,7 @@ const RIDES_PER_TRANSACTION = 50;
 
 /** Stores each ride as a recorded one is stored. Sets a rider weight if there is none, since bests need one. */
 export async function addSampleHistory(
-  { clock, profile, rides }: Services,
+  { clock, profile, rides }: DevServices,
   plan: HistoryPlan,
   onProgress?: (storedRideCount: number) => void,
 ): Promise<void> {

@@ -9,8 +9,8 @@ import { FakeNetworkService } from '@/dev/fakes/FakeNetworkService';
 import { FakeShareService } from '@/dev/fakes/FakeShareService';
 import { InMemoryNotifier } from '@/dev/fakes/InMemoryNotifier';
 import { SimulatedClock } from '@/dev/fakes/SimulatedClock';
+import { createDevServices } from '@/dev/history/createDevServices';
 import { openNodeConnection } from '@/dev/node/openNodeConnection';
-import { createServices } from '@/lib/services';
 import type { Adapters } from '@/types/services';
 
 interface NodeServicesOptions extends Partial<
@@ -37,7 +37,7 @@ export function createNodeServices({
     share: new FakeShareService(),
     network: new FakeNetworkService(),
   };
-  const services = createServices({
+  const services = createDevServices({
     ...fakes,
     backend,
     openConnection,

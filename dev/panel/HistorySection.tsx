@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
 import { addSampleHistory } from '@/dev/history/addSampleHistory';
+import type { DevServices } from '@/dev/history/createDevServices';
 import { HISTORY_PLANS, type HistoryPlan } from '@/dev/history/generateHistory';
 import { Section } from '@/dev/panel/controls';
 import { useAction } from '@/hooks/useAction';
-import type { Services } from '@/lib/services';
 import { formatCount } from '@/lib/text/quantities';
 
-export function HistorySection({ services }: { services: Services }) {
+export function HistorySection({ services }: { services: DevServices }) {
   const { runAction, isBusy, failureMessage } = useAction();
   const [progress, setProgress] = useState({ value: 0, max: 1 });
 

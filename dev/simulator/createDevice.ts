@@ -7,10 +7,10 @@ import { FakeNetworkService } from '@/dev/fakes/FakeNetworkService';
 import { FakeShareService } from '@/dev/fakes/FakeShareService';
 import { InMemoryNotifier } from '@/dev/fakes/InMemoryNotifier';
 import { SimulatedClock } from '@/dev/fakes/SimulatedClock';
+import { createDevServices } from '@/dev/history/createDevServices';
 import { limitStorage } from '@/dev/simulator/limitStorage';
 import { RESTING_STATE } from '@/dev/simulator/riderBody';
 import type { World } from '@/dev/simulator/World';
-import { createServices } from '@/lib/services';
 import type { Adapters } from '@/types/services';
 
 const MAX_SENSOR_BACKLOG_MS = 10 * 60_000;
@@ -63,7 +63,7 @@ export function createDevice(
   applyWorldState();
   world.subscribe(applyWorldState);
 
-  const services = createServices({
+  const services = createDevServices({
     ...adapters,
     ...browserFileAdapters,
     clock,

@@ -5,23 +5,20 @@ import {
   type TrimPreview,
 } from '@/lib/analysis/trimPreview';
 import { rideNameSchema } from '@/lib/contracts/inputs';
-import type { Database, Transaction } from '@/lib/database/database';
+import type { Database } from '@/lib/database/database';
 import {
-  insertFinishedRide,
   loadCurrentReport,
   reanalyzeRide,
   requireRide,
   selectRide,
 } from '@/lib/database/finishedRides';
 import { selectFixes } from '@/lib/database/fixBatches';
-import { findTimeRange } from '@/lib/database/rideDefaults';
 import { runInSlices } from '@/lib/database/runInSlices';
 import { deletedRides, rides, type RideRow } from '@/lib/database/schema';
-import { roundFix } from '@/lib/formats/roundFix';
 import type { TrimRange } from '@/types/report';
 import type { Ride, RideWithReport } from '@/types/ride';
 import type { Adapters } from '@/types/services';
-import type { Fix, RideFile } from '@/types/track';
+import type { Fix } from '@/types/track';
 
 /** Finished rides. Outdated figures are recomputed before they are returned. */
 export interface RideRepository {
@@ -36,17 +33,13 @@ export interface RideRepository {
   /** An excluded ride is left out of bests, rankings and trends. */
   setRideExcluded(id: string, isExcluded: boolean): Promise<void>;
   deleteRide(id: string): Promise<void>;
-  /** Resolves with the new ride's id. */
-  insertRide(file: RideFile): Promise<string>;
-  /** Stores all of `files` in one transaction, or none. */
-  insertRides(files: RideFile[]): Promise<void>;
 }
 
 const toRide = ({ analysisVersion, ...ride }: RideRow): Ride => ride;
 
 export function createRideRepository(
   database: Database,
-  { clock, createId }: Pick<Adapters, 'clock' | 'createId'>,
+  { clock }: Pick<Adapters, 'clock'>,
 ): RideRepository {
   const { runTransaction } = database;
   const loadFixes = (id: string) => runTransaction((tx) => selectFixes(tx, id));
@@ -55,23 +48,6 @@ export function createRideRepository(
       await requireRide(tx, id);
       await tx.update(rides).set(changes).where(eq(rides.id, id));
     });
-
-  async function insertFile(tx: Transaction, file: RideFile): Promise<string> {
-    if (file.fixes.length === 0) {
-      throw new RangeError('fixes.length (0) must be >= 1');
-    }
-    const fixes = file.fixes.map(roundFix);
-    const { startedAt } = findTimeRange(fixes);
-    const ride = {
-      id: createId(),
-      name: rideNameSchema.safeParse(file.name).data,
-      startedAt,
-      utcOffsetMinutes:
-        file.utcOffsetMinutes ?? clock.getUtcOffsetMinutes(startedAt),
-    };
-    await insertFinishedRide(tx, ride, fixes);
-    return ride.id;
-  }
 
   return {
     getRideWithReport: (id) =>
@@ -109,13 +85,6 @@ export function createRideRepository(
         if (!(await selectRide(tx, id))) return;
         await tx.delete(rides).where(eq(rides.id, id));
         await tx.insert(deletedRides).values({ id, deletedAt: clock.now() });
-      }),
-
-    insertRide: (file) => runTransaction((tx) => insertFile(tx, file)),
-
-    insertRides: (files) =>
-      runTransaction(async (tx) => {
-        for (const file of files) await insertFile(tx, file);
       }),
   };
 }
