@@ -41,4 +41,6 @@ export interface AccountStatus {
   conflicts: EntryConflict[];
   /** The phone is erased, but the server has not yet confirmed its part. */
   isDeletionPending: boolean;
+  /** The request of a pending deletion is still open. */
+  isDeletionRunning: boolean;
 }

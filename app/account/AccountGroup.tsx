@@ -115,11 +115,18 @@ export function AccountGroup() {
     );
   }
 
-  const { identity, sessionEndCause, conflicts, isDeletionPending } =
-    accountQuery.data;
+  const {
+    identity,
+    sessionEndCause,
+    conflicts,
+    isDeletionPending,
+    isDeletionRunning,
+  } = accountQuery.data;
   return (
     <>
-      {isDeletionPending && <PendingDeletionNotice />}
+      {isDeletionPending && (
+        <PendingDeletionNotice isRunning={isDeletionRunning} />
+      )}
       {sessionEndCause && <SessionEndNotice cause={sessionEndCause} />}
       {conflicts.map(({ eventCode }) => (
         <ConflictNotice key={eventCode} eventCode={eventCode} />

@@ -1,5 +1,6 @@
 import {
   PENDING_DELETION_TEXT,
+  RUNNING_DELETION_TEXT,
   SESSION_END_TEXTS,
 } from '@/app/account/accountTexts';
 import { ConflictDialog, useConflict } from '@/app/account/ConflictDialog';
@@ -42,9 +43,10 @@ export function SessionEndNotice({ cause }: { cause: SessionEndCause }) {
   );
 }
 
-export function PendingDeletionNotice() {
+export function PendingDeletionNotice({ isRunning }: { isRunning: boolean }) {
   const { account } = useServices();
   const { runAction, isBusy, failureMessage } = useAction();
+  if (isRunning) return <Notice {...RUNNING_DELETION_TEXT} />;
   return (
     <Notice
       {...PENDING_DELETION_TEXT}

@@ -1,7 +1,10 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { PENDING_DELETION_TEXT } from '@/app/account/accountTexts';
+import {
+  PENDING_DELETION_TEXT,
+  RUNNING_DELETION_TEXT,
+} from '@/app/account/accountTexts';
 import { ActionDialog } from '@/components/ui/ActionDialog';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
@@ -9,12 +12,14 @@ import { TextField } from '@/components/ui/TextField';
 import { useAction } from '@/hooks/useAction';
 import { useDialog } from '@/hooks/useDialog';
 import { useServices } from '@/hooks/useServices';
+import { logFailure } from '@/lib/account/accountContext';
 import { normalizeCode } from '@/lib/contracts/typedText';
 import {
   resetTransfer,
   selectExportProgress,
   selectImportProgress,
 } from '@/lib/store/transferSlice';
+import type { AccountStatus } from '@/types/account';
 
 const CONFIRMATION_WORD = 'DELETE';
 
@@ -39,6 +44,36 @@ export const DELETION_TEXTS = {
   },
 };
 
+/** Follows the service itself: the cached status can still be the one from before the deletion. */
+function DeletionResultDialog({
+  initialStatus,
+  successText,
+}: {
+  initialStatus: AccountStatus;
+  successText: typeof DELETION_TEXTS.guest.result;
+}) {
+  const { account } = useServices();
+  const [status, setStatus] = useState(initialStatus);
+  useEffect(() => {
+    const refreshStatus = () =>
+      void account.getStatus().then(setStatus, logFailure);
+    refreshStatus();
+    return account.subscribe(refreshStatus);
+  }, [account]);
+  const pendingText = status.isDeletionRunning
+    ? RUNNING_DELETION_TEXT
+    : PENDING_DELETION_TEXT;
+  return (
+    <ActionDialog
+      icon="check"
+      tone="success"
+      {...(status.isDeletionPending ? pendingText : successText)}
+      actions={[]}
+      cancelLabel="Close"
+    />
+  );
+}
+
 export function DeleteDialog({
   texts,
 }: {
@@ -62,14 +97,10 @@ export function DeleteDialog({
       await account.deleteAllData();
       dispatch(resetTransfer('import'));
       dispatch(resetTransfer('export'));
-      const { isDeletionPending } = await account.getStatus();
       showDialog(
-        <ActionDialog
-          icon="check"
-          tone="success"
-          {...(isDeletionPending ? PENDING_DELETION_TEXT : texts.result)}
-          actions={[]}
-          cancelLabel="Close"
+        <DeletionResultDialog
+          initialStatus={await account.getStatus()}
+          successText={texts.result}
         />,
       );
     });

@@ -26,6 +26,14 @@ export const SESSION_END_TEXTS: Record<SessionEndCause, StatusText> = {
   },
 };
 
+export const RUNNING_DELETION_TEXT: StatusText = {
+  icon: 'cloud-sync-outline',
+  tone: 'accent',
+  title: 'Deleting from the server',
+  message:
+    'This phone is erased. A long history takes the server a few minutes. Keep Wheelwake installed until it’s done.',
+};
+
 export const PENDING_DELETION_TEXT: StatusText = {
   icon: 'cloud-alert-outline',
   tone: 'warning',

@@ -7,6 +7,8 @@ const USER_MESSAGES = {
   eventRideActive: 'Finish your event ride first.',
   eventChangesUnsent:
     'Your latest event changes haven’t been sent yet. Check your connection and try again.',
+  deletionRunning:
+    'Your last account is still being deleted. Try again in a few minutes.',
   conflictUnresolved: 'Choose which bib to keep first.',
 };
 

@@ -8,11 +8,19 @@ import {
 } from 'firebase/auth';
 
 import { SignInError } from '@/lib/account/SignInError';
-import { createAccountProof } from '@/lib/contracts/account';
+import {
+  type AccountProof,
+  createAccountProof,
+  deleteAccount,
+} from '@/lib/contracts/account';
 import { CallError, hasReason } from '@/lib/contracts/failures';
+import { callFunction } from '@/lib/firebase/callFunction';
 import { createEventClient } from '@/lib/live/eventClient';
 import type { ProviderId, ProviderTokens } from '@/types/account';
 import type { Adapters } from '@/types/services';
+
+/** The server's own limit, and time for its reply. */
+const DELETION_TIMEOUT_MS = (deleteAccount.serverTimeoutS + 30) * 1000;
 
 export type AccountClient = ReturnType<typeof createAccountClient>;
 
@@ -56,6 +64,14 @@ export function createAccountClient(adapters: Adapters) {
 
     subscribeToUser: (listener: () => void) =>
       onAuthStateChanged(getAuth(), listener),
+
+    deleteAccount: (proof: AccountProof) =>
+      callFunction(
+        client.getClients().functions,
+        deleteAccount,
+        proof,
+        DELETION_TIMEOUT_MS,
+      ),
 
     /** Resolves with null if the current user has been deleted. */
     createProof: () =>

@@ -1,4 +1,5 @@
 import type { AccountClient } from '@/lib/account/accountClient';
+import type { ServerEraser } from '@/lib/account/serverEraser';
 import type { Database } from '@/lib/database/database';
 import type { AccountState } from '@/lib/database/schema';
 import type { Uploader } from '@/lib/live/uploader';
@@ -21,6 +22,7 @@ export interface AccountContext
     Database,
     Pick<Adapters, 'backend' | 'clock' | 'signInProviders'> {
   client: AccountClient;
+  serverEraser: ServerEraser;
   loadState(): Promise<AccountState>;
   saveState(changes: Partial<AccountState>): Promise<void>;
 }

@@ -7,6 +7,7 @@ import {
   logFailure,
 } from '@/lib/account/accountContext';
 import { deleteAllData, resumeDeletion } from '@/lib/account/deletion';
+import { createServerEraser } from '@/lib/account/serverEraser';
 import {
   checkSession,
   completeSignIn,
@@ -49,11 +50,18 @@ export function createAccountService(
   const { backup, uploader } = dependencies;
   const mutex = new Mutex();
   const updates = createEmitter();
+  const client = createAccountClient(adapters);
+  const serverEraser = createServerEraser(
+    { runTransaction },
+    client,
+    updates.emit,
+  );
   const context: AccountContext = {
     ...adapters,
     ...dependencies,
     runTransaction,
-    client: createAccountClient(adapters),
+    client,
+    serverEraser,
     loadState: () => runTransaction(selectAccountState),
     async saveState(changes) {
       await runTransaction((tx) => updateAccountState(tx, changes));
@@ -110,7 +118,13 @@ export function createAccountService(
       } = await context.loadState();
       const isDeletionPending =
         deletionProofs.length > 0 && !isLocalErasePending;
-      return { identity, sessionEndCause, conflicts, isDeletionPending };
+      return {
+        identity,
+        sessionEndCause,
+        conflicts,
+        isDeletionPending,
+        isDeletionRunning: isDeletionPending && serverEraser.isRunning(),
+      };
     },
 
     subscribe: updates.subscribe,

@@ -3,7 +3,6 @@ import {
   logFailure,
   SIGNED_OUT_STATE,
 } from '@/lib/account/accountContext';
-import { deleteAccount } from '@/lib/contracts/account';
 import { CallError } from '@/lib/contracts/failures';
 import { pairedSensors } from '@/lib/database/schema';
 import { describeFailure, ExplainedError } from '@/lib/text/failures';
@@ -28,18 +27,6 @@ async function prepareDeletion({
     await provider.revokeTokens(tokens, await user.getIdToken());
   }
   return proof;
-}
-
-async function eraseServerData({
-  client,
-  loadState,
-  saveState,
-}: AccountContext) {
-  const { deletionProofs } = await loadState();
-  if (deletionProofs.length === 0) return;
-  for (const proof of deletionProofs)
-    await client.callFunction(deleteAccount, proof);
-  await saveState({ deletionProofs: [] });
 }
 
 async function eraseLocalData(context: AccountContext) {
@@ -76,12 +63,12 @@ export async function deleteAllData(context: AccountContext): Promise<void> {
   });
   context.backup.stopSync();
   // Without a reply the phone is still erased now: a later erasure would take rides recorded since.
-  await eraseServerData(context).catch(logFailure);
+  await context.serverEraser.eraseServerData().catch(logFailure);
   await eraseLocalData(context);
 }
 
 export async function resumeDeletion(context: AccountContext): Promise<void> {
   if ((await context.loadState()).isLocalErasePending)
     await eraseLocalData(context);
-  await eraseServerData(context);
+  await context.serverEraser.eraseServerData();
 }

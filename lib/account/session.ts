@@ -34,6 +34,19 @@ async function flushEventChanges(context: AccountContext) {
   if (await hasWork()) throw new SignInError('eventChangesUnsent');
 }
 
+/** Removes every event from the phone, except those that one of `uids` has entered. */
+function removeOtherEvents(
+  { runTransaction }: AccountContext,
+  uids: (string | undefined)[],
+) {
+  return runTransaction(async (tx) => {
+    const keptEventCodes = (await selectEntries(tx))
+      .filter(({ entry }) => uids.includes(entry.uid))
+      .map(({ eventCode }) => eventCode);
+    await tx.delete(events).where(notInArray(events.code, keptEventCodes));
+  });
+}
+
 function createIdentity(
   { uid, email, providerData }: User,
   providerId: ProviderId,
@@ -48,22 +61,26 @@ function createIdentity(
 }
 
 /** Stores the outcome of a sign-in, which only Firebase Auth knows if the app was killed during it. */
-export async function completeSignIn({
-  client,
-  loadState,
-  saveState,
-}: AccountContext): Promise<void> {
-  const { pendingProviderId: providerId, guestProof } = await loadState();
+export async function completeSignIn(context: AccountContext): Promise<void> {
+  const { client, loadState, saveState } = context;
+  const {
+    pendingProviderId: providerId,
+    guestProof,
+    sessionEndCause,
+  } = await loadState();
   if (!providerId) return;
   const user = await client.getUser();
-  const outcome =
-    user && !user.isAnonymous
-      ? {
-          identity: createIdentity(user, providerId),
-          isEntrySyncPending: true,
-          sessionEndCause: null,
-        }
-      : { guestProof: user ? null : guestProof };
+  const isSignedIn = user && !user.isAnonymous;
+  // The sign-in takes the place of the ended session's sign-out.
+  if (isSignedIn && sessionEndCause)
+    await removeOtherEvents(context, [user.uid, guestProof?.uid]);
+  const outcome = isSignedIn
+    ? {
+        identity: createIdentity(user, providerId),
+        isEntrySyncPending: true,
+        sessionEndCause: null,
+      }
+    : { guestProof: user ? null : guestProof };
   await saveState({ ...outcome, pendingProviderId: null });
 }
 
@@ -85,6 +102,8 @@ export async function signIn(
   const provider = signInProviders[providerId];
   if (!provider) throw new Error(`signInProviders has no "${providerId}"`);
   // Or the rider could sign in to the account that is about to be erased.
+  if (context.serverEraser.isRunning())
+    throw new SignInError('deletionRunning');
   await resumeDeletion(context);
   await completeSignOut(context);
   if ((await loadState()).identity) return;
@@ -108,20 +127,15 @@ export async function signIn(
 }
 
 export async function completeSignOut(context: AccountContext): Promise<void> {
-  const { backup, client, transfer, runTransaction } = context;
+  const { backup, client, transfer } = context;
   const { pendingSignOut } = await context.loadState();
   if (!pendingSignOut) return;
   await backup.unbindAccount(pendingSignOut);
   if (!pendingSignOut.shouldKeepRides) transfer.removeExportedFiles();
   // After a session has ended, the rider can claim a bib as a new guest before answering.
   const user = await client.getUser();
-  const guestUid = user?.isAnonymous ? user.uid : null;
-  await runTransaction(async (tx) => {
-    const guestEventCodes = (await selectEntries(tx))
-      .filter(({ entry }) => entry.uid === guestUid)
-      .map(({ eventCode }) => eventCode);
-    await tx.delete(events).where(notInArray(events.code, guestEventCodes));
-  });
+  const guestUid = user?.isAnonymous ? user.uid : undefined;
+  await removeOtherEvents(context, [guestUid]);
   if (!guestUid) await client.signOut();
   await context.saveState(SIGNED_OUT_STATE);
   if (!pendingSignOut.shouldKeepRides)

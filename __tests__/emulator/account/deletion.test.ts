@@ -125,6 +125,26 @@ test('erases the phone without a reply, and spares rides recorded before the ret
   expect(await phone.countRides()).toBe(1);
 });
 
+test('erases the phone after 30 s, and takes the later reply as confirmation', async () => {
+  const phone = await createSignedInPhone();
+  const timers = jest.spyOn(globalThis, 'setTimeout').mock.calls;
+  const heldRequest = network.holdRequest(/deleteAccount/);
+  const deletion = phone.account.deleteAllData();
+  const sendRequest = await heldRequest;
+  for (const [callback, delayMs] of [...timers])
+    if (delayMs === 30_000) callback();
+  await deletion;
+  expect(await phone.countRides()).toBe(0);
+  expect((await phone.account.getStatus()).isDeletionRunning).toBe(true);
+  await expectRefusal(phone.signIn(), 'deletionRunning');
+
+  sendRequest();
+  await waitUntil(
+    async () => !(await phone.account.getStatus()).isDeletionPending,
+  );
+  await expectErased(phone);
+});
+
 test('keeps an unconfirmed deletion when the guest then deletes all rides', async () => {
   const phone = await createSignedInPhone();
   network.failRequests(/deleteAccount/);
@@ -236,6 +256,18 @@ test('keeps a bib that is claimed between the end of a session and the sign-out'
 
   await phone.account.signOut({ shouldKeepRides: true });
   expect([phone.getUser()?.uid, await phone.listBibs()]).toEqual([uid, [5]]);
+});
+
+test("removes an ended session's entries when another account signs in, but not a guest's", async () => {
+  const phone = await createSignedInPhone();
+  await endAuthSession(phone);
+  const { event: otherEvent } = await createLiveEvent();
+  await phone.events.lookUpEvent(otherEvent.code);
+  await phone.events.claimBib({ eventCode: otherEvent.code, bib: 5 });
+
+  phone.testAccountName += '-other';
+  await phone.signIn();
+  expect(await phone.listBibs()).toEqual([5]);
 });
 
 test('erases a guest entry that is still in conflict', async () => {
