@@ -81,7 +81,7 @@ test('opens and starts a joined event with no signal, and shows a revoke as pend
 
   const banner = getSharingBanner(phone);
   await expect(banner).toHaveAccessibleName(
-    /Not getting through, Invite only, Next stop: \d\.\d km/,
+    /Not getting through, Invite only, Next stop: \d\.\d\u00a0km/,
   );
   await simulator.setPlaybackRate(1);
   await banner.click();
