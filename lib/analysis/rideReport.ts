@@ -40,6 +40,9 @@ export function* computeRideReportInSteps(
     track.distanceM,
     applyMedianFilter(track.speedMps),
   );
+  const normalizedPowerW =
+    workJ && computeNormalizedPowerW(track.movingS, workJ);
+  yield;
   return {
     summary: {
       ...totals,
@@ -49,7 +52,7 @@ export function* computeRideReportInSteps(
       ),
       maxSpeedMps: max(speedSeries.values, (speedMps) => speedMps) ?? 0,
       avgPowerW,
-      normalizedPowerW: workJ && computeNormalizedPowerW(track.movingS, workJ),
+      normalizedPowerW,
       wattsPerKg:
         avgPowerW !== null && setup.riderWeightKg
           ? avgPowerW / setup.riderWeightKg

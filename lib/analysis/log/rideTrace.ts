@@ -1,5 +1,9 @@
-import { createCleanTrack, type CleanTrack } from '@/lib/analysis/cleanTrack';
+import {
+  createCleanTrackInSteps,
+  type CleanTrack,
+} from '@/lib/analysis/cleanTrack';
 import { detectClimbs } from '@/lib/analysis/climbs';
+import { type Coroutine, runToCompletion } from '@/lib/analysis/coroutine';
 import {
   createPolyline,
   type Polyline,
@@ -16,11 +20,12 @@ export interface RideTrace {
 }
 
 /** `fixes` is the trimmed range. */
-export function createRideTrace(
+export function* createRideTraceInSteps(
   rideId: string,
   fixes: readonly Fix[],
-): RideTrace {
-  const track = createCleanTrack(fixes);
+): Coroutine<RideTrace> {
+  const track = yield* createCleanTrackInSteps(fixes);
+  yield;
   return {
     rideId,
     track,
@@ -28,3 +33,6 @@ export function createRideTrace(
     climbs: detectClimbs(track),
   };
 }
+
+export const createRideTrace = (rideId: string, fixes: readonly Fix[]) =>
+  runToCompletion(createRideTraceInSteps(rideId, fixes));
