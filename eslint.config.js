@@ -63,6 +63,12 @@ module.exports = defineConfig([
           selector,
           message: "React Native's runtime does not support this API.",
         })),
+        {
+          selector:
+            'ImportSpecifier[imported.name=/^(useDeferredValue|useTransition|startTransition)$/]',
+          message:
+            'FlashList changes its own state while it renders. After an interrupted render it reads items past the end of `data`.',
+        },
       ],
     },
   },

@@ -15,6 +15,7 @@ const REACT_NATIVE_PACKAGES = [
   'expo',
   '@expo',
   '@react-navigation',
+  '@shopify/flash-list',
   'standard-navigation',
   '@?firebase/',
 ];

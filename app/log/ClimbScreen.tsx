@@ -1,7 +1,6 @@
-import { AttemptListItem } from '@/app/log/AttemptListItem';
+import { AttemptList } from '@/app/log/AttemptList';
 import { ClimbProfile } from '@/app/log/ClimbProfile';
 import { LogProgressNotice } from '@/app/log/LogProgressNotice';
-import { PagedList } from '@/app/log/PagedList';
 import { TrendCard } from '@/app/log/TrendCard';
 import { Button } from '@/components/ui/Button';
 import { EmptyState, LoadErrorState } from '@/components/ui/EmptyState';
@@ -13,7 +12,6 @@ import { useDialog } from '@/hooks/useDialog';
 import { climbNameSchema } from '@/lib/contracts/inputs';
 import {
   useGetClimbQuery,
-  useListAttemptsInfiniteQuery,
   useRenameClimbMutation,
 } from '@/lib/store/logEndpoints';
 import type { SegmentSummary } from '@/types/log';
@@ -46,7 +44,6 @@ function RenameButton({ climb }: { climb: SegmentSummary }) {
 export function ClimbScreen({ navigation, route }: StackScreenProps<'Climb'>) {
   const { climbId } = route.params;
   const { currentData: climb, isError, refetch } = useGetClimbQuery(climbId);
-  const attemptsQuery = useListAttemptsInfiniteQuery(climbId);
   const frameProps = { title: 'Climb', onBack: navigation.goBack };
 
   function renderPlaceholder() {
@@ -71,26 +68,14 @@ export function ClimbScreen({ navigation, route }: StackScreenProps<'Climb'>) {
     return <Screen {...frameProps}>{renderPlaceholder()}</Screen>;
   return (
     <ScreenFrame {...frameProps} trailing={<RenameButton climb={climb} />}>
-      <PagedList
-        query={attemptsQuery}
-        getKey={({ rideId, startDistanceM }) => `${rideId}-${startDistanceM}`}
-        renderItem={(attempt) => <AttemptListItem attempt={attempt} />}
-        errorTitle="Your attempts couldn’t be loaded"
-        emptyState={
-          <EmptyState
-            icon="timer-outline"
-            title="No attempts"
-            message="Ride this climb to set a time."
-          />
-        }
-      >
+      <AttemptList climbId={climbId}>
         <LogProgressNotice />
         <ClimbProfile climb={climb} />
         {climb.attemptCount > 1 && (
           <TrendCard title="Speed trend" subject={{ segmentId: climbId }} />
         )}
         <SectionTitle title="Attempts, fastest first" />
-      </PagedList>
+      </AttemptList>
     </ScreenFrame>
   );
 }

@@ -1,8 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { ListCell } from '@/app/log/ListCell';
 import { LoadErrorState } from '@/components/ui/EmptyState';
-import { useScreenContentStyle } from '@/components/ui/Screen';
+import { useScreenPadding } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SPACING } from '@/constants/design';
 import { useTheme } from '@/hooks/useTheme';
@@ -17,6 +19,7 @@ interface PagedListProps<Item> {
     refetch(): unknown;
   };
   getKey(item: Item): string;
+  /** Every mounted row renders again when this function changes. */
   renderItem(item: Item, index: number): ReactElement;
   errorTitle: string;
   emptyState: ReactElement | null;
@@ -24,7 +27,12 @@ interface PagedListProps<Item> {
   children?: ReactNode;
 }
 
-/** A screen's list over an infinite query, with its loading, empty and error states. */
+const RowGap = () => <View style={styles.rowGap} />;
+
+/**
+ * A screen's list over an infinite query, with its loading, empty and error states.
+ * A row's component is reused for other items, so one that holds state needs a `key`.
+ */
 export function PagedList<Item>({
   query,
   getKey,
@@ -34,41 +42,57 @@ export function PagedList<Item>({
   children,
 }: PagedListProps<Item>) {
   const { colors } = useTheme();
-  const contentStyle = useScreenContentStyle();
-  const items = query.isError ? [] : query.data?.pages.flat();
+  const paddingStyle = useScreenPadding();
+  const pages = query.isError ? [] : query.data?.pages;
+  // `concat` copies whole pages, while `flat` visits each item. The new array also makes FlashList
+  // repeat an `onEndReached` that the query ignored during a refetch.
+  const items = pages && ([] as Item[]).concat(...pages);
+  const renderRow = useCallback(
+    ({ item, index }: ListRenderItemInfo<Item>) => renderItem(item, index),
+    [renderItem],
+  );
 
   function renderFooter() {
     if (query.isError)
       return <LoadErrorState title={errorTitle} onRetry={query.refetch} />;
     if (!items) return <Skeleton heights={[92, 92]} />;
-    if (query.isFetchingNextPage)
+    if (query.hasNextPage)
       return (
-        <ActivityIndicator aria-label="Loading" color={colors.onScreenMuted} />
+        <ActivityIndicator
+          aria-label="Loading"
+          color={colors.onScreenMuted}
+          style={styles.spinner}
+        />
       );
     return items.length === 0 ? emptyState : null;
   }
 
   return (
-    <FlatList
+    <FlashList
       data={items}
       keyExtractor={getKey}
-      renderItem={({ item, index }) => renderItem(item, index)}
+      renderItem={renderRow}
+      CellRendererComponent={ListCell}
+      ItemSeparatorComponent={RowGap}
       onEndReached={() => query.hasNextPage && query.fetchNextPage()}
+      // In screen heights, so that a page arrives before a fling reaches it.
+      onEndReachedThreshold={3}
+      // The default on phones. A browser's is twice as far.
+      drawDistance={250}
       ListHeaderComponent={
         children ? <View style={styles.header}>{children}</View> : null
       }
       ListFooterComponent={renderFooter()}
-      contentContainerStyle={contentStyle}
+      contentContainerStyle={paddingStyle}
       keyboardShouldPersistTaps="handled"
-      windowSize={7}
-      // A page arrives before the window reaches it, and its rows are mounted a few in each frame.
-      onEndReachedThreshold={4}
-      maxToRenderPerBatch={2}
-      updateCellsBatchingPeriod={16}
+      // Otherwise a change of filter scrolls to a row that both results share.
+      maintainVisibleContentPosition={{ disabled: true }}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.md },
+  header: { gap: SPACING.md, paddingBottom: SPACING.md },
+  rowGap: { height: SPACING.md },
+  spinner: { marginTop: SPACING.md },
 });

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 
 import { RideList } from '@/app/log/RideList';
 import { Card } from '@/components/ui/Card';
@@ -12,11 +12,10 @@ export function RideSearchScreen({
   navigation,
 }: StackScreenProps<'RideSearch'>) {
   const [text, setText] = useState('');
-  const searchText = useDeferredValue(text.trim());
   return (
     <ScreenFrame title="Search" onBack={navigation.goBack}>
       <RideList
-        filter={{ searchText }}
+        filter={{ searchText: text.trim() }}
         emptyState={
           <EmptyState
             icon="magnify"

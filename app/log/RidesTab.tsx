@@ -11,14 +11,16 @@ import { Row, RowGroup } from '@/components/ui/RowGroup';
 import { SPACING } from '@/constants/design';
 import { METRIC_COLORS } from '@/constants/themes';
 import { useGetLogOverviewQuery } from '@/lib/store/logEndpoints';
-import type { DayRange } from '@/types/log';
 
 export function RidesTab() {
   const navigation = useNavigation();
   const { data: overview } = useGetLogOverviewQuery();
-  const [touchedWeek, setTouchedWeek] = useState<DayRange>();
+  const [startDay, setStartDay] = useState<number>();
   const hasRides = !!overview?.rideCount;
-  const days = hasRides ? touchedWeek : undefined;
+  const days =
+    hasRides && startDay !== undefined
+      ? { startDay, endDay: startDay + daysInWeek }
+      : undefined;
 
   const emptyState = days ? (
     <Notice
@@ -54,21 +56,15 @@ export function RidesTab() {
         <>
           <WeeklyVolumeCard
             overview={overview}
-            selectedStartDay={days?.startDay}
-            onSelectWeek={(startDay) =>
-              setTouchedWeek(
-                startDay === undefined
-                  ? undefined
-                  : { startDay, endDay: startDay + daysInWeek },
-              )
-            }
+            selectedStartDay={startDay}
+            onSelectWeek={setStartDay}
           />
           {days ? (
             <Button
               label="Show all rides"
               icon="filter-remove-outline"
               variant="onScreen"
-              onPress={() => setTouchedWeek(undefined)}
+              onPress={() => setStartDay(undefined)}
             />
           ) : (
             <RowGroup>

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { RouteThumbnail } from '@/components/map/RouteThumbnail';
 import { AppText } from '@/components/ui/AppText';
@@ -10,6 +11,9 @@ import { MAX_FONT_SCALE, RADIUS, SPACING } from '@/constants/design';
 import { METRIC_COLORS, type Metric } from '@/constants/themes';
 import { useTheme } from '@/hooks/useTheme';
 import type { LatLon } from '@/types/track';
+
+/** On a narrower screen the figures would wrap beside the thumbnail, so they go under it. */
+const MIN_WIDE_SCREEN_WIDTH = 380;
 
 interface ThumbnailCardProps {
   thumbnail: LatLon[][];
@@ -30,6 +34,29 @@ export function ThumbnailCard({
   onPress,
 }: ThumbnailCardProps) {
   const { colors } = useTheme();
+  const isNarrow = useSafeAreaFrame().width < MIN_WIDE_SCREEN_WIDTH;
+  const details = (
+    <>
+      <View style={styles.figures}>
+        {figures.map(({ metric, icon, text }) => (
+          <View key={metric} style={styles.figure}>
+            <Icon name={icon} color={METRIC_COLORS[metric]} size={16} />
+            <AppText
+              variant="strong"
+              maxFontSizeMultiplier={MAX_FONT_SCALE.column}
+            >
+              {text}
+            </AppText>
+          </View>
+        ))}
+      </View>
+      {badge && (
+        <View style={styles.figures}>
+          <Chip {...badge} />
+        </View>
+      )}
+    </>
+  );
   return (
     <Touchable
       aria-label={[
@@ -43,42 +70,33 @@ export function ThumbnailCard({
       onPress={onPress}
     >
       <Card style={styles.card}>
-        <View style={[styles.thumbnail, { backgroundColor: colors.raised }]}>
-          <RouteThumbnail lines={thumbnail} size={68} color={colors.accent} />
-        </View>
-        <View style={styles.text}>
-          <AppText variant="heading" numberOfLines={2}>
-            {title}
-          </AppText>
-          <AppText variant="small" color="textMuted">
-            {subtitle}
-          </AppText>
-          <View style={styles.figures}>
-            {figures.map(({ metric, icon, text }) => (
-              <View key={metric} style={styles.figure}>
-                <Icon name={icon} color={METRIC_COLORS[metric]} size={16} />
-                <AppText
-                  variant="strong"
-                  maxFontSizeMultiplier={MAX_FONT_SCALE.column}
-                >
-                  {text}
-                </AppText>
-              </View>
-            ))}
+        <View style={styles.row}>
+          <View style={[styles.thumbnail, { backgroundColor: colors.raised }]}>
+            <RouteThumbnail
+              lines={thumbnail}
+              size={isNarrow ? 48 : 68}
+              color={colors.accent}
+            />
           </View>
-          {badge && (
-            <View style={styles.figures}>
-              <Chip {...badge} />
-            </View>
-          )}
+          <View style={styles.text}>
+            <AppText variant="heading" numberOfLines={2}>
+              {title}
+            </AppText>
+            <AppText variant="small" color="textMuted">
+              {subtitle}
+            </AppText>
+            {!isNarrow && details}
+          </View>
         </View>
+        {isNarrow && details}
       </Card>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: SPACING.md },
+  card: { padding: SPACING.md, gap: 0 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   thumbnail: { borderRadius: RADIUS.control },
   text: { flex: 1 },
   figures: {

@@ -19,6 +19,7 @@ function SegmentTrends({ kind }: { kind: SegmentKind }) {
       filter={{ kind, minAttemptCount: 2 }}
       renderItem={(segment) => (
         <TrendCard
+          key={segment.id}
           title={formatSegmentName(segment, units)}
           detail={formatSegmentSize(segment, units)}
           subject={{ segmentId: segment.id }}

@@ -1,4 +1,5 @@
 import { daysInWeek } from 'date-fns/constants';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getVolumeFigures, VOLUME_METRICS } from '@/app/log/volumeMetrics';
@@ -15,34 +16,29 @@ import type { DayRange, VolumeKey } from '@/types/log';
 
 const CHART_HEIGHT = 128;
 
-interface WeekPageProps {
-  days: DayRange;
+interface WeekPageProps extends DayRange {
   today: number;
   width: number;
   volumeKey: VolumeKey;
-  /** The page shows its last week unless this one is on it. */
+  /** A week of this page. Defaults to its last. */
   selectedStartDay?: number;
   onSelectWeek(startDay: number): void;
 }
 
-/** The bars of `days`, under the totals of one of its weeks. */
-export function WeekPage({
-  days,
+/** The bars of a range of days, under the totals of one of its weeks. */
+export const WeekPage = memo(function WeekPage({
   today,
   width,
   volumeKey,
-  selectedStartDay = NaN,
+  selectedStartDay,
   onSelectWeek,
+  ...days
 }: WeekPageProps) {
   const { units } = useProfile();
   const { currentData: weeks, isError, refetch } = useListWeeksQuery(days);
   const { label, color, formats } = VOLUME_METRICS[volumeKey];
 
-  const isSelectionOnPage =
-    selectedStartDay >= days.startDay && selectedStartDay < days.endDay;
-  const startDay = isSelectionOnPage
-    ? selectedStartDay
-    : days.endDay - daysInWeek;
+  const startDay = selectedStartDay ?? days.endDay - daysInWeek;
   const lastDay = startDay + daysInWeek - 1;
   const selectedIndex = (startDay - days.startDay) / daysInWeek;
   const week = weeks?.[selectedIndex];
@@ -91,7 +87,7 @@ export function WeekPage({
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   page: { gap: SPACING.xs },

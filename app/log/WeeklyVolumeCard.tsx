@@ -27,7 +27,8 @@ interface WeeklyVolumeCardProps {
 
 export function WeeklyVolumeCard({
   overview,
-  ...selection
+  selectedStartDay = NaN,
+  onSelectWeek,
 }: WeeklyVolumeCardProps) {
   const [{ firstWeekday }] = useCalendars();
   const { width, onLayout } = useMeasuredWidth();
@@ -38,12 +39,16 @@ export function WeeklyVolumeCard({
   const pages = getWeekPageDays(overview.days, (firstWeekday ?? MONDAY) - 1);
   const lastIndex = pages.length - 1;
   const pageIndex = Math.max(0, lastIndex - laterPageCount);
+  const selectedPageIndex = pages.findIndex(
+    ({ startDay, endDay }) =>
+      selectedStartDay >= startDay && selectedStartDay < endDay,
+  );
 
   function trackScroll(offsetX: number) {
     const index = clamp(Math.round(offsetX / width), 0, lastIndex);
     if (index === pageIndex) return;
     setLaterPageCount(lastIndex - index);
-    selection.onSelectWeek();
+    onSelectWeek();
   }
 
   const renderPageButton = (
@@ -99,11 +104,14 @@ export function WeeklyVolumeCard({
             renderItem={({ item, index }) => (
               <View {...(index !== pageIndex && INERT_PROPS)}>
                 <WeekPage
-                  days={item}
+                  {...item}
                   today={overview.today}
                   width={width}
                   volumeKey={volumeKey}
-                  {...selection}
+                  selectedStartDay={
+                    index === selectedPageIndex ? selectedStartDay : undefined
+                  }
+                  onSelectWeek={onSelectWeek}
                 />
               </View>
             )}

@@ -17,5 +17,5 @@ export function MapCard(mapProps: Omit<RouteMapProps, 'units'>) {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0 },
+  card: { padding: 0, overflow: 'hidden' },
 });

@@ -55,7 +55,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     padding: SPACING.lg,
     gap: SPACING.md,
-    overflow: 'hidden',
   },
   header: {
     flexDirection: 'row',

@@ -25,12 +25,16 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-/** The style of a screen's scrolling content, which keeps its last row clear of the tab bar and the home bar. */
-export function useScreenContentStyle() {
+/** The padding of a screen's scrolling content, which keeps its last row clear of the tab bar and the home bar. */
+export function useScreenPadding() {
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
   const paddingBottom =
     useBottomInset() + SPACING.md + (hasTabBar ? TAB_BAR_HEIGHT : 0);
-  return [styles.content, { paddingBottom }];
+  return { paddingHorizontal: SPACING.lg, paddingBottom };
+}
+
+export function useScreenContentStyle() {
+  return [styles.content, useScreenPadding()];
 }
 
 /** Background, header and footer, for a screen that brings its own list. */

@@ -3,7 +3,7 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import type { Services } from '@/lib/services';
 import { api } from '@/lib/store/api';
 import { recordingSlice, setActiveRide } from '@/lib/store/recordingSlice';
-import { resetTransfer, transferSlice } from '@/lib/store/transferSlice';
+import { transferSlice } from '@/lib/store/transferSlice';
 
 export function createAppStore(services: Services) {
   return configureStore({
@@ -15,6 +15,9 @@ export function createAppStore(services: Services) {
         immutableCheck: false,
         serializableCheck: false,
       }).concat(api.middleware),
+    // The default, an animation frame, adds the render of a query's result to a frame of a gesture.
+    enhancers: (getDefaultEnhancers) =>
+      getDefaultEnhancers({ autoBatch: { type: 'timer', timeout: 0 } }),
   });
 }
 
@@ -32,7 +35,6 @@ export function connectStore(
     ),
     backup.subscribe(({ hasChangedLocalData }) => {
       if (!hasChangedLocalData) return;
-      store.dispatch(resetTransfer('export'));
       store.dispatch(api.util.invalidateTags(['Rides', 'Profile']));
     }),
     uploader.subscribe(() =>
