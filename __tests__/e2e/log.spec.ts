@@ -5,7 +5,11 @@ import {
   formatGpx,
   RIDE_ENCODERS,
 } from '@/__tests__/helpers/rideFiles';
-import { buildTrack, createLeg } from '@/__tests__/helpers/trackBuilder';
+import {
+  buildTrack,
+  createLeg,
+  repeatLegs,
+} from '@/__tests__/helpers/trackBuilder';
 import { clamp } from '@/lib/analysis/numeric';
 import { FIXES_PER_BATCH } from '@/lib/database/fixBatches';
 
@@ -151,6 +155,64 @@ test('log: a season has weeks, trends, a search and climbs that can be named', a
     .first()
     .click();
   await expect(getButton(phone, /^Côte du Bureau, 1st of \d+$/)).toBeVisible();
+});
+
+test('log: scrolling shows every ride once, and a search shortens the list', async ({
+  page,
+  phone,
+  simulator,
+}) => {
+  test.slow();
+  await addSeason(phone, simulator);
+  await getButton(phone, 'Search rides').click();
+  await getRideItems(phone).first().hover();
+  const labels = new Set<string>();
+  await expect(async () => {
+    for (const label of await getRideItems(phone).evaluateAll((items) =>
+      // A badge appears when the log has been updated.
+      items.map((item) => item.ariaLabel.split(', PB ')[0]),
+    ))
+      labels.add(label);
+    await page.mouse.wheel(0, 400);
+    expect(labels.size).toBe(90);
+  }).toPass({ intervals: [100], timeout: 60_000 });
+  await expect(phone.getByRole('progressbar')).toHaveCount(0);
+
+  await phone.getByLabel('Ride name').fill('café');
+  await expect(getRideItems(phone).first()).toContainText('Café run');
+  await expect(
+    getRideItems(phone).filter({ hasNotText: 'Café run' }),
+  ).toHaveCount(0);
+});
+
+test('log: a report lists six climbs until the rider asks for all', async ({
+  phone,
+}) => {
+  const hill = [createLeg(200, 4, 6), createLeg(80, 10, -6)];
+  await importRide(phone, buildTrack(repeatLegs(8, hill)));
+  await getRideItems(phone).click();
+  const climbs = getCard(phone, 'Climbs').getByRole('listitem');
+  await expect(climbs).toHaveCount(6);
+  await getButton(phone, 'Show all 8 climbs').click();
+  await expect(climbs).toHaveCount(8);
+});
+
+test('log: a touch moves no chart of a report on a small phone', async ({
+  phone,
+  simulator,
+}) => {
+  await simulator.setFrameWidth(320);
+  const fixes = buildTrack([createLeg(11_000, 12)]);
+  await importRide(
+    phone,
+    fixes.map((fix) => ({ ...fix, hr: 155 })),
+  );
+  await getRideItems(phone).click();
+  const card = getCard(phone, 'Heart rate');
+  const { height } = await card.boundingBox();
+  await card.getByRole('slider').click({ position: { x: 245, y: 60 } });
+  await expect(card).toContainText(/155 bpm\s*at 1\d\d\.\d\d km/);
+  expect(await card.boundingBox()).toMatchObject({ height });
 });
 
 test('log: finds a climb in the second of three fix batches', async ({

@@ -34,12 +34,10 @@ test('a touch on one chart moves the cursor of both charts and the dot on the ma
   phone,
 }) => {
   const map = phone.getByLabel('Map of the route');
-  const readCursorDistance = async (title: string) =>
-    (
-      await getCard(phone, title)
-        .getByText(/ at \d/)
-        .textContent()
-    ).split(' at ')[1];
+  const readCursorDistance = (title: string) =>
+    getCard(phone, title)
+      .getByText(/^at \d/)
+      .textContent();
   const mapDrawings = new Set([await map.innerHTML()]);
   const distances = new Set();
   for (const x of [120, 240]) {

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 
+import { CursorReadout } from '@/app/report/CursorReadout';
 import { DistanceChart } from '@/components/charts/DistanceChart';
-import { AppText } from '@/components/ui/AppText';
 import { TitledCard } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
 import { METRIC_COLORS } from '@/constants/themes';
@@ -41,21 +41,24 @@ export function ChartCard({
   const { units } = useProfile();
   const { series, cursorDistanceM } = chartProps;
   const { factor, unit } = QUANTITIES[kind][units];
-  const readout =
+  const texts =
     cursorDistanceM === null
       ? null
-      : `${formatQuantity(kind, getSeriesValueAt(series, cursorDistanceM), units)} at ${formatQuantity('distance', cursorDistanceM, units)}`;
+      : {
+          value: formatQuantity(
+            kind,
+            getSeriesValueAt(series, cursorDistanceM),
+            units,
+          ),
+          position: `at ${formatQuantity('distance', cursorDistanceM, units)}`,
+        };
 
   return (
     <TitledCard
       title={title}
       icon={icon}
       color={METRIC_COLORS[kind]}
-      accessory={
-        <AppText variant="small" color={readout ? 'text' : 'textMuted'}>
-          {readout ?? unit}
-        </AppText>
-      }
+      accessory={<CursorReadout unit={unit} texts={texts} />}
     >
       {children}
       <DistanceChart
@@ -66,7 +69,9 @@ export function ChartCard({
         valueFactor={factor}
         minValueSpan={minSiSpan * factor}
         accessibilityLabel={`${title} chart`}
-        accessibilityValueText={readout ?? 'No point selected'}
+        accessibilityValueText={
+          texts ? `${texts.value} ${texts.position}` : 'No point selected'
+        }
       />
     </TitledCard>
   );

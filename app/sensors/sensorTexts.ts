@@ -1,9 +1,10 @@
+import { QUANTITIES } from '@/lib/text/quantities';
 import type { SensorKind, SensorStatus } from '@/types/sensors';
 
 export const SENSOR_TEXTS = {
   heartRate: {
     title: 'Heart rate',
-    unit: 'bpm',
+    unit: QUANTITIES.heartRate.metric.unit,
     icon: 'heart-pulse',
     unnamedDevice: 'Heart-rate sensor',
     wakeHint:
@@ -12,7 +13,7 @@ export const SENSOR_TEXTS = {
   },
   cadence: {
     title: 'Cadence',
-    unit: 'rpm',
+    unit: QUANTITIES.cadence.metric.unit,
     icon: 'rotate-right',
     unnamedDevice: 'Cadence sensor',
     wakeHint:
