@@ -5,9 +5,11 @@ import { Barlow_800ExtraBold } from '@expo-google-fonts/barlow/800ExtraBold';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { useColorScheme } from 'react-native';
 
 import { RootNavigator } from '@/app/navigation/RootNavigator';
+import { RenderErrorScreen } from '@/app/RenderErrorScreen';
 import { LoadErrorState } from '@/components/ui/EmptyState';
 import { ICON_FONT } from '@/components/ui/Icon';
 import { Screen } from '@/components/ui/Screen';
@@ -51,7 +53,10 @@ export function AppRoot({ onReady }: { onReady?: () => void }) {
     <ThemeContext value={isDark ? DARK_THEME : LIGHT_THEME}>
       <StatusBar style="light" />
       {requiredQueries.every((query) => query.data !== undefined) ? (
-        <RootNavigator />
+        // On a phone, an uncaught render error ends the process, and the recording with it.
+        <ErrorBoundary FallbackComponent={RenderErrorScreen}>
+          <RootNavigator />
+        </ErrorBoundary>
       ) : (
         <Screen title="Wheelwake">
           <LoadErrorState

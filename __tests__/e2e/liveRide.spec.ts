@@ -49,6 +49,39 @@ test('returns to the ride with every fix after each kill', async ({
   expect(await readFixCountText(phone)).toBe(expectedFixCountText);
 });
 
+test('keeps recording after a screen fails to render', async ({
+  page,
+  phone,
+  simulator,
+  browserErrors,
+}) => {
+  browserErrors.allowError(/Injected render error/);
+  await simulator.selectRoute('flat-5km');
+  await startRide(phone);
+  await simulator.waitForProgress(0.1);
+  // Live Ride formats each speed with `toFixed(1)`.
+  const restoreToFixed = await page.evaluateHandle(() => {
+    const { toFixed } = Number.prototype;
+    Object.assign(Number.prototype, {
+      toFixed(digitCount) {
+        if (digitCount === 1) throw new Error('Injected render error');
+        return toFixed.call(this, digitCount);
+      },
+    });
+    return () => void Object.assign(Number.prototype, { toFixed });
+  });
+  await expect(
+    getHeading(phone, 'This screen couldn’t be shown'),
+  ).toBeVisible();
+  await restoreToFixed.evaluate((restore) => restore());
+
+  await simulator.setPlaybackRate(200);
+  await simulator.waitForRouteEnd();
+  await getButton(phone, 'Back to my ride').click();
+  await stopRide(phone);
+  await expectMetricBetween(getCard(phone, 'Summary'), 'Distance', 4.95, 5.05);
+});
+
 test('tells the rider about a full disk, and loses nothing once space is free', async ({
   phone,
   simulator,
