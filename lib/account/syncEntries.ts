@@ -1,3 +1,5 @@
+import { eq } from 'drizzle-orm';
+
 import type { AccountContext } from '@/lib/account/accountContext';
 import { transferEntries } from '@/lib/contracts/account';
 import { updateAccountState } from '@/lib/database/accountQueries';
@@ -7,19 +9,28 @@ import {
   selectEntries,
   updateEntry,
 } from '@/lib/database/eventQueries';
+import { eventEntries } from '@/lib/database/schema';
 import { limitRequestTime } from '@/lib/firebase/requests';
 
 async function transferGuestEntries(
   { client, uploader, runTransaction, loadState }: AccountContext,
   keptEntryId?: string,
 ) {
-  const { identity, guestProof } = await loadState();
+  const {
+    identity,
+    guestProof,
+    conflicts: earlierConflicts,
+  } = await loadState();
   if (!identity || !guestProof) return;
   const { conflicts } = await client.callFunction(transferEntries, {
     guestProof,
     keptEntryId,
   });
   await runTransaction(async (tx) => {
+    for (const { accountEntry, guestEntry } of earlierConflicts) {
+      if (accountEntry.id === keptEntryId)
+        await tx.delete(eventEntries).where(eq(eventEntries.id, guestEntry.id));
+    }
     for (const { id, entry } of await selectEntries(tx)) {
       const hasConflict = conflicts.some(
         ({ guestEntry }) => guestEntry.id === id,

@@ -182,7 +182,14 @@ describe('guest entries', () => {
 
       const [kept, erased] =
         choice === 'guest' ? [second, first] : [first, second];
+      const flushedBibs = [];
+      jest
+        .spyOn(second.uploader, 'flushUploadQueue')
+        .mockImplementationOnce(async () =>
+          flushedBibs.push(...(await second.listBibs())),
+        );
       await second.account.resolveConflict(kept.entryId);
+      expect(flushedBibs).toEqual(choice === 'guest' ? [kept.bib] : []);
       expect(await second.listBibs()).toEqual([kept.bib]);
       expect((await second.account.getStatus()).conflicts).toEqual([]);
       expect((await kept.openSharedLink()).rider.bib).toBe(kept.bib);
