@@ -202,7 +202,9 @@ test('restores on a second phone, which later learns of the deletion', async ({
   await openTab(secondPhone, 'Settings');
   await getButton(secondPhone, 'Sync now').click();
   const dialog = getDialog(secondPhone, 'Your account was deleted');
-  await getButton(dialog, 'Keep rides on this phone').click();
+  await getButton(dialog, 'Remove from this phone').click();
+  const confirmation = getDialog(secondPhone, 'Remove these rides?');
+  await getButton(confirmation, 'Keep rides on this phone').click();
   await expect(getButton(secondPhone, 'Sign in with Google')).toBeVisible();
   expect(await readLog(secondPhone)).toEqual(expectedLog);
   expect(await searchDatabase(uid)).toEqual([]);

@@ -17,6 +17,7 @@ import { Row, RowGroup } from '@/components/ui/RowGroup';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useDialog } from '@/hooks/useDialog';
 import { useServices } from '@/hooks/useServices';
+import { logFailure } from '@/lib/account/accountContext';
 import {
   useGetAccountStatusQuery,
   useGetBackupStatusQuery,
@@ -56,7 +57,7 @@ function SignedInGroup({
   identity: Identity;
   status: BackupStatus;
 }) {
-  const { backup, clock } = useServices();
+  const { account, backup, clock } = useServices();
   const { showDialog } = useDialog();
   const { name, icon } = PROVIDERS[identity.providerId];
   const { restoreProgress, lastSyncedAt } = status;
@@ -66,6 +67,9 @@ function SignedInGroup({
       startedAt: lastSyncedAt,
       utcOffsetMinutes: clock.getUtcOffsetMinutes(lastSyncedAt),
     })}.`;
+  // A backup that failed to start ignores syncNow.
+  const startSync =
+    status.state === 'stopped' ? account.resumeWork : backup.syncNow;
   const footnotes = [describeOtherAccountRides(status), lastSyncText];
   return (
     <RowGroup
@@ -88,7 +92,11 @@ function SignedInGroup({
           />
         )}
       </StatusRow>
-      <Row icon="sync" label="Sync now" onPress={() => void backup.syncNow()} />
+      <Row
+        icon="sync"
+        label="Sync now"
+        onPress={() => void startSync().catch(logFailure)}
+      />
       <Row
         icon="logout"
         label="Sign out"

@@ -22,7 +22,7 @@ export const SESSION_END_TEXTS: Record<SessionEndCause, StatusText> = {
     tone: 'warning',
     title: 'You’ve been signed out',
     message:
-      'Your sign-in has ended. If the account was deleted from another phone, the rides on this one may be the only copy left.',
+      'Sign in again in Settings to resume your backup. If the account was deleted from another phone, the rides on this one may be the only copy left.',
   },
 };
 
@@ -105,12 +105,12 @@ export function describeBackup(status: BackupStatus): StatusText {
       'Backup has stopped',
       state === 'failed'
         ? 'Check that your phone has free storage.'
-        : 'Your rides are still on this phone.',
+        : 'Your rides are still on this phone. If this lasts, update Wheelwake.',
     );
   if (state === 'idle' && status.refusedRideCount > 0)
     return describeProblem(
       'Backup is incomplete',
-      'The server refused the upload. Nothing is lost from this phone.',
+      'The server refused the upload. Wheelwake keeps trying. Export your rides for a copy meanwhile.',
     );
   if (state === 'idle' && status.unreadableCount > 0)
     return describeProblem(

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { formatFileSize } from '@/app/transfer/describeTransfer';
 import { FailureNotice, Notice } from '@/components/ui/Notice';
 import { Row, RowGroup } from '@/components/ui/RowGroup';
@@ -16,6 +18,14 @@ export function ExportResult({
   const [shareArchive] = useShareArchiveMutation();
   const { runAction, failureMessage } = useAction();
   const isSplit = archives.length > 1;
+  // The share sheet does not say whether the rider saved the file.
+  const [openedKeys, setOpenedKeys] = useState<string[]>([]);
+  const isOpened = (key: string) => isSplit && openedKeys.includes(key);
+  const openShareSheet = (key: string) =>
+    runAction(async () => {
+      await shareArchive(key).unwrap();
+      setOpenedKeys((keys) => [...keys, key]);
+    });
   return (
     <>
       {unreadableRideNames.length > 0 && (
@@ -37,10 +47,14 @@ export function ExportResult({
         {archives.map(({ key, byteCount, rideCount }, index) => (
           <Row
             key={key}
-            icon="folder-zip-outline"
-            label={isSplit ? `Save part ${index + 1}` : 'Save ZIP file'}
+            icon={isOpened(key) ? 'check' : 'folder-zip-outline'}
+            label={
+              isSplit
+                ? `Save part ${index + 1}${isOpened(key) ? ' again' : ''}`
+                : 'Save ZIP file'
+            }
             value={`${formatCount(rideCount, 'ride')}, ${formatFileSize(byteCount)}`}
-            onPress={() => runAction(() => shareArchive(key).unwrap())}
+            onPress={() => openShareSheet(key)}
           />
         ))}
       </RowGroup>

@@ -39,8 +39,10 @@ function ImportGuide() {
 }
 
 export function ImportScreen({ navigation }: StackScreenProps<'Import'>) {
-  const progress = useSelector(selectImportProgress);
+  const latestProgress = useSelector(selectImportProgress);
   const [importFiles, { isLoading, error }] = useImportFilesMutation();
+  // Below the picker's error, an earlier result would seem to describe the new files.
+  const progress = error ? undefined : latestProgress;
   const isRunning = progress?.status === 'running';
   const dispatch = useDispatch();
   // A result that has been seen gives way to the guide.
