@@ -1,4 +1,4 @@
-import { type Coroutine, runToCompletion } from '@/lib/analysis/coroutine';
+import { type Coroutine } from '@/lib/analysis/coroutine';
 import {
   computeElevation,
   type ElevationColumns,
@@ -20,9 +20,6 @@ export function* createCleanTrackInSteps(
   // With a spread, V8 gives tracks different hidden classes, and then recompiles every function that reads one.
   return Object.assign(motion, yield* computeElevation(motion));
 }
-
-export const createCleanTrack = (fixes: readonly Fix[]) =>
-  runToCompletion(createCleanTrackInSteps(fixes));
 
 /** Totals between two rows, by default of the whole track. All are 0 for an empty track. */
 export function getTrackTotals(

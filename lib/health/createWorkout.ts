@@ -1,6 +1,10 @@
 import { mode, pairs, range } from 'd3-array';
 
-import { createCleanTrack, type CleanTrack } from '@/lib/analysis/cleanTrack';
+import {
+  createCleanTrackInSteps,
+  type CleanTrack,
+} from '@/lib/analysis/cleanTrack';
+import type { Coroutine } from '@/lib/analysis/coroutine';
 import {
   accumulateRows,
   createInterpolator,
@@ -43,13 +47,14 @@ function computeTimes({ fixes }: CleanTrack): Float64Array {
 }
 
 /** `fixes` is the trimmed range. Null if it holds no riding. */
-export function createWorkout(
+export function* createWorkoutInSteps(
   identity: Pick<Workout, 'rideId' | 'name' | 'version'>,
   fixes: readonly Fix[],
-): Workout | null {
-  const track = createCleanTrack(fixes);
+): Coroutine<Workout | null> {
+  const track = yield* createCleanTrackInSteps(fixes);
   if (!track.distanceM.at(-1)) return null;
   const times = computeTimes(track);
+  yield;
   const runs = splitRuns(
     range(times.length),
     (previousRow, row) => track.elapsedS[row] === track.elapsedS[previousRow],
@@ -68,6 +73,7 @@ export function createWorkout(
   });
   const intervalMs = (endedAt - startedAt) / DISTANCE_INTERVAL_COUNT;
   const rows = runs.flat();
+  yield;
 
   return {
     ...identity,

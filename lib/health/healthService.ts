@@ -2,7 +2,8 @@ import { Mutex } from 'async-mutex';
 
 import { createEmitter } from '@/lib/async/emitter';
 import type { Database } from '@/lib/database/database';
-import { createWorkout } from '@/lib/health/createWorkout';
+import { runInSlices } from '@/lib/database/runInSlices';
+import { createWorkoutInSteps } from '@/lib/health/createWorkout';
 import {
   beginAttempt,
   completeAttempt,
@@ -38,9 +39,10 @@ export interface HealthService {
 const logFailure = (error: unknown) => console.warn('Health store:', error);
 
 export function createHealthService(
-  { runTransaction }: Database,
+  database: Database,
   { clock, healthStore }: Pick<Adapters, 'clock' | 'healthStore'>,
 ): HealthService {
+  const { runTransaction } = database;
   const mutex = new Mutex();
   const updates = createEmitter();
   let savingRideId: string | null = null;
@@ -68,9 +70,9 @@ export function createHealthService(
       );
       if (!attempt) return false;
       const { ride, version, fixes } = attempt;
-      const workout = createWorkout(
-        { rideId, name: ride.name, version },
-        fixes,
+      const workout = await runInSlices(
+        database,
+        createWorkoutInSteps({ rideId, name: ride.name, version }, fixes),
       );
       if (workout) await healthStore.saveWorkout(workout);
       const isSaved = workout !== null;

@@ -3,7 +3,10 @@ import { and, eq } from 'drizzle-orm';
 import { areRoutesMatching } from '@/lib/analysis/ghost/overlap';
 import { findClimbAttempts } from '@/lib/analysis/log/climbAttempts';
 import { computeLineCells } from '@/lib/analysis/log/grid';
-import { createRideTrace, type RideTrace } from '@/lib/analysis/log/rideTrace';
+import {
+  createRideTraceInSteps,
+  type RideTrace,
+} from '@/lib/analysis/log/rideTrace';
 import {
   defineClimb,
   defineRoute,
@@ -14,6 +17,7 @@ import {
   compareRideOrder,
   selectTrimmedFixes,
 } from '@/lib/database/finishedRides';
+import { runInSlices } from '@/lib/database/runInSlices';
 import { attempts, rideCells, type RideRow } from '@/lib/database/schema';
 import {
   isRideNearSegment,
@@ -116,7 +120,10 @@ export async function deriveSegments(
   ride: RideRow,
 ): Promise<void> {
   const { id: rideId, startedAt, utcOffsetMinutes, isExcluded } = ride;
-  const trace = createRideTrace(rideId, await selectTrimmedFixes(tx, ride));
+  const trace = await runInSlices(
+    tx,
+    createRideTraceInSteps(rideId, await selectTrimmedFixes(tx, ride)),
+  );
   const cells = computeLineCells(trace.line);
   const context = { tx, ride, trace, cells };
   const matches = [await matchClimbs(context), await matchRoute(context)];

@@ -9,9 +9,10 @@ import {
 } from '@/__tests__/helpers/testLog';
 import { listStoredRides } from '@/__tests__/helpers/testPhone';
 import { buildTrack, NOISE, START_T } from '@/__tests__/helpers/trackBuilder';
+import { runToCompletion } from '@/lib/analysis/coroutine';
 import { areRoutesMatching } from '@/lib/analysis/ghost/overlap';
 import { findClimbAttempts } from '@/lib/analysis/log/climbAttempts';
-import { createRideTrace } from '@/lib/analysis/log/rideTrace';
+import { createRideTraceInSteps } from '@/lib/analysis/log/rideTrace';
 import {
   defineClimb,
   defineRoute,
@@ -107,7 +108,7 @@ async function recomputeLog(phone) {
     rides.push({
       ...ride,
       ...computeRideReport(fixes, ride),
-      trace: createRideTrace(ride.id, fixes),
+      trace: runToCompletion(createRideTraceInSteps(ride.id, fixes)),
     });
   }
 

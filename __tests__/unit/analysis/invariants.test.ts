@@ -11,8 +11,9 @@ import {
   replayLive,
 } from '@/__tests__/unit/analysis/testSupport';
 import { offsetPosition } from '@/dev/routes/offsetPosition';
+import { runToCompletion } from '@/lib/analysis/coroutine';
 import { MAX_SERIES_POINTS } from '@/lib/analysis/series';
-import { createTrimPreview } from '@/lib/analysis/trimPreview';
+import { createTrimPreviewInSteps } from '@/lib/analysis/trimPreview';
 import { MIN_TRIM_SPAN } from '@/lib/analysis/trimRange';
 
 const FAULTS = [
@@ -106,7 +107,7 @@ test('the trim preview suggests a valid range, and equals the report when untrim
     const {
       suggestedRange: { trimStartIdx, trimEndIdx },
       getTotals,
-    } = createTrimPreview(fixes);
+    } = runToCompletion(createTrimPreviewInSteps(fixes));
     expect(trimStartIdx).toBeGreaterThanOrEqual(0);
     expect(trimEndIdx).toBeLessThan(fixes.length);
     expect(trimEndIdx - trimStartIdx).toBeGreaterThanOrEqual(MIN_TRIM_SPAN);

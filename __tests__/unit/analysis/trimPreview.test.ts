@@ -8,13 +8,14 @@ import {
   computeReport,
   expectNear,
 } from '@/__tests__/unit/analysis/testSupport';
-import { createTrimPreview } from '@/lib/analysis/trimPreview';
+import { runToCompletion } from '@/lib/analysis/coroutine';
+import { createTrimPreviewInSteps } from '@/lib/analysis/trimPreview';
 
 const fixes = buildTrack(
   [createLeg(100, 0), createLeg(300, 5, 6), createLeg(600, 0)],
   { noise: NOISE.good },
 );
-const preview = createTrimPreview(fixes);
+const preview = runToCompletion(createTrimPreviewInSteps(fixes));
 
 test('suggests the range from the first movement to the last', () => {
   expectNear(preview.suggestedRange.trimStartIdx, 100, 2);
@@ -29,7 +30,9 @@ test('spaces the profile over time, so that idle stretches have width', () => {
 });
 
 test('gives a pause no width', () => {
-  const paused = createTrimPreview(insertPause(fixes, 200, 700));
+  const paused = runToCompletion(
+    createTrimPreviewInSteps(insertPause(fixes, 200, 700)),
+  );
   expect(paused.getElapsedAtIdx(251)).toBe(250);
   expect(paused.getFractionAtIdx(251)).toBe(0.5);
   expectNear(paused.getDistanceAtIdx(251), 500, 10);

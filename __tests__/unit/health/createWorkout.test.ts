@@ -9,8 +9,12 @@ import {
   ROAD_SETUP,
   START_T,
 } from '@/__tests__/helpers/trackBuilder';
+import { runToCompletion } from '@/lib/analysis/coroutine';
 import { computeRideReport } from '@/lib/analysis/rideReport';
-import { createWorkout, MAX_SAMPLE_COUNT } from '@/lib/health/createWorkout';
+import {
+  createWorkoutInSteps,
+  MAX_SAMPLE_COUNT,
+} from '@/lib/health/createWorkout';
 
 const HOUR_MS = 3_600_000;
 const WEEK_ROLLOVER_MS = 1024 * 7 * 24 * HOUR_MS;
@@ -21,7 +25,9 @@ const buildRide = (durationS, speedMps = 8) =>
   }));
 const FIXES = buildRide(300);
 const toWorkout = (fixes) =>
-  createWorkout({ rideId: 'ride', name: 'Ride', version: 1 }, fixes);
+  runToCompletion(
+    createWorkoutInSteps({ rideId: 'ride', name: 'Ride', version: 1 }, fixes),
+  );
 
 test('has the pauses and the distance of the report', () => {
   const fixes = insertPause(FIXES, 100, 160);

@@ -3,7 +3,7 @@ import {
   type CleanTrack,
 } from '@/lib/analysis/cleanTrack';
 import { detectClimbs } from '@/lib/analysis/climbs';
-import { type Coroutine, runToCompletion } from '@/lib/analysis/coroutine';
+import { type Coroutine } from '@/lib/analysis/coroutine';
 import {
   createPolyline,
   type Polyline,
@@ -33,6 +33,3 @@ export function* createRideTraceInSteps(
     climbs: detectClimbs(track),
   };
 }
-
-export const createRideTrace = (rideId: string, fixes: readonly Fix[]) =>
-  runToCompletion(createRideTraceInSteps(rideId, fixes));
