@@ -239,6 +239,30 @@ test('log: measured bests ask for the weight that the other rides need', async (
   await expect(getButton(phone, 'Your weight: Not set')).toBeVisible();
 });
 
+test('log: the weeks keep their page when a report opens during a scroll', async ({
+  phone,
+}) => {
+  await importRide(phone, createDayFixes(-400));
+  const chart = getCard(phone, 'Weeks').getByRole('slider');
+  const latestLabel = await chart.getAttribute('aria-label');
+  await getButton(phone, 'Earlier weeks').click();
+  await expect(chart).not.toHaveAccessibleName(latestLabel);
+  await getRideItems(phone).evaluate((row) =>
+    addEventListener('scroll', () => setTimeout(() => row.click()), {
+      capture: true,
+      once: true,
+    }),
+  );
+  await getButton(phone, 'Later weeks').click();
+  await expect(
+    phone.getByRole('slider', { name: 'Speed chart' }),
+  ).toBeVisible();
+  // A browser's list reports the end of a scroll 100 ms after it.
+  await phone.page().waitForTimeout(300);
+  await getButton(phone, 'Back').click();
+  await expect(chart).toHaveAccessibleName(latestLabel);
+});
+
 test.describe('by touch', () => {
   test.use({ hasTouch: true });
 

@@ -1,6 +1,11 @@
 import { useCalendars } from 'expo-localization';
 import { useRef, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import {
+  FlatList,
+  StyleSheet,
+  View,
+  type NativeScrollEvent,
+} from 'react-native';
 
 import { VOLUME_METRICS } from '@/app/log/volumeMetrics';
 import { WeekPage } from '@/app/log/WeekPage';
@@ -44,8 +49,13 @@ export function WeeklyVolumeCard({
       selectedStartDay >= startDay && selectedStartDay < endDay,
   );
 
-  function trackScroll(offsetX: number) {
-    const index = clamp(Math.round(offsetX / width), 0, lastIndex);
+  function trackScroll({
+    contentOffset,
+    layoutMeasurement,
+  }: NativeScrollEvent) {
+    // A list that another screen has hidden reports an offset of 0.
+    if (layoutMeasurement.width === 0) return;
+    const index = clamp(Math.round(contentOffset.x / width), 0, lastIndex);
     if (index === pageIndex) return;
     setLaterPageCount(lastIndex - index);
     onSelectWeek();
@@ -100,7 +110,7 @@ export function WeeklyVolumeCard({
             initialScrollIndex={pageIndex}
             initialNumToRender={1}
             windowSize={3}
-            onScroll={(event) => trackScroll(event.nativeEvent.contentOffset.x)}
+            onScroll={(event) => trackScroll(event.nativeEvent)}
             renderItem={({ item, index }) => (
               <View {...(index !== pageIndex && INERT_PROPS)}>
                 <WeekPage
