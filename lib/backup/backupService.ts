@@ -40,7 +40,8 @@ export function createBackupService(
     async bindAccount(uid, subject) {
       stopSync();
       const ownStopCount = stopCount;
-      await database.runTransaction((tx) => bindAccount(tx, uid, subject));
+      if (await database.runTransaction((tx) => bindAccount(tx, uid, subject)))
+        changes.emit({ hasChangedLocalData: true });
       if (stopCount !== ownStopCount) return;
       runner.setActiveUid(uid);
       void syncNow();

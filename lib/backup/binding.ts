@@ -85,12 +85,13 @@ async function replaceDeletedAccount(
     .where(eq(backupRecords.ownerUid, deletedAccount.uid));
 }
 
+/** Resolves with false if `uid` was bound already. Otherwise the visible rides may have changed. */
 export async function bindAccount(
   tx: Transaction,
   uid: string,
   subject?: string,
-): Promise<void> {
-  if ((await selectBoundAccount(tx))?.uid === uid) return;
+): Promise<boolean> {
+  if ((await selectBoundAccount(tx))?.uid === uid) return false;
   await unbindAccount(tx, { shouldKeepRides: true });
   if (subject) await replaceDeletedAccount(tx, uid, subject);
   await tx
@@ -105,6 +106,7 @@ export async function bindAccount(
     .update(backupRecords)
     .set({ ownerUid: uid })
     .where(isNull(backupRecords.ownerUid));
+  return true;
 }
 
 /** Deletions that were not sent stay queued, or the next sign-in would restore those rides. */

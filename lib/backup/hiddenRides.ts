@@ -1,4 +1,12 @@
-import { eq, inArray, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  inArray,
+  ne,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 
 import { selectBoundAccount, selectOwnedIds } from '@/lib/backup/records';
 import type { Transaction } from '@/lib/database/database';
@@ -23,11 +31,21 @@ import {
 // When two accounts hold one ride, the log has the copy of the account that signed in last. The
 // other copy moves out of `rides`, so no query counts it, and keeps its backup record and unsent edits.
 
+/** A subquery. */
+const selectOwnerUid = (rideId: SQLWrapper | string) =>
+  sql`(SELECT ownerUid FROM ${backupRecords} WHERE id = ${rideId})`;
+
 async function hideRide(tx: Transaction, id: string, visibleRideId: string) {
+  // One ride can cover several of another account, which must not come to hide each other.
   await tx
     .update(hiddenRides)
     .set({ visibleRideId })
-    .where(eq(hiddenRides.visibleRideId, id));
+    .where(
+      and(
+        eq(hiddenRides.visibleRideId, id),
+        ne(selectOwnerUid(hiddenRides.id), selectOwnerUid(visibleRideId)),
+      ),
+    );
   const ride = await selectRide(tx, id);
   if (!ride) return;
   await tx.insert(hiddenRides).values({
@@ -94,8 +112,8 @@ export async function selectSimultaneousRides(
     WHERE ${ownId ? sql`own.id = ${ownId}` : sql`true`}
       AND other.startedAt BETWEEN own.startedAt - ${MAX_LOOKBACK_MS} AND own.endedAt
       AND other.endedAt >= own.startedAt
-      AND (SELECT ownerUid FROM ${backupRecords} WHERE id = own.id) = ${uid}
-      AND (SELECT ownerUid FROM ${backupRecords} WHERE id = other.id) <> ${uid}`);
+      AND ${selectOwnerUid(sql`own.id`)} = ${uid}
+      AND ${selectOwnerUid(sql`other.id`)} <> ${uid}`);
 }
 
 /** Hides the other account's ride if an import would call it a duplicate. Resolves with whether it did. */

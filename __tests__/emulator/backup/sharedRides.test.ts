@@ -76,6 +76,41 @@ it('shows one kept copy as each of three accounts leaves the phone', async () =>
   expect(await phone.listRideIds()).toEqual([rideId]);
 });
 
+it('reports changed data when a sign-in swaps the copies with no connection', async () => {
+  await phone.signIn(other.uid);
+  const listener = jest.fn();
+  phone.backup.subscribe(listener);
+  phone.condition = 'offline';
+  await phone.signIn(uid);
+  expect(listener).toHaveBeenCalledWith({ hasChangedLocalData: true });
+});
+
+describe('two rides that another account holds as one', () => {
+  let partIds, whole;
+  beforeEach(async () => {
+    const fixes = createRideFixes(1, 80);
+    partIds = [
+      await phone.addRide(1, fixes.slice(40)),
+      await phone.addRide(1, fixes.slice(0, 40)),
+    ];
+    whole = await createAccount(fixes);
+    await phone.signIn(whole.uid);
+    expect(await phone.listRideIds()).toEqual([whole.rideId, rideId]);
+  });
+
+  it("shows both when the other account's rides are removed", async () => {
+    await phone.backup.unbindAccount({ shouldKeepRides: false });
+    expect(await phone.listRideIds()).toEqual([...partIds, rideId]);
+  });
+
+  it('swaps both at each sign-in', async () => {
+    await phone.signIn(uid);
+    expect(await phone.listRideIds()).toEqual([...partIds, rideId]);
+    await phone.signIn(whole.uid);
+    expect(await phone.listRideIds()).toEqual([whole.rideId, rideId]);
+  });
+});
+
 it('deletes the ride from the signed-in account alone', async () => {
   await phone.signIn(other.uid);
   await phone.rides.deleteRide(other.rideId);
