@@ -1,10 +1,16 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 
 import { filterFields, selectChangedFields } from '@/lib/backup/records';
 import { rideEditsSchema, type RideEdits } from '@/lib/contracts/backup';
 import type { Transaction } from '@/lib/database/database';
 import { selectFixes } from '@/lib/database/fixBatches';
-import { backupRecords, rides, type BackupRecord } from '@/lib/database/schema';
+import {
+  backupRecords,
+  rides,
+  segments,
+  type BackupRecord,
+} from '@/lib/database/schema';
+import type { SegmentGeometry } from '@/types/log';
 import type { Fix } from '@/types/track';
 
 // A file imported on two phones gets two ids. A phone commits only after it has pulled every earlier
@@ -63,4 +69,39 @@ export async function removeDuplicate(
     );
   }
   return {};
+}
+
+const getGeometryKey = ({ start, end, lengthM }: SegmentGeometry) =>
+  [start.lat, start.lon, end.lat, end.lon, lengthM].join();
+
+/** Removes a named climb that was never uploaded if it has exactly `geometry`, as an imported copy does. Resolves with its name if that was edited. */
+export async function removeDuplicateClimb(
+  tx: Transaction,
+  { id, ownerUid }: BackupRecord,
+  geometry: SegmentGeometry,
+): Promise<string | null> {
+  const candidates = await tx
+    .select({
+      id: segments.id,
+      name: segments.name,
+      geometry: segments.geometry,
+    })
+    .from(segments)
+    .innerJoin(backupRecords, eq(backupRecords.id, segments.id))
+    .where(
+      and(
+        ne(segments.id, id),
+        eq(segments.kind, 'climb'),
+        sql`${backupRecords.ownerUid} = ${ownerUid}`,
+        eq(backupRecords.isOnServer, false),
+      ),
+    );
+  const copy = candidates.find(
+    (climb) => getGeometryKey(climb.geometry) === getGeometryKey(geometry),
+  );
+  if (!copy) return null;
+  const isRenamed = (await selectChangedFields(tx, copy.id)).has('name');
+  await tx.delete(segments).where(eq(segments.id, copy.id));
+  await tx.delete(backupRecords).where(eq(backupRecords.id, copy.id));
+  return isRenamed ? copy.name : null;
 }

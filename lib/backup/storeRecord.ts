@@ -1,4 +1,8 @@
-import { removeDuplicate, removeLocalRide } from '@/lib/backup/duplicates';
+import {
+  removeDuplicate,
+  removeDuplicateClimb,
+  removeLocalRide,
+} from '@/lib/backup/duplicates';
 import {
   hideDuplicate,
   selectSimultaneousRides,
@@ -10,7 +14,7 @@ import {
   selectRecord,
   updateRecord,
 } from '@/lib/backup/records';
-import type { RideDocument } from '@/lib/contracts/backup';
+import type { ClimbDocument, RideDocument } from '@/lib/contracts/backup';
 import type { Transaction } from '@/lib/database/database';
 import { insertFinishedRide, selectRide } from '@/lib/database/finishedRides';
 import {
@@ -18,6 +22,7 @@ import {
   backupRecords,
   type BackupRecord,
 } from '@/lib/database/schema';
+import { upsertNamedClimb } from '@/lib/log/segmentStore';
 import type { Fix } from '@/types/track';
 
 async function restoreRide(
@@ -39,6 +44,17 @@ async function restoreRide(
     await hideDuplicate(tx, pair);
 }
 
+async function storeClimb(
+  tx: Transaction,
+  record: BackupRecord,
+  climb: ClimbDocument,
+) {
+  const editedName = await removeDuplicateClimb(tx, record, climb.geometry);
+  await mergeClimb(tx, record.id, climb);
+  if (editedName)
+    await upsertNamedClimb(tx, { ...climb, id: record.id, name: editedName });
+}
+
 /** Resolves with the changes to `record`. */
 async function applyRemoteRecord(
   tx: Transaction,
@@ -47,7 +63,7 @@ async function applyRemoteRecord(
 ): Promise<Partial<BackupRecord> | void> {
   if ((await selectChangedFields(tx, record.id)).has('deletedAt')) return;
   if (remote.type === 'unreadable') return { downloadState: 'unreadable' };
-  if (remote.type === 'climb') return mergeClimb(tx, record.id, remote.climb);
+  if (remote.type === 'climb') return storeClimb(tx, record, remote.climb);
 
   const { ride, fixes } = remote;
   const row = await selectRide(tx, record.id);

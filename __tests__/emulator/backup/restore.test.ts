@@ -14,6 +14,7 @@ import {
 } from '@/__tests__/helpers/backupPhone';
 import { ALL, buildHillRide } from '@/__tests__/helpers/testLog';
 import { HOUR_S } from '@/__tests__/helpers/testPhone';
+import { createFile } from '@/__tests__/helpers/testTransfer';
 import { buildTrack, createLeg, NOISE } from '@/__tests__/helpers/trackBuilder';
 import { STREAMS } from '@/lib/backup/backupClient';
 import { encodeFixBatch } from '@/lib/database/fixCodec';
@@ -88,6 +89,40 @@ it('restores the profile, edited rides and named climbs on a second phone', asyn
   await first.syncBackup();
   expect((await first.log.getClimb(climb.id)).name).toBe('The Wall');
 });
+
+it.each([
+  [null, 'Mill Hill'],
+  ['The Wall', 'The Wall'],
+])(
+  'has a named climb once after an import of its export, renamed to %j, and a restore',
+  async (newName, expectedName) => {
+    async function listClimbs(phone) {
+      await phone.log.updateLog();
+      return phone.log.listSegments({ kind: 'climb', ...ALL });
+    }
+    const first = await createBackupPhone();
+    await first.addRide(0, buildHillRide(0));
+    const [{ id }] = await listClimbs(first);
+    await first.log.renameClimb(id, 'Mill Hill');
+    await first.signIn(uid);
+    await first.transfer.exportRides();
+
+    const second = await createBackupPhone();
+    await second.transfer.importFiles(
+      [...first.mediaStore.files].map((entry) => createFile(...entry)),
+    );
+    const [importedClimb] = await listClimbs(second);
+    if (newName) await second.log.renameClimb(importedClimb.id, newName);
+    expect(await second.signIn(uid)).toMatchObject(SYNCED);
+    await first.syncBackup();
+
+    for (const phone of [first, second])
+      expect(await listClimbs(phone)).toMatchObject([
+        { id, name: expectedName, attemptCount: 1 },
+      ]);
+    expect(await listServerIds(uid, 'climbs')).toEqual([id]);
+  },
+);
 
 it('backs up, restores and deletes a 100-hour ride', async () => {
   const first = await createBackupPhone(uid);
