@@ -64,6 +64,8 @@ export interface CourseProgress extends LatLon {
   isRidingCourse: boolean;
   /** The rider has left the finish line behind, so this position may be on the way home. */
   isPastFinish: boolean;
+  /** The rider has crossed the finish line, possibly on the way to the start. A stop now is a finish. */
+  isFinishPending: boolean;
   /** The rider has reached the finish. It stays true. */
   isComplete: boolean;
   pace: Pace;

@@ -81,8 +81,16 @@ export async function createRider(eventCode: string, claim = {}) {
     setShareMode: (shareMode: ShareMode, overrides = {}): Promise<void> =>
       rider.updateEntry(calls.setShareMode, { shareMode, ...overrides }),
 
-    async startRide({ rideId = `${randomUUID()}`, startedAgoMs = 0 } = {}) {
-      await rider.updateEntry(calls.startEventRide, { rideId, startedAgoMs });
+    async startRide({
+      rideId = `${randomUUID()}`,
+      startedAgoMs = 0,
+      ...input
+    } = {}) {
+      await rider.updateEntry(calls.startEventRide, {
+        rideId,
+        startedAgoMs,
+        ...input,
+      });
       rider.positionCount = rider.entry.ride!.firstIndex;
     },
 

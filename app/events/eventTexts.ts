@@ -183,8 +183,11 @@ export function describeDelivery(
   ride: EventRideStatus | undefined,
   nowMs: number,
 ): StatusText {
-  if (!ride?.lastPosition)
-    return ride?.isRepeat ? RIDE_TEXTS.awaitingRepeat : RIDE_TEXTS.connecting;
+  if (ride?.isRepeat && !ride.lastPosition)
+    return ride.endReason === 'completed'
+      ? RIDE_TEXTS.completed
+      : RIDE_TEXTS.awaitingRepeat;
+  if (!ride?.lastPosition) return RIDE_TEXTS.connecting;
   const { unsentCount, lastPosition } = ride;
   // One unsent position is the one in flight.
   if (unsentCount > 1) return RIDE_TEXTS.delayed;

@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 import { countSchema, idSchema } from '@/lib/contracts/callable';
 import { liveStateSchema } from '@/lib/contracts/feed';
 
-/** A ride that starts within this time of the last position continues its track, unless that reached the finish. */
+/** A ride that starts within this time of the last position continues its track, unless it is a repeat after a finish. */
 export const CONTINUE_WINDOW_MS = 12 * 3_600_000;
 
 export const shareModeSchema = z.enum(['public', 'team', 'invite']);

@@ -65,6 +65,8 @@ export const startEventRide = {
   // A duration, because the ride may have started offline on a wrong clock.
   input: z.extend(rideInputSchema, {
     startedAgoMs: z.number().check(z.gte(0)),
+    /** The rider has finished and set off again, so this ride replaces the finished track. */
+    isRepeat: z.optional(z.boolean()),
   }),
   output: entrySchema,
 } satisfies Callable;

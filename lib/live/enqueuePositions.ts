@@ -91,7 +91,7 @@ async function enqueueRidePositions(
     endReason,
     notifiedDistanceM,
     // The server never learns of a repeat that did not set off.
-    ...(ride.isRepeat && isStopped && !lastPosition && { state: 'uploaded' }),
+    ...(ride.isRepeat && endReason && !lastPosition && { state: 'uploaded' }),
   });
   return { messages, lastPosition };
 }

@@ -55,7 +55,7 @@ export const createStartStep = (ride: EventRideRow): UploadStep => ({
   kind: 'command',
   async sendRequest(context) {
     const { client, clock } = context;
-    const { entryId, rideId } = ride;
+    const { entryId, rideId, isRepeat } = ride;
     const startedAgoMs = Math.max(0, clock.now() - ride.startedAt);
     let entry: EventEntry;
     try {
@@ -63,6 +63,7 @@ export const createStartStep = (ride: EventRideRow): UploadStep => ({
         entryId,
         rideId,
         startedAgoMs,
+        isRepeat,
       });
     } catch (error) {
       if (hasReason(error, 'event_over'))

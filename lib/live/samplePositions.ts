@@ -70,9 +70,13 @@ export function samplePositions({
     Math.abs(t - (getLast()?.t ?? Infinity)) >= MIN_POSITION_INTERVAL_MS;
   function addPosition(source: CourseProgress, t: number, isPaused = false) {
     const index = (getLast()?.index ?? -1) + 1;
-    const hasSetOff = index > 0 || source.isRidingCourse || source.isComplete;
-    if (hasSetOff || !isRepeat)
-      positions.push(createPosition(source, { index, t, isPaused }));
+    if (isRepeat && index === 0 && !source.isRidingCourse) return;
+    // A repeat may be a ride home that begins along the course.
+    const isPastFinish =
+      source.isPastFinish || (isRepeat && source.isOffCourse);
+    positions.push(
+      createPosition({ ...source, isPastFinish }, { index, t, isPaused }),
+    );
   }
 
   for (const fix of fixes) {
@@ -81,19 +85,28 @@ export function samplePositions({
     nextFixIdx++;
     clockOffsetMs = fix.clockOffsetMs ?? clockOffsetMs;
     progress = tracker.addFix(fix);
-    if (!progress || progress.t === previousT) continue;
+    if (!progress || progress.isComplete || progress.t === previousT) continue;
 
     const t = progress.t + clockOffsetMs;
     const isResumed = getLast()?.isPaused && rideStatus === 'recording';
-    if (progress.isComplete || isResumed || isDue(t)) addPosition(progress, t);
+    if (isResumed || isDue(t)) addPosition(progress, t);
   }
 
-  if (progress && !progress.isComplete) {
+  if (rideStatus === 'finished' && progress?.isFinishPending)
+    progress = {
+      ...progress,
+      courseDistanceM: progress.courseLengthM,
+      isComplete: true,
+    };
+
+  if (progress) {
     const t = progress.t + clockOffsetMs;
-    if (rideStatus === 'paused' && (!getLast()?.isPaused || isDue(now)))
+    const lastT = getLast()?.t ?? -Infinity;
+    // Not in the loop, because a shortened course is complete before the first of `fixes`.
+    if (progress.isComplete) addPosition(progress, Math.max(t, lastT));
+    else if (rideStatus === 'paused' && (!getLast()?.isPaused || isDue(now)))
       addPosition(progress, now, true);
-    if (rideStatus === 'finished' && t > (getLast()?.t ?? -Infinity))
-      addPosition(progress, t);
+    else if (rideStatus === 'finished' && t > lastT) addPosition(progress, t);
   }
 
   return {

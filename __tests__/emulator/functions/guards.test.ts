@@ -74,6 +74,12 @@ test.each(listNames(allCalls))(
   },
 );
 
+test('text that contains the protocol’s "@type" key is valid input', async () => {
+  const name = '{"@type": "Gran Fondo"}';
+  const { event } = await createTestEvent({ name, teams: ['@type', name] });
+  expect(event).toMatchObject({ name, teams: ['@type', name] });
+});
+
 test.each(listNames({ ...organiserCalls, ...riderCalls }))(
   '%s refuses a signed-out caller',
   (name) =>

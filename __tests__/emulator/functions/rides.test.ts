@@ -95,6 +95,26 @@ describe('startEventRide', () => {
     });
   });
 
+  test('erases a finished track for a repeat only', async () => {
+    const courseDistanceM = fixture.event.lengthM;
+    await rider.writeFeed(
+      { ...createPosition(0), courseDistanceM },
+      rider.entry,
+    );
+    await rider.startRide();
+    expect(rider.entry.ride).toMatchObject({
+      firstIndex: 1,
+      resumeDistanceM: courseDistanceM,
+    });
+
+    await rider.startRide({ isRepeat: true });
+    expect(rider.entry.ride).toMatchObject({
+      firstIndex: 0,
+      resumeDistanceM: null,
+    });
+    expect((await readAccess()).feed.position).toBeNull();
+  });
+
   test('starts an empty track after 12 hours', async () => {
     rider.clockOffsetMs = 3 * DAY_MS;
     await rider.sendPositions(3, 12.1 * HOUR_MS);

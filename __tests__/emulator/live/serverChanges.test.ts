@@ -65,6 +65,19 @@ it('follows a course that the organiser changes during the ride', async () => {
   );
 });
 
+it('finishes a rider who is past the end of a course that the organiser shortens', async () => {
+  const { event, call } = await createLiveEvent();
+  const phone = await startLiveRide(event, 280);
+  await call(updateEvent, { ...event, course: createStraightCourse(0, 250) });
+  await phone.playRide(281, 320);
+  await phone.playRide(321, 340);
+
+  const access = await phone.openSharedLink();
+  expect(access.feed.liveState).toBe('finished');
+  expect(isAtFinish(access.feed.position, access.event)).toBe(true);
+  expect(access.feed.position.lat).toBeNull();
+});
+
 it('keeps the length of the course that a rider finished', async () => {
   const { event, call } = await createLiveEvent();
   const phone = await startLiveRide(event, 420);

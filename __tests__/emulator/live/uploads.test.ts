@@ -217,6 +217,20 @@ describe('what is never uploaded', () => {
     });
   });
 
+  it('a ride home that the rider starts as an event ride on another phone', async () => {
+    const firstPhone = await startLiveRide(event, 400);
+    const { positions } = await firstPhone.openSharedLink();
+    const phone = await joinEvent(event, firstPhone);
+    phone.setElapsed(401);
+    await phone.startEventRide();
+    await phone.playRide(401, 460);
+
+    const access = await phone.openSharedLink();
+    expect(access.feed.liveState).toBe('finished');
+    expect(access.positions.slice(0, positions.length)).toEqual(positions);
+    expect(toElapsedS(access.feed.position)).toBeLessThan(410);
+  });
+
   it('coordinates during a pause', async () => {
     const phone = await startLiveRide(event, 25);
     await phone.recorder.pauseRide();

@@ -10,12 +10,14 @@ import { createCourse } from '@/lib/analysis/course/course';
 import { createCourseTracker } from '@/lib/analysis/course/courseTracker';
 import { samplePositions } from '@/lib/live/samplePositions';
 
-const course = createCourse(buildCoursePoints(parsePath('0,0 5000,0')));
+const buildCourse = (path) => createCourse(buildCoursePoints(parsePath(path)));
+const course = buildCourse('0,0 5000,0');
+const loop = buildCourse('0,0 3000,0 0,3000 -3000,0 0,0');
 
 const buildFixes = (path) => buildPathTrack(parsePath(path));
 
 function sampleFixes(fixes, overrides = {}) {
-  const { positions } = samplePositions({
+  const { positions, isComplete } = samplePositions({
     tracker: createCourseTracker(course),
     checkpoint: { nextFixIdx: 0, clockOffsetMs: 0 },
     lastPosition: null,
@@ -30,7 +32,7 @@ function sampleFixes(fixes, overrides = {}) {
   const getVisibility = (fromS, toS) => [
     ...new Set(selectBetween(fromS, toS).map(({ lat }) => lat !== null)),
   ];
-  return { positions, getVisibility };
+  return { positions, isComplete, getVisibility };
 }
 
 it('has no coordinates until the rider first reaches the course', () => {
@@ -63,23 +65,73 @@ it('has no coordinates for a rider who pauses at the finish and resumes near hom
   });
 });
 
-it('has no coordinates from a finish line on the way to the start, until the start', () => {
-  const horseshoe = createCourse(
-    buildCoursePoints(parsePath('0,0 6000,0 6000,1000 0,1000')),
+describe('a finish line that may be on the way to the start', () => {
+  const horseshoe = buildCourse('0,0 6000,0 6000,1000 0,1000');
+  const sampleRide = (path, rideStatus = 'recording') =>
+    sampleFixes(buildFixes(path), {
+      tracker: createCourseTracker(horseshoe),
+      rideStatus,
+    });
+
+  it('hides coordinates until 300 m after the start, and later off the course', () => {
+    const { getVisibility } = sampleRide(
+      '3000,1000 0,1000 0,0 1000,0 1000,-1000',
+    );
+    expect(getVisibility(0, 295)).toEqual([true]);
+    expect(getVisibility(300, 425)).toEqual([false]);
+    expect(getVisibility(435, 500)).toEqual([true]);
+    expect(getVisibility(515, 600)).toEqual([false]);
+  });
+
+  it.each([
+    ['past the start', '0,0,60 -800,0'],
+    ['along a middle part', '500,500 1000,0 4000,0 4000,-500'],
+  ])('hides coordinates on a ride home %s', (_, path) => {
+    const { positions } = sampleRide(`3000,1000 0,1000 ${path}`);
+    const lastVisible = positions.findLast(({ lat }) => lat !== null);
+    expect(lastVisible.t - positions[0].t).toBe(290_000);
+  });
+
+  it.each([
+    ['presses Stop there', '0,1000,30', 'finished'],
+    ['presses Stop at the start', '0,1000 0,0,30', 'finished'],
+    ['rides away from the start', '0,1000 0,2500', 'recording'],
+  ])(
+    'is the finish of a rider from a side road who %s',
+    (_, path, rideStatus) => {
+      const { positions, isComplete } = sampleRide(
+        `3000,1500 3000,1000 ${path}`,
+        rideStatus,
+      );
+      expect(isComplete).toBe(true);
+      expect(positions.at(-1)).toMatchObject({
+        courseDistanceM: horseshoe.lengthM,
+        lat: null,
+      });
+    },
   );
+});
+
+it('has no coordinates after leaving the course at the finish line with laps to go', () => {
+  const lap = ' 1000,0 1000,1000 -1000,1000 -1000,0 0,0';
+  const { getVisibility } = sampleFixes(buildFixes(`0,0${lap} 0,-1000`), {
+    tracker: createCourseTracker(buildCourse(`0,0${lap.repeat(3)}`)),
+  });
+  expect(getVisibility(0, 600)).toEqual([true]);
+  expect(getVisibility(615, 700)).toEqual([false]);
+});
+
+it('has no coordinates off the course after a continued ride skips to the end of a loop', () => {
   const { getVisibility } = sampleFixes(
-    buildFixes('3000,1000 0,1000 0,0 1000,0'),
-    { tracker: createCourseTracker(horseshoe) },
+    buildFixes('-800,0 0,0 1000,0 1000,-1000'),
+    {
+      tracker: createCourseTracker(loop, { courseDistanceM: 5000 }),
+    },
   );
-  expect(getVisibility(0, 295)).toEqual([true]);
-  expect(getVisibility(300, 385)).toEqual([false]);
-  expect(getVisibility(405, 500)).toEqual([true]);
+  expect(getVisibility(195, 280)).toEqual([false]);
 });
 
 it('has no coordinates on the ride home after only the last part of a loop', () => {
-  const loop = createCourse(
-    buildCoursePoints(parsePath('0,0 3000,0 0,3000 -3000,0 0,0')),
-  );
   const { getVisibility } = sampleFixes(buildFixes('-2000,0 0,0 0,-1000'), {
     tracker: createCourseTracker(loop),
   });
@@ -97,6 +149,20 @@ describe('a repeat after a finish', () => {
       expect(
         sampleFixes(buildFixes(path), { isRepeat: true, rideStatus }).positions,
       ).toEqual([]);
+  });
+
+  it('has no position from riding the last kilometres again', () => {
+    expect(
+      sampleFixes(buildFixes('5000,0 3600,0 5100,0'), { isRepeat: true }),
+    ).toMatchObject({ positions: [], isComplete: true });
+  });
+
+  it('has no coordinates off the course', () => {
+    const { getVisibility } = sampleFixes(buildFixes('0,0 1000,0 1000,-1000'), {
+      isRepeat: true,
+    });
+    expect(getVisibility(35, 100)).toEqual([true]);
+    expect(getVisibility(115, 200)).toEqual([false]);
   });
 
   it('has positions from 300 m after the start', () => {

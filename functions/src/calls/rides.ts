@@ -18,12 +18,10 @@ import {
 import { CONTINUE_WINDOW_MS } from '@/lib/contracts/entry';
 import { CallError } from '@/lib/contracts/failures';
 import {
-  isAtFinish,
   type LivePosition,
   type OpenFeed,
   toServerTime,
 } from '@/lib/contracts/feed';
-import type { EventSummary } from '@/lib/contracts/organiserCalls';
 import * as calls from '@/lib/contracts/riderCalls';
 
 /** The feed leads the history after an outage, and trails it between two writes. */
@@ -41,12 +39,10 @@ function getLastPosition(
 function getContinuedFeed(
   feed: OpenFeed,
   history: LivePosition[],
-  event: EventSummary,
   startedAt: number,
 ): OpenFeed | null {
   const position = getLastPosition(feed, history);
   return position &&
-    !isAtFinish(position, event) &&
     startedAt - toServerTime(feed, position.t) <= CONTINUE_WINDOW_MS
     ? { ...feed, position, positionCount: position.index + 1 }
     : null;
@@ -63,7 +59,7 @@ function isSuperseded(entry: EntryDocument, rideId: string, startedAt: number) {
 export const startEventRide = defineCallable(
   calls.startEventRide,
   requireUser,
-  ({ entryId, rideId, startedAgoMs }, uid) =>
+  ({ entryId, rideId, startedAgoMs, isRepeat }, uid) =>
     updateOwnEntry(entryId, uid, async (transaction, entry) => {
       if (entry.ride?.id === rideId) return entry;
 
@@ -77,8 +73,9 @@ export const startEventRide = defineCallable(
       const lastFeed = await readOpenFeed(transaction, entry.feedId);
       const chunks = await readChunks(transaction, entryId);
       const feed =
-        lastFeed &&
-        getContinuedFeed(lastFeed, toPositions(chunks), event, startedAt);
+        lastFeed && !isRepeat
+          ? getContinuedFeed(lastFeed, toPositions(chunks), startedAt)
+          : null;
       if (!feed) deleteChunks(transaction, chunks);
 
       const ride = {

@@ -34,8 +34,10 @@ export interface JoinState {
   isConfirmed: boolean;
   /** The recording began on the course, or has followed it away from the start. */
   isLateStart: boolean;
-  /** The rider crossed the finish line while that could be part of the way to the start. */
+  /** The rider crossed the finish line while that could be part of the way to the start, and has not set off since. */
   hasPassedEnd: boolean;
+  /** What reads as the course may be the ride home after a finish. Stays true. */
+  mayHaveFinished: boolean;
   /** The rider has only followed the end of a loop. That reads as the way to the start, but may be a late start and a finish. */
   hasOnlyClosedLoop: boolean;
   /** A larger radius is not on the way to the start. Null before the first point. */
@@ -50,6 +52,7 @@ export const createJoinState = (resumeDistanceM = 0): JoinState => ({
   isConfirmed: false,
   isLateStart: false,
   hasPassedEnd: false,
+  mayHaveFinished: false,
   hasOnlyClosedLoop: false,
   maxRadiusM: null,
   furthest: { coveredM: 0, radiusM: 0 },
@@ -138,7 +141,9 @@ export function createJoinUpdater(course: Course) {
   const start = getPositionAt(course, 0);
   const isNearEnd = (distanceM: number) =>
     distanceM >= course.lengthM - 2 * START_AREA_M;
-  const hasLaps = findNearestCourseDistances(course, start, START_AREA_M).some(
+  const startPassesM = findNearestCourseDistances(course, start, START_AREA_M);
+  const isLoop = startPassesM.some(isNearEnd);
+  const hasLaps = startPassesM.some(
     (distanceM) => distanceM > 2 * START_AREA_M && !isNearEnd(distanceM),
   );
 
@@ -151,7 +156,11 @@ export function createJoinUpdater(course: Course) {
     const previous = updateClosedLoop(state, match);
     if (previous.isConfirmed) return { join: previous, follower };
     const [best] = match.hypotheses;
-    if (match.isMatched && isJoinConfirmed(best, previous.resumeDistanceM))
+    // A finisher may go on to the start too, so arriving there does not void a finish.
+    const isConfirmed = previous.hasPassedEnd
+      ? isRidingCourse(match)
+      : match.isMatched && isJoinConfirmed(best, previous.resumeDistanceM);
+    if (isConfirmed)
       return {
         join: {
           ...previous,
@@ -171,7 +180,11 @@ export function createJoinUpdater(course: Course) {
       (!hasLaps || isNearEnd(best.distanceM));
     if (isRestart)
       return {
-        join: createJoinState(),
+        join: {
+          ...createJoinState(),
+          hasPassedEnd: previous.hasPassedEnd,
+          mayHaveFinished: previous.mayHaveFinished || isLoop,
+        },
         follower: {
           ...follower,
           match: { ...match, hypotheses: [], isMatched: false },
@@ -181,15 +194,13 @@ export function createJoinUpdater(course: Course) {
       };
 
     const join = updateLateStart(previous, match, radiusM);
-    const hasCrossedEnd = previous.hasPassedEnd || follower.hasReachedEnd;
-    const isComplete =
-      hasCrossedEnd &&
-      join.isMatchCounted &&
-      radiusM > Math.min(join.maxRadiusM, MAX_APPROACH_M);
+    if (!previous.hasPassedEnd && !follower.hasReachedEnd)
+      return { join, follower };
+    const isComplete = radiusM > Math.min(join.maxRadiusM, MAX_APPROACH_M);
     return {
       join: isComplete
-        ? { ...join, isConfirmed: true }
-        : { ...join, hasPassedEnd: hasCrossedEnd },
+        ? { ...join, isConfirmed: true, isMatchCounted: true }
+        : { ...join, hasPassedEnd: true, mayHaveFinished: true },
       follower: { ...follower, hasReachedEnd: isComplete },
     };
   };

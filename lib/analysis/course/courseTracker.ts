@@ -12,12 +12,15 @@ import {
   INITIAL_PACE_STATE,
   type PaceState,
 } from '@/lib/analysis/course/pace';
+import { getDistanceM } from '@/lib/analysis/geometry';
+import { START_AREA_M } from '@/lib/analysis/matching/hypothesis';
 import {
   createFollowerState,
   createLineFollower,
   type FollowerState,
 } from '@/lib/analysis/matching/lineFollower';
 import { hasPass } from '@/lib/analysis/matching/passes';
+import { getPositionAt } from '@/lib/analysis/matching/polyline';
 import { clamp } from '@/lib/analysis/numeric';
 import type { TrackPoint } from '@/lib/analysis/trackPoint';
 import type { Course, CourseProgress } from '@/types/course';
@@ -56,6 +59,7 @@ export function createCourseTracker(
   savedState: CourseTrackerState = { courseDistanceM: 0 },
 ): CourseTracker {
   const { lengthM } = course;
+  const finish = getPositionAt(course, lengthM);
   const updateJoin = createJoinUpdater(course);
   let { courseDistanceM } = savedState;
   let {
@@ -73,6 +77,20 @@ export function createCourseTracker(
     hasReachedEnd
       ? lengthM
       : clamp(match.hypotheses.at(0)?.distanceM ?? 0, 0, lengthM);
+
+  function mayBeRidingHome() {
+    const best = follower.match.hypotheses.at(0);
+    return (
+      // After a pause or a signal gap, the fix that completes the course can be at the rider's home.
+      follower.hasReachedEnd ||
+      join.hasOnlyClosedLoop ||
+      join.mayHaveFinished ||
+      // A late or lapped rider leaves at the finish line with laps to go.
+      (!!best &&
+        getDistanceM(getPositionAt(course, best.lineDistanceM), finish) <=
+          START_AREA_M)
+    );
+  }
 
   function updatePace(from: TrackPoint, to: TrackPoint, next: FollowerState) {
     const intervalS = to.movingS - from.movingS;
@@ -110,10 +128,8 @@ export function createCourseTracker(
       isFarFromCourse: isOffCourse && !hasPass(course, fix, FAR_RADIUS_M),
       hasReachedCourse,
       isRidingCourse: isRidingCourse(follower.match),
-      // After a pause or a signal gap, the fix that completes the course can be at the rider's home.
-      isPastFinish:
-        join.hasPassedEnd ||
-        (isOffCourse && (follower.hasReachedEnd || join.hasOnlyClosedLoop)),
+      isPastFinish: join.hasPassedEnd || (isOffCourse && mayBeRidingHome()),
+      isFinishPending: join.hasPassedEnd,
       isComplete: follower.hasReachedEnd,
       pace: getPace(pace),
     };
