@@ -157,7 +157,7 @@ test('log: a season has weeks, trends, a search and climbs that can be named', a
   await expect(getButton(phone, /^Côte du Bureau, 1st of \d+$/)).toBeVisible();
 });
 
-test('log: scrolling shows every ride once, and a search shortens the list', async ({
+test('log: a list scrolls to every ride, keeps its position under a report and shrinks for a search', async ({
   page,
   phone,
   simulator,
@@ -177,6 +177,17 @@ test('log: scrolling shows every ride once, and a search shortens the list', asy
     expect(labels.size).toBe(90);
   }).toPass({ intervals: [100], timeout: 60_000 });
   await expect(phone.getByRole('progressbar')).toHaveCount(0);
+
+  const row = phone.getByRole('button', { name: [...labels].at(-1) });
+  await row.scrollIntoViewIfNeeded();
+  await row.hover();
+  const expectedBox = await row.boundingBox();
+  await row.click();
+  await expect(
+    phone.getByRole('slider', { name: 'Speed chart' }),
+  ).toBeVisible();
+  await getButton(phone, 'Back').click();
+  await expect.poll(() => row.boundingBox()).toEqual(expectedBox);
 
   await phone.getByLabel('Ride name').fill('café');
   await expect(getRideItems(phone).first()).toContainText('Café run');

@@ -1,11 +1,6 @@
 import { useCalendars } from 'expo-localization';
 import { useRef, useState } from 'react';
-import {
-  FlatList,
-  StyleSheet,
-  View,
-  type NativeScrollEvent,
-} from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { VOLUME_METRICS } from '@/app/log/volumeMetrics';
 import { WeekPage } from '@/app/log/WeekPage';
@@ -49,13 +44,8 @@ export function WeeklyVolumeCard({
       selectedStartDay >= startDay && selectedStartDay < endDay,
   );
 
-  function trackScroll({
-    contentOffset,
-    layoutMeasurement,
-  }: NativeScrollEvent) {
-    // A list that another screen has hidden reports an offset of 0.
-    if (layoutMeasurement.width === 0) return;
-    const index = clamp(Math.round(contentOffset.x / width), 0, lastIndex);
+  function trackScroll(offsetX: number) {
+    const index = clamp(Math.round(offsetX / width), 0, lastIndex);
     if (index === pageIndex) return;
     setLaterPageCount(lastIndex - index);
     onSelectWeek();
@@ -110,7 +100,7 @@ export function WeeklyVolumeCard({
             initialScrollIndex={pageIndex}
             initialNumToRender={1}
             windowSize={3}
-            onScroll={(event) => trackScroll(event.nativeEvent)}
+            onScroll={(event) => trackScroll(event.nativeEvent.contentOffset.x)}
             renderItem={({ item, index }) => (
               <View {...(index !== pageIndex && INERT_PROPS)}>
                 <WeekPage

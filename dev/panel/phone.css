@@ -15,6 +15,13 @@
     0 20px 50px rgb(0 0 0 / 35%);
 }
 
+/* On a phone a covered screen keeps its layout. Here the navigator would remove it, and a list
+   would measure each row as 0 high and lose its position. */
+.phone [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .status-bar,
 .home-bar {
   position: absolute;
