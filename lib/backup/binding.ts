@@ -10,7 +10,7 @@ import {
   sql,
 } from 'drizzle-orm';
 
-import { showOwnRides, showRidesHiddenBy } from '@/lib/backup/hiddenRides';
+import { showOrphanedRides, showOwnRides } from '@/lib/backup/hiddenRides';
 import {
   hasChange,
   isDeletion,
@@ -113,7 +113,7 @@ export async function bindAccount(
 async function eraseAccountData(tx: Transaction, uid: string) {
   const ownedIds = selectOwnedIds(tx, uid);
   await tx.delete(rides).where(inArray(rides.id, ownedIds));
-  await showRidesHiddenBy(tx, uid);
+  await showOrphanedRides(tx);
   await tx.delete(segments).where(inArray(segments.id, ownedIds));
   await tx
     .delete(backupRecords)

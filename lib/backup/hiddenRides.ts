@@ -94,9 +94,12 @@ async function showRides(tx: Transaction, condition: SQL) {
 export const showOwnRides = (tx: Transaction, uid: string) =>
   showRides(tx, inArray(hiddenRides.id, selectOwnedIds(tx, uid)));
 
-/** Call it after deleting the account's rides, and before deleting their records. */
-export const showRidesHiddenBy = (tx: Transaction, uid: string) =>
-  showRides(tx, inArray(hiddenRides.visibleRideId, selectOwnedIds(tx, uid)));
+/** Shows the hidden rides whose visible copy no longer exists. */
+export const showOrphanedRides = (tx: Transaction) =>
+  showRides(
+    tx,
+    sql`${hiddenRides.visibleRideId} NOT IN (SELECT id FROM ${rides})`,
+  );
 
 type RidePair = [ownId: string, otherId: string];
 

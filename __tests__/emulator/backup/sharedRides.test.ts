@@ -120,6 +120,14 @@ it('deletes the ride from the signed-in account alone', async () => {
   expect(await phone.listRideIds()).toEqual([rideId]);
 });
 
+it('shows the kept copy when the account that deleted its own leaves the phone', async () => {
+  await phone.signIn(other.uid);
+  await phone.rides.deleteRide(other.rideId);
+  await phone.syncBackup();
+  await phone.backup.unbindAccount({ shouldKeepRides: false });
+  expect(await phone.listRideIds()).toEqual([rideId]);
+});
+
 it('hides a copy that is already beside the ride, but not another ride of the same time', async () => {
   const distantId = await phone.addRide(
     0,
