@@ -82,6 +82,7 @@ test('acceptance 3: 260 W for 5 minutes after a best of 250 W gets a PB badge', 
   await recordSteadyRide(phone, simulator, 260);
   await expect(row).toHaveAccessibleName(/^5 min PB 260 W/);
   await expect(celebration).toContainText('5 min: 260 W estimated');
+  await expect(celebration).toHaveCSS('overflow', 'hidden');
   await getButton(phone, 'Back').click();
 
   await recordSteadyRide(phone, simulator, 250);

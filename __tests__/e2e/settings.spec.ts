@@ -26,3 +26,15 @@ test('keeps the appearance and the bike type across a restart', async ({
     getButton(phone, 'Bike type: Gravel').getByText('Bike type'),
   ).toHaveCSS('color', 'rgb(255, 255, 255)');
 });
+
+test('a dialog draws nothing outside its rounded corners', async ({
+  phone,
+}) => {
+  await openTab(phone, 'Settings');
+  await getButton(phone, /^Units/).click();
+  const isCornerCovered = await phone.getByRole('dialog').evaluate((dialog) => {
+    const { left, top } = dialog.getBoundingClientRect();
+    return dialog.contains(document.elementFromPoint(left + 1, top + 1));
+  });
+  expect(isCornerCovered).toBe(false);
+});

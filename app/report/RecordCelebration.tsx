@@ -101,7 +101,7 @@ export function RecordCelebration({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center' },
+  card: { flexDirection: 'row', alignItems: 'center', overflow: 'hidden' },
   trophy: { alignItems: 'center', justifyContent: 'center' },
   particle: { position: 'absolute', width: 9, height: 5, borderRadius: 1 },
   text: { flex: 1, gap: 2 },

@@ -100,6 +100,7 @@ const styles = StyleSheet.create({
     padding: 20,
     paddingTop: SPACING.xl,
     gap: SPACING.sm,
+    overflow: 'hidden',
   },
   toneBar: { position: 'absolute', top: 0, left: 0, right: 0, height: 4 },
   introduction: {
