@@ -67,6 +67,20 @@ describe('a ride of several pages, after a kill', () => {
     );
   });
 
+  it('pauses between two pages, and stores no later fix', async () => {
+    const { ride } = await restoreDuring(() =>
+      Promise.all([
+        phone.recorder.pauseRide(),
+        phone.deliverEach([FIX_COUNT + 1]),
+      ]),
+    );
+    expect(ride).toMatchObject({
+      status: 'paused',
+      fixCount: FIX_COUNT,
+      stats: expectedRide.stats,
+    });
+  });
+
   it('finishes whole between two pages', async () => {
     const { ride, result } = await restoreDuring(phone.recorder.finishRide);
     expect(ride).toBeNull();
