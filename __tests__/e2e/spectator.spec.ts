@@ -236,6 +236,21 @@ test('admits a refused page by itself when the rider loosens the mode', async ({
   }
 });
 
+test('isolates a right-to-left stop name from its distance', async ({
+  supporter,
+  organiser,
+  siteUrl,
+}) => {
+  const name = 'محطة الاستراحة';
+  const event = await seedEvent(organiser, {
+    restStops: [{ name, distanceM: 8000 }],
+  });
+  await supporter.goto((await createScriptedRider(event, siteUrl)).getLink());
+  await expect(supporter.getByRole('option')).toHaveText(
+    `\u2068${name}\u2069 · 8.0 km`,
+  );
+});
+
 test('on a small phone, breaks no word of a long name and puts no label under the zoom button', async ({
   supporter,
   organiser,

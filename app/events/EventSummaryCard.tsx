@@ -61,7 +61,7 @@ export function EventSummaryCard({
         )}
         <Metric
           size="small"
-          label="Stops"
+          label={event.restStops.length === 1 ? 'Stop' : 'Stops'}
           value={String(event.restStops.length)}
         />
       </MetricGrid>

@@ -120,6 +120,10 @@
   height: 6px;
   border: 1.5px solid;
   border-top: 0;
+
+  + .grow {
+    min-width: max-content;
+  }
 }
 
 .map-legend {

@@ -29,6 +29,9 @@ import { StatusCard } from '@/web/spectator/StatusCard';
 import { useSelectedStop } from '@/web/spectator/useSelectedStop';
 import { getLinkStorageKey } from '@/web/spectator/viewerStorage';
 
+/** `<bdi>` for an `<option>`: a right-to-left name would separate the next number from its unit. */
+const isolateDirection = (text: string) => `\u2068${text}\u2069`;
+
 const TICK_INTERVAL_MS = 1000;
 
 function subscribeToTicks(onTick: () => void) {
@@ -100,7 +103,7 @@ export function RideView({ shareId, ride }: Props) {
       >
         {restStops.map(({ name, distanceM }, index) => (
           <option key={index} value={index}>
-            {name} · {formatCourseDistance(distanceM, units)}
+            {isolateDirection(name)} · {formatCourseDistance(distanceM, units)}
           </option>
         ))}
       </SelectField>
