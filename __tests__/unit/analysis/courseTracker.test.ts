@@ -381,6 +381,7 @@ describe('a rider who has not been at the start', () => {
   test.each([
     [LONG_LOOP, 20_000, '-3000,-500 -3000,0 0,0,20'],
     [LAPS, 2400, `-100,0 0,0${LAP},20`],
+    [LONG_LOOP, 1000, '0,4000 -3000,4000 -5000,2000 -5000,0 0,0,20'],
   ])(
     'finishes a continued ride that begins further along (%#)',
     (course, courseDistanceM, ride) =>

@@ -139,6 +139,17 @@ it('has no coordinates on the ride home after only the last part of a loop', () 
   expect(getVisibility(215, 300)).toEqual([false]);
 });
 
+it('has no coordinates off the course after the last 2 km of a loop and its first', () => {
+  const { getVisibility } = sampleFixes(
+    buildFixes('-2500,0 1000,0 1000,-1000'),
+    {
+      tracker: createCourseTracker(loop),
+    },
+  );
+  expect(getVisibility(0, 350)).toEqual([true]);
+  expect(getVisibility(365, 450)).toEqual([false]);
+});
+
 describe('a repeat after a finish', () => {
   it.each([
     ['away from the course', '5000,0,60 5000,3000'],

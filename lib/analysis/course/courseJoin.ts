@@ -5,7 +5,10 @@ import {
   MAX_APPROACH_M,
   START_AREA_M,
 } from '@/lib/analysis/matching/hypothesis';
-import type { FollowerState } from '@/lib/analysis/matching/lineFollower';
+import {
+  type FollowerState,
+  MIN_COVERED_LIMIT_M,
+} from '@/lib/analysis/matching/lineFollower';
 import { getPositionAt } from '@/lib/analysis/matching/polyline';
 import type { MatchState } from '@/lib/analysis/matching/routeMatcher';
 import type { Course } from '@/types/course';
@@ -73,10 +76,8 @@ function isJoinConfirmed(best: Hypothesis, resumeDistanceM: number): boolean {
   const maxApproachM = getMaxApproachM(best);
   if (best.joinDistanceM > START_AREA_M) return best.coveredM >= maxApproachM;
   const followedM = getFollowedM(best);
-  return (
-    followedM + (followedM >= CONTINUED_FOLLOWED_M ? resumeDistanceM : 0) >=
-    maxApproachM
-  );
+  const isContinued = resumeDistanceM > 0 && followedM >= CONTINUED_FOLLOWED_M;
+  return (isContinued ? best.coveredM : followedM) >= maxApproachM;
 }
 
 /** The rider has followed the course beyond its start area, and further than the way to the start would. */
@@ -93,14 +94,18 @@ export function isRidingCourse({
 
 function updateClosedLoop(join: JoinState, match: MatchState): JoinState {
   const [best] = match.hypotheses;
-  const hasChanged = join.hasOnlyClosedLoop
-    ? isRidingCourse(match)
-    : !join.isConfirmed &&
-      match.isMatched &&
-      best.distanceM < 0 &&
-      getFollowedM(best) >= MIN_FOLLOWED_M;
-  return hasChanged
-    ? { ...join, hasOnlyClosedLoop: !join.hasOnlyClosedLoop }
+  const closingM =
+    !join.isConfirmed && match.isMatched && best.distanceM < 0
+      ? getFollowedM(best)
+      : 0;
+  if (closingM >= MIN_FOLLOWED_M)
+    return {
+      ...join,
+      hasOnlyClosedLoop: true,
+      mayHaveFinished: join.mayHaveFinished || closingM >= MIN_COVERED_LIMIT_M,
+    };
+  return join.hasOnlyClosedLoop && isRidingCourse(match)
+    ? { ...join, hasOnlyClosedLoop: false }
     : join;
 }
 

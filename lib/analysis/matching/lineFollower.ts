@@ -22,7 +22,7 @@ const END_TOLERANCE_M = 20;
 const END_APPROACH_M = 300;
 /** The end counts only after this much of the line, so that a visit to the finish area does not. */
 const MIN_COVERED_SHARE = 1 / 4;
-const MIN_COVERED_LIMIT_M = 2000;
+export const MIN_COVERED_LIMIT_M = 2000;
 /** The end zone is this much longer for a rider inside it, so that noise is no exit. */
 const END_ZONE_HYSTERESIS_M = 50;
 const SPEED_SMOOTHING_FACTOR = 0.05;
