@@ -1,4 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
@@ -11,11 +12,11 @@ interface IconProps {
 
 export const ICON_FONT = MaterialCommunityIcons.font;
 
-export function Icon({ name, color, size = 20 }: IconProps) {
+export const Icon = memo(function Icon({ name, color, size = 20 }: IconProps) {
   return (
     <MaterialCommunityIcons name={name} color={color} size={size} aria-hidden />
   );
-}
+});
 
 /** An icon in a rounded square tinted with `color`, which must be a six-digit hex value. */
 export function IconBadge({ name, color, size = 34 }: IconProps) {
