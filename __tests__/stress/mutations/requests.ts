@@ -69,6 +69,7 @@ async function createFixture() {
     shareMode: 'team',
     fromIndex: 0,
     isWatching: true,
+    isRepeat: false,
   };
   return { functions: organiser.functions, call, validFields };
 }
