@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -26,23 +26,32 @@ interface TitledCardProps {
   children: ReactNode;
 }
 
-export function TitledCard({
+/** A card with a chart renders for each move of the cursor. */
+const TitleRow = memo(function TitleRow({
   title,
   icon,
   color,
-  accessory,
-  children,
-}: TitledCardProps) {
+}: Omit<TitledCardProps, 'accessory' | 'children'>) {
   const { colors } = useTheme();
   return (
-    <Card role="region" aria-label={title}>
+    <View style={styles.titleRow}>
+      <IconBadge name={icon} color={color ?? colors.accent} />
+      <AppText variant="heading" role="heading" style={styles.title}>
+        {title}
+      </AppText>
+    </View>
+  );
+});
+
+export function TitledCard({
+  accessory,
+  children,
+  ...titleProps
+}: TitledCardProps) {
+  return (
+    <Card role="region" aria-label={titleProps.title}>
       <View style={styles.header}>
-        <View style={styles.titleRow}>
-          <IconBadge name={icon} color={color ?? colors.accent} />
-          <AppText variant="heading" role="heading" style={styles.title}>
-            {title}
-          </AppText>
-        </View>
+        <TitleRow {...titleProps} />
         {accessory}
       </View>
       {children}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import {
@@ -28,7 +28,7 @@ const MAX_FULL_SIZE_LENGTH = 7;
 const LARGE_WIDTH = 120;
 
 /** A heavy number over a small label, read as one phrase by a screen reader. */
-export function Metric({
+export const Metric = memo(function Metric({
   label,
   value,
   unit = '',
@@ -68,7 +68,7 @@ export function Metric({
       </MaxFontScaleContext>
     </View>
   );
-}
+});
 
 export function MetricLabel({
   label,
