@@ -14,7 +14,6 @@ interface PagedListProps<Item> {
     data?: { pages: Item[][] };
     isError: boolean;
     hasNextPage: boolean;
-    isFetchingNextPage: boolean;
     fetchNextPage(): unknown;
     refetch(): unknown;
   };

@@ -1,4 +1,4 @@
-import { type Coroutine } from '@/lib/analysis/coroutine';
+import type { Coroutine } from '@/lib/analysis/coroutine';
 import {
   computeElevation,
   type ElevationColumns,

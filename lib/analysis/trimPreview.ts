@@ -5,7 +5,7 @@ import {
   getTrackTotals,
   type CleanTrack,
 } from '@/lib/analysis/cleanTrack';
-import { type Coroutine } from '@/lib/analysis/coroutine';
+import type { Coroutine } from '@/lib/analysis/coroutine';
 import { clamp, createInterpolator, getTotal } from '@/lib/analysis/numeric';
 import { AUTO_PAUSE_DELAY_S } from '@/lib/analysis/odometer';
 import { createRoute } from '@/lib/analysis/route';

@@ -3,7 +3,7 @@ import {
   type CleanTrack,
 } from '@/lib/analysis/cleanTrack';
 import { detectClimbs } from '@/lib/analysis/climbs';
-import { type Coroutine } from '@/lib/analysis/coroutine';
+import type { Coroutine } from '@/lib/analysis/coroutine';
 import {
   createPolyline,
   type Polyline,
