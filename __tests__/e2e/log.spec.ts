@@ -1,10 +1,6 @@
 import type { Locator } from '@playwright/test';
 
-import {
-  createDayFixes,
-  formatGpx,
-  RIDE_ENCODERS,
-} from '@/__tests__/helpers/rideFiles';
+import { createDayFixes, formatGpx } from '@/__tests__/helpers/rideFiles';
 import {
   buildTrack,
   createLeg,
@@ -15,13 +11,12 @@ import { FIXES_PER_BATCH } from '@/lib/database/fixBatches';
 
 import { expect, test } from './fixtures';
 import {
-  chooseFiles,
-  dragByTouch,
   expectMetricBetween,
   getButton,
   getCard,
   getHeading,
   getRideItems,
+  importRide,
   openTab,
   readMetric,
   startRide,
@@ -55,14 +50,6 @@ async function addSeason(phone: Locator, simulator) {
   ]);
   await openTab(phone, 'Log');
   await expect(phone.getByText('90 rides')).toBeVisible();
-}
-
-async function importRide(phone: Locator, fixes) {
-  await openTab(phone, 'Log');
-  await getButton(phone, 'Import rides').click();
-  await chooseFiles(phone, { 'ride.fit': RIDE_ENCODERS.fit(fixes) });
-  await expectMetricBetween(phone, 'Imported', 1, 1);
-  await getButton(phone, 'Back').click();
 }
 
 test('acceptance 3: 260 W for 5 minutes after a best of 250 W gets a PB badge', async ({
@@ -249,45 +236,4 @@ test('log: measured bests ask for the weight that the other rides need', async (
   await expectMetricBetween(getCard(phone, 'Best 1 min'), 'Power', 250, 250);
   await getButton(phone, 'Enter your weight').click();
   await expect(getButton(phone, 'Your weight: Not set')).toBeVisible();
-});
-
-test('log: the weeks keep their page when a report opens during a scroll', async ({
-  phone,
-}) => {
-  await importRide(phone, createDayFixes(-400));
-  const chart = getCard(phone, 'Weeks').getByRole('slider');
-  const latestLabel = await chart.getAttribute('aria-label');
-  await getButton(phone, 'Earlier weeks').click();
-  await expect(chart).not.toHaveAccessibleName(latestLabel);
-  await getRideItems(phone).evaluate((row) =>
-    addEventListener('scroll', () => setTimeout(() => row.click()), {
-      capture: true,
-      once: true,
-    }),
-  );
-  await getButton(phone, 'Later weeks').click();
-  await expect(
-    phone.getByRole('slider', { name: 'Speed chart' }),
-  ).toBeVisible();
-  // A browser's list reports the end of a scroll 100 ms after it.
-  await phone.page().waitForTimeout(300);
-  await getButton(phone, 'Back').click();
-  await expect(chart).toHaveAccessibleName(latestLabel);
-});
-
-test.describe('by touch', () => {
-  test.use({ hasTouch: true });
-
-  test('log: a swipe on the bars shows earlier weeks, and only a tap selects one', async ({
-    phone,
-  }) => {
-    await importRide(phone, createDayFixes(-400));
-    const chart = getCard(phone, 'Weeks').getByRole('slider');
-    await expect(getButton(phone, 'Later weeks')).toBeDisabled();
-    await dragByTouch(chart, 220, 0);
-    await expect(getButton(phone, 'Later weeks')).toBeEnabled();
-    await expect(getButton(phone, 'Show all rides')).toHaveCount(0);
-    await chart.tap();
-    await expect(getButton(phone, 'Show all rides')).toBeVisible();
-  });
 });

@@ -1,5 +1,7 @@
 import { expect, type Locator } from '@playwright/test';
 
+import { RIDE_ENCODERS } from '@/__tests__/helpers/rideFiles';
+
 export const getButton = (scope: Locator, name: string | RegExp) =>
   scope.getByRole('button', { name, exact: true });
 
@@ -98,4 +100,12 @@ export async function dragByTouch(target, deltaX: number, deltaY: number) {
     touchPoints: [],
   });
   return box;
+}
+
+export async function importRide(phone: Locator, fixes) {
+  await openTab(phone, 'Log');
+  await getButton(phone, 'Import rides').click();
+  await chooseFiles(phone, { 'ride.fit': RIDE_ENCODERS.fit(fixes) });
+  await expectMetricBetween(phone, 'Imported', 1, 1);
+  await getButton(phone, 'Back').click();
 }

@@ -1,17 +1,16 @@
 import { useCalendars } from 'expo-localization';
 import { useRef, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { VOLUME_METRICS } from '@/app/log/volumeMetrics';
 import { WeekPage } from '@/app/log/WeekPage';
 import { useMeasuredWidth } from '@/components/charts/useMeasuredWidth';
 import { Button } from '@/components/ui/Button';
 import { TitledCard } from '@/components/ui/Card';
+import { Pager, type PagerHandle } from '@/components/ui/Pager';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { INERT_PROPS } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/design';
 import { getWeekPageDays } from '@/lib/analysis/log/calendar';
-import { clamp } from '@/lib/analysis/numeric';
 import type { LogOverview, VolumeKey } from '@/types/log';
 
 /** expo-localization counts weekdays from 1 for Sunday. */
@@ -32,7 +31,7 @@ export function WeeklyVolumeCard({
 }: WeeklyVolumeCardProps) {
   const [{ firstWeekday }] = useCalendars();
   const { width, onLayout } = useMeasuredWidth();
-  const listRef = useRef<FlatList>(null);
+  const pagerRef = useRef<PagerHandle>(null);
   const [volumeKey, setVolumeKey] = useState<VolumeKey>('distanceM');
   const [laterPageCount, setLaterPageCount] = useState(0);
 
@@ -44,9 +43,7 @@ export function WeeklyVolumeCard({
       selectedStartDay >= startDay && selectedStartDay < endDay,
   );
 
-  function trackScroll(offsetX: number) {
-    const index = clamp(Math.round(offsetX / width), 0, lastIndex);
-    if (index === pageIndex) return;
+  function selectPage(index: number) {
     setLaterPageCount(lastIndex - index);
     onSelectWeek();
   }
@@ -62,7 +59,7 @@ export function WeeklyVolumeCard({
       isLabelHidden
       variant="secondary"
       isDisabled={!(index in pages)}
-      onPress={() => listRef.current?.scrollToIndex({ index, animated: false })}
+      onPress={() => pagerRef.current?.turnToPage(index)}
     />
   );
 
@@ -82,38 +79,24 @@ export function WeeklyVolumeCard({
     >
       <View style={styles.pager} onLayout={onLayout}>
         {width > 0 && (
-          <FlatList
-            // Either change moves every page, so the list starts again from `pageIndex`.
+          <Pager
             key={`${width}-${pages.length}`}
-            ref={listRef}
-            horizontal
-            tabIndex={0}
-            pagingEnabled
-            showsHorizontalScrollIndicator={false}
-            data={pages}
-            keyExtractor={(days) => String(days.startDay)}
-            getItemLayout={(_, index) => ({
-              index,
-              length: width,
-              offset: index * width,
-            })}
-            initialScrollIndex={pageIndex}
-            initialNumToRender={1}
-            windowSize={3}
-            onScroll={(event) => trackScroll(event.nativeEvent.contentOffset.x)}
-            renderItem={({ item, index }) => (
-              <View {...(index !== pageIndex && INERT_PROPS)}>
-                <WeekPage
-                  {...item}
-                  today={overview.today}
-                  width={width}
-                  volumeKey={volumeKey}
-                  selectedStartDay={
-                    index === selectedPageIndex ? selectedStartDay : undefined
-                  }
-                  onSelectWeek={onSelectWeek}
-                />
-              </View>
+            ref={pagerRef}
+            pageWidth={width}
+            pageCount={pages.length}
+            pageIndex={pageIndex}
+            onPageChange={selectPage}
+            renderPage={(index) => (
+              <WeekPage
+                {...pages[index]}
+                today={overview.today}
+                width={width}
+                volumeKey={volumeKey}
+                selectedStartDay={
+                  index === selectedPageIndex ? selectedStartDay : undefined
+                }
+                onSelectWeek={onSelectWeek}
+              />
             )}
           />
         )}

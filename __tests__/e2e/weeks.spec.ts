@@ -1,0 +1,90 @@
+import { createDayFixes } from '@/__tests__/helpers/rideFiles';
+
+import { expect, test } from './fixtures';
+import {
+  dragByTouch,
+  getButton,
+  getCard,
+  getRideItems,
+  importRide,
+} from './rider';
+
+test.beforeEach(({ phone }) => importRide(phone, createDayFixes(-400)));
+
+test('log: each of three immediate presses turns one page of weeks', async ({
+  phone,
+}) => {
+  const chart = getCard(phone, 'Weeks').getByRole('slider');
+  const latestLabel = await chart.getAttribute('aria-label');
+  const expectedBox = await chart.boundingBox();
+  await getButton(phone, 'Earlier weeks').evaluate(async (button) => {
+    // React renders in a microtask, and no frame or timer runs between the presses.
+    for (let count = 0; count < 3; count++) await button.click();
+  });
+  await expect(chart).not.toHaveAccessibleName(latestLabel);
+  for (let count = 0; count < 3; count++) {
+    await expect.poll(() => chart.boundingBox()).toEqual(expectedBox);
+    const label = await chart.getAttribute('aria-label');
+    await getButton(phone, 'Later weeks').click();
+    await expect(chart).not.toHaveAccessibleName(label);
+  }
+  await expect(chart).toHaveAccessibleName(latestLabel);
+});
+
+test('log: the weeks keep their page when a report opens during a scroll', async ({
+  phone,
+}) => {
+  const chart = getCard(phone, 'Weeks').getByRole('slider');
+  const latestLabel = await chart.getAttribute('aria-label');
+  await getButton(phone, 'Earlier weeks').click();
+  await expect(chart).not.toHaveAccessibleName(latestLabel);
+  await getRideItems(phone).evaluate((row) =>
+    addEventListener('scroll', () => setTimeout(() => row.click()), {
+      capture: true,
+      once: true,
+    }),
+  );
+  await getButton(phone, 'Later weeks').click();
+  await expect(
+    phone.getByRole('slider', { name: 'Speed chart' }),
+  ).toBeVisible();
+  // A browser's list reports the end of a scroll 100 ms after it.
+  await phone.page().waitForTimeout(300);
+  await getButton(phone, 'Back').click();
+  await expect(chart).toHaveAccessibleName(latestLabel);
+});
+
+test('log: the weeks keep their page when the width changes during a scroll', async ({
+  phone,
+}) => {
+  const chart = getCard(phone, 'Weeks').getByRole('slider');
+  const latestLabel = await chart.getAttribute('aria-label');
+  await getButton(phone, 'Earlier weeks').click();
+  await expect(chart).not.toHaveAccessibleName(latestLabel);
+  await phone.evaluate(({ style }) =>
+    addEventListener('scroll', () => (style.width = '330px'), {
+      capture: true,
+      once: true,
+    }),
+  );
+  await getButton(phone, 'Later weeks').click();
+  await phone.page().waitForTimeout(300);
+  await expect(chart).toHaveAccessibleName(latestLabel);
+  await expect(chart).toBeInViewport({ ratio: 0.9 });
+});
+
+test.describe('by touch', () => {
+  test.use({ hasTouch: true });
+
+  test('log: a swipe on the bars shows earlier weeks, and only a tap selects one', async ({
+    phone,
+  }) => {
+    const chart = getCard(phone, 'Weeks').getByRole('slider');
+    await expect(getButton(phone, 'Later weeks')).toBeDisabled();
+    await dragByTouch(chart, 220, 0);
+    await expect(getButton(phone, 'Later weeks')).toBeEnabled();
+    await expect(getButton(phone, 'Show all rides')).toHaveCount(0);
+    await chart.tap();
+    await expect(getButton(phone, 'Show all rides')).toBeVisible();
+  });
+});
