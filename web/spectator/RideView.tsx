@@ -167,7 +167,7 @@ export function RideView({ shareId, ride }: Props) {
               lengthM={lengthM}
               restStops={mapStops}
               units={units}
-              riderDistanceM={status.coordinates ? status.distanceM : undefined}
+              riderDistanceM={status.profileDistanceM}
             />
           </Card>
         )}

@@ -1,3 +1,4 @@
+import { COURSE_RADIUS_M } from '@/lib/analysis/course/course';
 import { clamp } from '@/lib/analysis/numeric';
 import { isAtFinish, toServerTime } from '@/lib/contracts/feed';
 import type { LatLon } from '@/types/track';
@@ -22,6 +23,8 @@ export interface RiderStatus {
   distanceM: number;
   /** A ride that has ended keeps the length that the course had then. */
   courseLengthM: number;
+  /** Undefined until the rider has been seen, and for a ride that ended on a course of another length. */
+  profileDistanceM?: number;
   /** Rounded down, so it is 100 only at the finish. */
   percent: number;
   /** Null unless it is current. */
@@ -61,6 +64,13 @@ export function getRiderStatus(ride: LiveRide, serverNow: number): RiderStatus {
       : clamp(position?.courseDistanceM ?? 0, 0, courseLengthM);
   const isCurrent = ['riding', 'stopped', 'offCourse'].includes(state);
   const coordinates = position && getCoordinates(position);
+  const lastCoordinates =
+    coordinates ??
+    track.openLine.at(-1) ??
+    track.closedLines.at(-1)?.at(-1) ??
+    null;
+  const isSameLength =
+    Math.abs(courseLengthM - event.lengthM) <= COURSE_RADIUS_M;
   // While positions are missing, the rider may have moved between two stops.
   const stationarySince =
     track.lastPosition?.index === position?.index
@@ -71,13 +81,10 @@ export function getRiderStatus(ride: LiveRide, serverNow: number): RiderStatus {
     state,
     distanceM,
     courseLengthM,
+    profileDistanceM: lastCoordinates && isSameLength ? distanceM : undefined,
     percent: Math.floor(100 * (distanceM / courseLengthM)),
     speedMps: isCurrent ? position!.speedMps : null,
-    coordinates:
-      coordinates ??
-      track.openLine.at(-1) ??
-      track.closedLines.at(-1)?.at(-1) ??
-      null,
+    coordinates: lastCoordinates,
     areCoordinatesCurrent: isCurrent && coordinates !== null,
     positionTime,
     ageS,

@@ -63,6 +63,14 @@ test('shows 100 % only once the rider has finished', () => {
   });
 });
 
+test('puts a rider with coordinates on the elevation profile', () => {
+  const getProfileDistanceM = (fields) =>
+    deriveView(createPositions(1, { courseDistanceM: 200, ...fields }))
+      .profileDistanceM;
+  expect(getProfileDistanceM({})).toBe(200);
+  expect(getProfileDistanceM({ lat: null, lon: null })).toBeUndefined();
+});
+
 test('keeps a finish when the course has been lengthened since', () => {
   const positions = createPositions(1, {
     courseDistanceM: 200,
@@ -73,6 +81,7 @@ test('keeps a finish when the course has been lengthened since', () => {
     percent: 100,
     distanceM: 220,
     courseLengthM: 220,
+    profileDistanceM: undefined,
     stop: { kind: 'notReached' },
     finish: { kind: 'finished', time: SERVER_START_TIME },
   });
