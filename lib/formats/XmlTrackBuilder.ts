@@ -19,7 +19,7 @@ const ISO_TIME =
 
 /** Some apps write their locale's decimal comma. No writer groups thousands. */
 function parseNumber(text: string): number | null {
-  const value = Number(text.replace(',', '.'));
+  const value = Number(text) || Number(text.replace(',', '.'));
   return Number.isFinite(value) && (value !== 0 || text.trim()) ? value : null;
 }
 
@@ -31,8 +31,12 @@ export class XmlTrackBuilder {
 
   constructor(private readonly pointFields: PointFields) {}
 
-  startTrack(properties: Omit<FileTrack, 'points'>): void {
-    this.track = { ...properties, points: [] };
+  startTrack({
+    name,
+    sport,
+    isPlanned,
+  }: Pick<FileTrack, 'name' | 'sport' | 'isPlanned'>): void {
+    this.track = { name, sport, isPlanned, points: [] };
     this.file.tracks.push(this.track);
   }
 
@@ -44,7 +48,8 @@ export class XmlTrackBuilder {
     if (!this.track) return;
     const point = createFilePoint();
     const setField = (name: string, text: string) => {
-      const field = this.pointFields.get(name.toLowerCase());
+      const field =
+        this.pointFields.get(name) ?? this.pointFields.get(name.toLowerCase());
       if (field) {
         point[field] ??=
           field === 't' ? this.parseTime(text) : parseNumber(text);

@@ -19,14 +19,14 @@ const getLocalName = (tagName: string) =>
   tagName.slice(tagName.indexOf(':') + 1);
 
 /** Returns null if the element is malformed. */
-function parseElement(xml: string, pos: number) {
+function parseElement(xml: string, pos: number, decodeEntities = true) {
   try {
     // txml's types do not cover parseNode and setPos, which return one node with its end offset.
     return parse(xml, {
       pos,
       parseNode: true,
       setPos: true,
-      decodeEntities: true,
+      decodeEntities,
       // The default is HTML's void elements, of which <hr> and <link> have content in GPX.
       selfClosingTags: [],
     }) as unknown as XmlElement & { pos: number };
@@ -63,6 +63,8 @@ export class XmlParser implements StreamParser<{ isTruncatedXml: boolean }> {
   private readonly decoder = new TextDecoder();
   private buffer = BUFFER_PREFIX;
   private parseThreshold = MIN_BUFFER_LENGTH;
+  /** One search of the buffer saves txml a search of each text and attribute. */
+  private hasEntities = false;
   /** Of the buffer's first line. */
   private lineNumber = 1;
   private recordCount = 0;
@@ -93,6 +95,7 @@ export class XmlParser implements StreamParser<{ isTruncatedXml: boolean }> {
   /** Returns the offset of the first tag, comment or element that may be incomplete. */
   private parseBuffer(isFinal: boolean): number {
     const { buffer } = this;
+    this.hasEntities = buffer.includes('&');
     const pattern = createTagPattern();
     let offset = 0;
     for (
@@ -132,7 +135,7 @@ export class XmlParser implements StreamParser<{ isTruncatedXml: boolean }> {
       return startOffset + startTag[0].length;
     }
 
-    const element = parseElement(buffer, startOffset);
+    const element = parseElement(buffer, startOffset, this.hasEntities);
     if (!element) {
       const mayBeIncomplete =
         !isFinal && buffer.length - startOffset <= MAX_ELEMENT_LENGTH;
@@ -171,11 +174,13 @@ export function getText({ children }: XmlElement): string | null {
 
 /** Visits each text node under `element`, with the local name of the element that holds it. */
 export function visitTexts(
-  element: XmlElement,
+  { tagName, children }: XmlElement,
   visit: (localName: string, text: string) => void,
 ): void {
-  for (const child of element.children) {
-    if (typeof child === 'string') visit(getLocalName(element.tagName), child);
+  // Without a JIT, an iterator for each element costs more than the visit.
+  for (let index = 0; index < children.length; index++) {
+    const child = children[index];
+    if (typeof child === 'string') visit(getLocalName(tagName), child);
     else visitTexts(child, visit);
   }
 }
