@@ -1,9 +1,5 @@
 import { isFit } from '@/lib/formats/decodeFit';
-import {
-  createGzipParser,
-  GZIP_SIGNATURE_BYTES,
-  isGzip,
-} from '@/lib/formats/gzip';
+import { GZIP_SIGNATURE_BYTES, GzipParser, isGzip } from '@/lib/formats/gzip';
 import { createFitParser } from '@/lib/formats/readFit';
 import { createGpxParser } from '@/lib/formats/readGpx';
 import { createTcxParser } from '@/lib/formats/readTcx';
@@ -51,7 +47,7 @@ export function createTrackFileParser(
     selectContentParser(head, selectFallback),
   );
   return createSniffingParser(GZIP_SIGNATURE_BYTES, (head) =>
-    isGzip(head) ? createGzipParser(contentParser) : contentParser,
+    isGzip(head) ? new GzipParser(contentParser) : contentParser,
   );
 }
 

@@ -1,5 +1,6 @@
 import { concatBytes } from '@/lib/formats/bytes';
 import { assertFileSize } from '@/lib/formats/limits';
+import { RideFileError } from '@/lib/formats/RideFileError';
 import type { ByteSource } from '@/types/files';
 
 /** Takes its input in chunks of any size, so that a file is never in memory whole. Either method may throw. */
@@ -12,9 +13,9 @@ const READ_BYTES = 262_144;
 /** Bounds the work of one write. DEFLATE expands a ride about 15 times, and anything at most 1,032 times. */
 const WRITE_BYTES = 4096;
 
-function* splitBytes(bytes: Uint8Array) {
-  for (let offset = 0; offset < bytes.length; offset += WRITE_BYTES)
-    yield bytes.subarray(offset, offset + WRITE_BYTES);
+export function* splitBytes(bytes: Uint8Array, chunkSize = WRITE_BYTES) {
+  for (let offset = 0; offset < bytes.length; offset += chunkSize)
+    yield bytes.subarray(offset, offset + chunkSize);
 }
 
 export function parseBytes<Result>(
@@ -85,7 +86,10 @@ export function createSniffingParser<Result>(
   };
 }
 
-/** Throws the first error of `parser` at the end of the input, so that a wrong checksum can be reported instead. */
+/**
+ * Throws the first error of `parser` at the end of the input, so that a wrong checksum can be
+ * reported instead. An exceeded limit is thrown at once.
+ */
 export function deferErrors<Result>(
   parser: StreamParser<Result>,
 ): StreamParser<Result> {
@@ -95,6 +99,8 @@ export function deferErrors<Result>(
       try {
         if (!firstError) parser.writeChunk(chunk);
       } catch (error) {
+        if (error instanceof RideFileError && error.code === 'tooLarge')
+          throw error;
         firstError = error;
       }
     },

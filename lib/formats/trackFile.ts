@@ -25,8 +25,8 @@ export interface TrackFile {
   tracks: FileTrack[];
   utcOffsetMinutes: number | null;
   isTruncatedXml?: boolean;
-  /** A FIT record could not be decoded, which truncation alone does not cause. */
-  hasInvalidRecord?: boolean;
+  /** The file's size according to its FIT headers. Infinity if the device did not close it. */
+  declaredByteCount?: number;
 }
 
 const MIN_PAUSE_MS = 10_000;

@@ -47,7 +47,7 @@ function findGunzipError(bytes) {
   }
 }
 
-/** Without one, a damaged stream passes for a truncated one. The last 4 bytes follow the CRC. */
+/** Without one, a damaged stream can pass for a truncated one. The last 4 bytes follow the CRC. */
 const hasWholeGzipTrailer = (bytes) =>
   !findGunzipError(bytes) ||
   findGunzipError(bytes.subarray(0, -4)) === 'incorrect data check';
@@ -72,7 +72,10 @@ export async function runCase(random) {
   }
   const entry = mutateBytes(random, entries[path]);
   const bytes = zipSync({ ...entries, [path]: entry }, options);
-  const hasChecksum = !path.endsWith('.gz') || hasWholeGzipTrailer(entry);
+  const hasChecksum =
+    !path.endsWith('.gz') ||
+    hasWholeGzipTrailer(entry) ||
+    Buffer.compare(entry.subarray(-8), entries[path].subarray(-8)) === 0;
   return [
     await checkImport(
       'export.zip',

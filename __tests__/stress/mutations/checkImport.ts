@@ -10,16 +10,16 @@ import {
 } from '@/__tests__/stress/mutations/files';
 import { computeRideReport } from '@/lib/analysis/rideReport';
 import { rideDocumentSchema } from '@/lib/contracts/backup';
-import { concatBytes } from '@/lib/formats/bytes';
-import { readRideFile } from '@/lib/formats/readRideFile';
+import { createRideParser } from '@/lib/formats/readRideFile';
 import { writeGpx } from '@/lib/formats/writeGpx';
 
 /** An accepted ride must also be fit for a report, a backup and an export. */
 function assertUsableRide(ride, fixes) {
   assertFiniteNumbers(computeRideReport(fixes, ride));
   rideDocumentSchema.parse(ride);
-  const exported = concatBytes([...writeGpx({ ...ride, fixes })]);
-  assert.deepEqual(readRideFile('export.gpx', exported).fixes, fixes);
+  const parser = createRideParser('export.gpx');
+  for (const chunk of writeGpx({ ...ride, fixes })) parser.writeChunk(chunk);
+  assert.deepEqual(parser.endInput().fixes, fixes);
 }
 
 /** Imports a file on a new phone, and resolves with the label of the outcome. */

@@ -2,6 +2,11 @@ import * as fc from 'fast-check';
 import { gzipSync } from 'node:zlib';
 
 import {
+  expectRejection,
+  readFixes,
+  readFixesOrNone,
+} from '@/__tests__/helpers/readFixes';
+import {
   createFileFixes,
   encodeFit,
   encodeText,
@@ -11,38 +16,8 @@ import {
   RIDE_ENCODERS,
 } from '@/__tests__/helpers/rideFiles';
 import { createRideParser, readRideFile } from '@/lib/formats/readRideFile';
-import { RideFileError } from '@/lib/formats/RideFileError';
 
 const HALF_HOUR_MS = 1_800_000;
-
-const flipBit = (bytes, offset) => bytes.with(offset, bytes[offset] ^ 4);
-
-const GZIP_FAULTS = {
-  'a flipped bit': flipBit,
-  'a flipped bit and a truncated size field': (bytes, offset) =>
-    flipBit(bytes, offset).subarray(0, -1 - (offset % 4)),
-  'a flipped bit and a trailing line break': (bytes, offset) =>
-    Uint8Array.of(...flipBit(bytes, offset), 13, 10),
-  'a missing range': (bytes, offset) =>
-    Buffer.concat([bytes.subarray(0, offset), bytes.subarray(-9)]),
-  'a tail of zeros': (bytes, offset) => bytes.fill(0, offset),
-  'a tail of spaces': (bytes, offset) => bytes.fill(' ', offset),
-};
-
-const readFixes = (bytes) => readRideFile('ride', bytes).fixes;
-
-function expectRejection(bytes, code) {
-  expect(() => readFixes(bytes)).toThrow(expect.objectContaining({ code }));
-}
-
-function readFixesOrNone(bytes) {
-  try {
-    return readFixes(bytes);
-  } catch (error) {
-    if (error instanceof RideFileError) return [];
-    throw error;
-  }
-}
 
 describe.each(Object.entries(RIDE_ENCODERS))('%s', (_format, encodeRide) => {
   const fixes = createFileFixes(5);
@@ -68,36 +43,6 @@ describe.each(Object.entries(RIDE_ENCODERS))('%s', (_format, encodeRide) => {
       { seed: 1, numRuns: 30 },
     );
   });
-
-  test('reads a gzipped file, also without its trailer', () => {
-    expect(readFixes(gzipSync(bytes))).toEqual(fixes);
-    expect(readFixes(gzipSync(bytes).subarray(0, -8))).toEqual(fixes);
-  });
-
-  test('reads the first fixes of a truncated gzip stream', () => {
-    const longRide = createFileFixes(2000);
-    const compressed = gzipSync(encodeRide(longRide));
-    const actual = readFixes(compressed.subarray(0, compressed.length / 2));
-    expect(actual.length).toBeGreaterThan(800);
-    expect(actual).toEqual(longRide.slice(0, actual.length));
-  });
-
-  test.each(Object.entries(GZIP_FAULTS))(
-    'gives no altered fix for a gzip stream with %s',
-    (_fault, applyFault) => {
-      const ride = createFileFixes(100);
-      const compressed = gzipSync(encodeRide(ride));
-      fc.assert(
-        fc.property(fc.noBias(fc.nat(compressed.length - 20)), (offset) => {
-          const actual = readFixesOrNone(
-            applyFault(Buffer.from(compressed), offset),
-          );
-          expect(actual).toEqual(ride.slice(0, actual.length));
-        }),
-        { seed: 1, numRuns: 60 },
-      );
-    },
-  );
 
   test('reads the same fixes from chunks of any size', () => {
     const ride = createFileFixes(400);
@@ -210,23 +155,6 @@ test.each([
   expectRejection(encodeText(text), 'unsupportedFormat');
 });
 
-test('rejects a damaged gzip stream', () => {
-  expectRejection(gzipSync('<gpx></gpx>').fill(0xff, 10), 'corruptGzip');
-});
-
-test('checks the CRC of each gzip member', () => {
-  const fixes = createFileFixes(30);
-  const bytes = RIDE_ENCODERS.fit(fixes);
-  const members = Buffer.concat(
-    [bytes.subarray(0, 300), bytes.subarray(300)].map((part) =>
-      gzipSync(part, { level: 0 }),
-    ),
-  );
-  expect(readFixes(members)).toEqual(fixes);
-  for (const offset of [200, 500])
-    expectRejection(members.with(offset, members[offset] ^ 1), 'corruptGzip');
-});
-
 test('reads the same XML wherever a chunk ends', () => {
   const fixes = createFileFixes(2);
   const name = 'Col de l’Iseran 山';
@@ -242,6 +170,17 @@ test('reads the same XML wherever a chunk ends', () => {
     parser.writeChunk(bytes.subarray(offset));
     expect(parser.endInput()).toMatchObject({ name, fixes });
   }
+});
+
+test('decodes an entity after many chunks without one', () => {
+  const xml = formatGpx({
+    name: 'Up &amp; down',
+    segments: [createFileFixes(2)],
+  });
+  const bytes = encodeText(
+    xml.replace('<trk>', `${'\n'.repeat(200_000)}<trk>`),
+  );
+  expect(readRideFile('ride', bytes).name).toBe('Up & down');
 });
 
 test('gives the line of a malformed element after many chunks', () => {
@@ -260,6 +199,13 @@ test('rejects more than 2 million records', () => {
     Buffer.alloc(4e6),
   ]);
   expectRejection(bytes.fill(0, 4, 8), 'tooLarge');
+});
+
+test('rejects a gzip stream at the chunk that exceeds a limit of its content', () => {
+  const bytes = gzipSync(`<gpx><desc>${'a'.repeat(11e6)}`);
+  expect(() => createRideParser('ride').writeChunk(bytes)).toThrow(
+    expect.objectContaining({ code: 'tooLarge' }),
+  );
 });
 
 test('rejects an XML element over 5 MB, and reads any number of shorter ones', () => {
