@@ -14,9 +14,12 @@ import {
   createTestPhone,
   listStoredRides,
 } from '@/__tests__/helpers/testPhone';
+import { createFile } from '@/__tests__/helpers/testTransfer';
 import { adminApp } from '@/dev/firebase/accounts';
 import { createEmulatorBackend } from '@/dev/firebase/createEmulatorBackend';
 import { getProfilePath } from '@/lib/contracts/backup';
+import { concatBytes } from '@/lib/formats/bytes';
+import { writeGpx } from '@/lib/formats/writeGpx';
 
 const phonesById = new Map();
 
@@ -112,6 +115,11 @@ export async function createBackupPhone(uid?) {
         utcOffsetMinutes: 120,
         fixes,
       }),
+    importRide(day, fixes = createRideFixes(day)) {
+      const ride = { name: `Day ${day}`, utcOffsetMinutes: 120, fixes };
+      const bytes = concatBytes([...writeGpx(ride)]);
+      return phone.transfer.importFiles([createFile('ride.gpx', bytes)]);
+    },
     getRide: async (id) => (await phone.rides.getRideWithReport(id))?.ride,
     listRides: () => listStoredRides(phone),
     listRideIds: async () => (await phone.listRides()).map(({ id }) => id),

@@ -1,20 +1,16 @@
-import {
-  and,
-  eq,
-  inArray,
-  ne,
-  sql,
-  type SQL,
-  type SQLWrapper,
-} from 'drizzle-orm';
+import { and, eq, inArray, ne, sql, type SQL } from 'drizzle-orm';
 
-import { selectBoundAccount, selectOwnedIds } from '@/lib/backup/records';
+import {
+  selectBoundAccount,
+  selectOwnedIds,
+  selectOwnerUid,
+} from '@/lib/backup/records';
 import type { Transaction } from '@/lib/database/database';
 import { selectRide } from '@/lib/database/finishedRides';
 import { selectFixes } from '@/lib/database/fixBatches';
 import {
   backupAccounts,
-  backupRecords,
+  distinctRides,
   fixBatches,
   healthWorkouts,
   hiddenFixBatches,
@@ -31,10 +27,7 @@ import {
 // When two accounts hold one ride, the log has the copy of the account that signed in last. The
 // other copy moves out of `rides`, so no query counts it, and keeps its backup record and unsent edits.
 
-/** A subquery. */
-const selectOwnerUid = (rideId: SQLWrapper | string) =>
-  sql`(SELECT ownerUid FROM ${backupRecords} WHERE id = ${rideId})`;
-
+/** Resolves with false if `rides` has no row for `id`. */
 async function hideRide(tx: Transaction, id: string, visibleRideId: string) {
   // One ride can cover several of another account, which must not come to hide each other.
   await tx
@@ -47,7 +40,7 @@ async function hideRide(tx: Transaction, id: string, visibleRideId: string) {
       ),
     );
   const ride = await selectRide(tx, id);
-  if (!ride) return;
+  if (!ride) return false;
   await tx.insert(hiddenRides).values({
     id,
     visibleRideId,
@@ -63,17 +56,19 @@ async function hideRide(tx: Transaction, id: string, visibleRideId: string) {
     .insert(hiddenFixBatches)
     .select(tx.select().from(fixBatches).where(eq(fixBatches.rideId, id)));
   await tx.delete(rides).where(eq(rides.id, id));
+  return true;
 }
 
 /** Swaps each hidden ride that meets `condition` with its visible copy, if that still exists. */
 async function showRides(tx: Transaction, condition: SQL) {
+  const orphanedIds: string[] = [];
   for (;;) {
     const [hidden] = await tx
       .select()
       .from(hiddenRides)
       .where(condition)
       .limit(1);
-    if (!hidden) return;
+    if (!hidden) break;
     const { id, visibleRideId, ride, workout, report } = hidden;
     await tx.insert(rides).values(ride);
     await tx.insert(rideReports).values({ rideId: id, report: sql`${report}` });
@@ -87,8 +82,10 @@ async function showRides(tx: Transaction, condition: SQL) {
       );
     if (workout) await tx.insert(healthWorkouts).values(workout);
     await tx.delete(hiddenRides).where(eq(hiddenRides.id, id));
-    await hideRide(tx, visibleRideId, id);
+    if (!(await hideRide(tx, visibleRideId, id))) orphanedIds.push(id);
   }
+  // Another copy may have arrived after the visible one was deleted.
+  for (const id of orphanedIds) await hideOtherCopies(tx, id);
 }
 
 export const showOwnRides = (tx: Transaction, uid: string) =>
@@ -103,20 +100,21 @@ export const showOrphanedRides = (tx: Transaction) =>
 
 type RidePair = [ownId: string, otherId: string];
 
-/** The bound account's rides, or only `ownId`, each with a ride of another account that overlaps it in time. */
+/** The bound account's rides, or only `ownId`, each with a ride of another account that overlaps it in time and is not known to differ. */
 export async function selectSimultaneousRides(
   tx: Transaction,
   ownId?: string,
 ): Promise<RidePair[]> {
   if ((await tx.$count(backupAccounts)) < 2) return [];
   const uid = (await selectBoundAccount(tx))?.uid ?? null;
+  const ownUid = selectOwnerUid(sql`own.id`);
   return tx.values<RidePair>(sql`
     SELECT own.id, other.id FROM ${rides} AS own CROSS JOIN ${rides} AS other
-    WHERE ${ownId ? sql`own.id = ${ownId}` : sql`true`}
+    WHERE ${ownId ? sql`own.id = ${ownId}` : sql`${ownUid} = ${uid}`}
       AND other.startedAt BETWEEN own.startedAt - ${MAX_LOOKBACK_MS} AND own.endedAt
       AND other.endedAt >= own.startedAt
-      AND ${selectOwnerUid(sql`own.id`)} = ${uid}
-      AND ${selectOwnerUid(sql`other.id`)} <> ${uid}`);
+      AND ${selectOwnerUid(sql`other.id`)} <> ${ownUid}
+      AND NOT EXISTS (SELECT 1 FROM ${distinctRides} WHERE ownId = own.id AND otherId = other.id)`);
 }
 
 /** Hides the other account's ride if an import would call it a duplicate. Resolves with whether it did. */
@@ -125,9 +123,20 @@ export async function hideDuplicate(
   [ownId, otherId]: RidePair,
 ): Promise<boolean> {
   const fixes = await selectFixes(tx, otherId);
-  if (fixes.length === 0) return false;
+  // Either ride may have been deleted or hidden since the pair was selected.
+  if (fixes.length === 0 || !(await selectRide(tx, ownId))) return false;
   const { coveredFraction } = await findOverlap(tx, fixes, eq(rides.id, ownId));
-  if (coveredFraction < MIN_DUPLICATE_FRACTION) return false;
-  await hideRide(tx, otherId, ownId);
-  return true;
+  if (coveredFraction >= MIN_DUPLICATE_FRACTION)
+    return hideRide(tx, otherId, ownId);
+  await tx.insert(distinctRides).values({ ownId, otherId });
+  return false;
+}
+
+/** Hides the other accounts' copies of the ride `ownId`. */
+export async function hideOtherCopies(
+  tx: Transaction,
+  ownId: string,
+): Promise<void> {
+  for (const pair of await selectSimultaneousRides(tx, ownId))
+    await hideDuplicate(tx, pair);
 }

@@ -1,4 +1,4 @@
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { Transaction } from '@/lib/database/database';
 import {
@@ -49,6 +49,10 @@ export const selectOwnedIds = (tx: Transaction, uid: string) =>
     .select({ id: backupRecords.id })
     .from(backupRecords)
     .where(eq(backupRecords.ownerUid, uid));
+
+/** A subquery. */
+export const selectOwnerUid = (recordId: SQLWrapper | string) =>
+  sql`(SELECT ownerUid FROM ${backupRecords} WHERE id = ${recordId})`;
 
 /** A condition on `backupRecords`: one of its changes meets `condition`. */
 export const hasChange = (condition: SQL = sql`true`) =>

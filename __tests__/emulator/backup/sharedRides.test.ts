@@ -8,6 +8,7 @@ import {
   interceptBackupRequests,
   listServerIds,
   SYNCED,
+  syncInOrder,
 } from '@/__tests__/helpers/backupPhone';
 
 interceptBackupRequests();
@@ -22,9 +23,14 @@ async function createAccount(fixes = createRideFixes(0)) {
   return { uid, rideId };
 }
 
-let phone, uid, rideId, other;
+let phone, secondPhone, uid, rideId, other;
 beforeEach(async () => {
-  ({ uid, rideId, first: phone } = await createPhonePair());
+  ({
+    uid,
+    rideId,
+    first: phone,
+    second: secondPhone,
+  } = await createPhonePair());
   other = await createAccount();
 });
 
@@ -126,6 +132,92 @@ it('shows the kept copy when the account that deleted its own leaves the phone',
   await phone.syncBackup();
   await phone.backup.unbindAccount({ shouldKeepRides: false });
   expect(await phone.listRideIds()).toEqual([rideId]);
+});
+
+describe('a file that a guest imports after deleting the visible copy', () => {
+  let importedId;
+  beforeEach(async () => {
+    await phone.rides.setRideExcluded(rideId, true);
+    await phone.signIn(other.uid);
+    await phone.backup.unbindAccount(KEEP);
+    await phone.rides.deleteRide(other.rideId);
+    await phone.importRide(0);
+    [importedId] = await phone.listRideIds();
+  });
+
+  it("is merged into the hidden copy at its account's sign-in, with the edits of both", async () => {
+    const trimRange = { trimStartIdx: 5, trimEndIdx: 30 };
+    await phone.rides.renameRide(importedId, 'Renamed');
+    await phone.rides.trimRide(importedId, trimRange);
+    const { summary } = await phone.getRide(importedId);
+    const edits = { ...trimRange, name: 'Renamed', isExcluded: true };
+
+    phone.condition = 'offline';
+    await phone.signIn(uid);
+    expect(await phone.listRides()).toMatchObject([
+      { ...edits, id: rideId, summary },
+    ]);
+
+    phone.condition = 'online';
+    expect(await phone.syncBackup()).toMatchObject(SYNCED);
+    expect(await listServerIds(uid)).toEqual([rideId]);
+    expect((await getRideRef(uid, rideId).get()).data()).toMatchObject(edits);
+  });
+
+  it('is kept if another phone had deleted the hidden copy', async () => {
+    await secondPhone.rides.deleteRide(rideId);
+    await secondPhone.syncBackup();
+    await phone.rides.renameRide(importedId, 'Renamed');
+    expect(await phone.signIn(uid)).toMatchObject(SYNCED);
+    await secondPhone.syncBackup();
+    expect(await secondPhone.listRides()).toMatchObject([{ name: 'Renamed' }]);
+    expect(await phone.listRides()).toEqual(await secondPhone.listRides());
+  });
+
+  it('is removed by a deletion that follows its first pull', async () => {
+    phone.condition = 'commitDelayed';
+    await phone.signIn(uid);
+    phone.condition = 'online';
+    await secondPhone.rides.deleteRide(rideId);
+    await syncInOrder(secondPhone, phone);
+    expect(await phone.listRideIds()).toEqual([]);
+  });
+
+  it('joins the account that deleted its copy, and is swapped with no connection', async () => {
+    await phone.signIn(other.uid);
+    expect(await listServerIds(other.uid)).toContain(importedId);
+    // The sign-in's own transaction must leave one copy, so its sync is stopped.
+    const binding = phone.backup.bindAccount(uid);
+    phone.backup.stopSync();
+    await binding;
+    expect(await phone.listRideIds()).toEqual([rideId]);
+  });
+
+  it('is shown once if a third account has it when the deleting account leaves', async () => {
+    await phone.signIn(randomUUID());
+    await phone.signIn(other.uid);
+    await phone.backup.unbindAccount({ shouldKeepRides: false });
+    expect(await phone.listRideIds()).toHaveLength(1);
+  });
+});
+
+it('compares two different rides of the same time once', async () => {
+  await phone.signIn(randomUUID());
+  await phone.addRide(
+    0,
+    createRideFixes(0).map((fix) => ({ ...fix, lon: 7 })),
+  );
+  const { uid: thirdUid } = await phone.syncBackup();
+
+  phone.launchApp();
+  const statements = [];
+  phone.onStatement = (sql) => statements.push(sql);
+  expect(await phone.signIn(thirdUid)).toMatchObject({
+    ...SYNCED,
+    backedUpRideCount: 1,
+    otherAccountRideCount: 1,
+  });
+  expect(statements.filter((sql) => sql.includes('"fixBatches"'))).toEqual([]);
 });
 
 it('hides a copy that is already beside the ride, but not another ride of the same time', async () => {

@@ -14,4 +14,11 @@ export const CREATE_HIDDEN_RIDES = `
     batchIndex INTEGER NOT NULL,
     data BLOB NOT NULL,
     PRIMARY KEY (rideId, batchIndex)
-  );`;
+  );
+
+  CREATE TABLE distinctRides (
+    ownId TEXT NOT NULL REFERENCES rides (id) ON DELETE CASCADE,
+    otherId TEXT NOT NULL REFERENCES rides (id) ON DELETE CASCADE,
+    PRIMARY KEY (ownId, otherId)
+  ) WITHOUT ROWID;
+  CREATE INDEX distinctRidesByOther ON distinctRides (otherId);`;

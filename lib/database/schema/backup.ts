@@ -39,7 +39,7 @@ export const backupRecords = sqliteTable('backupRecords', {
   downloadState: text().$type<'pending' | 'unreadable'>(),
 });
 
-/** Fields whose value the server does not have yet. 'id' stands for a new record, 'deletedAt' for a deletion. */
+/** Fields whose value the server does not have yet. 'id' stands for a new record, 'deletedAt' for a deletion, 'guestCopy' for a merged import. */
 export const backupChanges = sqliteTable(
   'backupChanges',
   {
@@ -68,6 +68,13 @@ export const hiddenFixBatches = sqliteTable(
     data: bytes().notNull(),
   },
   (table) => [primaryKey({ columns: [table.rideId, table.batchIndex] })],
+);
+
+/** Simultaneous rides of two accounts, where `ownId` does not cover `otherId`. Fixes never change, so a row stays true. */
+export const distinctRides = sqliteTable(
+  'distinctRides',
+  { ownId: text().notNull(), otherId: text().notNull() },
+  (table) => [primaryKey({ columns: [table.ownId, table.otherId] })],
 );
 
 export type BackupAccount = typeof backupAccounts.$inferSelect;
