@@ -51,15 +51,15 @@ export function WeeklyVolumeCard({
   const renderPageButton = (
     label: string,
     icon: 'chevron-left' | 'chevron-right',
-    index: number,
+    direction: -1 | 1,
   ) => (
     <Button
       label={label}
       icon={icon}
       isLabelHidden
       variant="secondary"
-      isDisabled={!(index in pages)}
-      onPress={() => pagerRef.current?.turnToPage(index)}
+      isDisabled={!pages[pageIndex + direction]}
+      onPress={() => pagerRef.current?.turnPage(direction)}
     />
   );
 
@@ -71,8 +71,8 @@ export function WeeklyVolumeCard({
       accessory={
         lastIndex > 0 && (
           <View style={styles.buttons}>
-            {renderPageButton('Earlier weeks', 'chevron-left', pageIndex - 1)}
-            {renderPageButton('Later weeks', 'chevron-right', pageIndex + 1)}
+            {renderPageButton('Earlier weeks', 'chevron-left', -1)}
+            {renderPageButton('Later weeks', 'chevron-right', 1)}
           </View>
         )
       }

@@ -1,12 +1,18 @@
 import { range } from 'd3-array';
-import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import {
+  memo,
+  useImperativeHandle,
+  useRef,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { INERT_PROPS } from '@/components/ui/Touchable';
 import { clamp } from '@/lib/analysis/numeric';
 
 export interface PagerHandle {
-  turnToPage(index: number): void;
+  turnPage(direction: -1 | 1): void;
 }
 
 interface PagerProps {
@@ -18,6 +24,21 @@ interface PagerProps {
   /** Called for the current page and its neighbours. */
   renderPage(index: number): ReactNode;
 }
+
+interface PageProps {
+  width: number;
+  isCurrent: boolean;
+  children: ReactNode;
+}
+
+/** An empty page does not render again when the pager turns. */
+const Page = memo(function Page({ width, isCurrent, children }: PageProps) {
+  return (
+    <View style={{ width }} {...(!isCurrent && INERT_PROPS)}>
+      {children}
+    </View>
+  );
+});
 
 /**
  * Pages that a swipe turns. Another `pageWidth` or `pageCount` moves every page, and needs a new `key`.
@@ -33,21 +54,30 @@ export function Pager({
 }: PagerProps) {
   const scrollViewRef = useRef<ScrollView>(null);
   const isLaidOutRef = useRef(false);
-  /** Ahead of `pageIndex` when several scroll events arrive before a render. */
-  const latestIndexRef = useRef(pageIndex);
+  /** The page at the scroll offset. A second press can precede the scroll event of the first. */
+  const targetIndexRef = useRef(pageIndex);
+  /** Ahead of `pageIndex` when several scroll events precede a render. */
+  const reportedIndexRef = useRef(pageIndex);
 
-  function reportPage(index: number) {
-    if (index === latestIndexRef.current) return;
-    latestIndexRef.current = index;
+  function scrollToPage(index: number) {
+    targetIndexRef.current = clamp(index, 0, pageCount - 1);
+    const x = targetIndexRef.current * pageWidth;
+    scrollViewRef.current?.scrollTo({ x, animated: false });
+  }
+
+  function trackScroll(offsetX: number) {
+    // A browser repeats its last event after 100 ms, with an offset of 0 once unmounted.
+    if (!isLaidOutRef.current || !scrollViewRef.current) return;
+    const index = clamp(Math.round(offsetX / pageWidth), 0, pageCount - 1);
+    targetIndexRef.current = index;
+    if (index === reportedIndexRef.current) return;
+    reportedIndexRef.current = index;
     onPageChange(index);
   }
 
-  function turnToPage(index: number) {
-    reportPage(index);
-    scrollViewRef.current?.scrollTo({ x: index * pageWidth, animated: false });
-  }
-
-  useImperativeHandle(ref, () => ({ turnToPage }));
+  useImperativeHandle(ref, () => ({
+    turnPage: (direction) => scrollToPage(targetIndexRef.current + direction),
+  }));
 
   return (
     <ScrollView
@@ -57,25 +87,16 @@ export function Pager({
       pagingEnabled
       showsHorizontalScrollIndicator={false}
       scrollEventThrottle={16}
-      onScroll={({ nativeEvent }) => {
-        // A browser repeats its last event after 100 ms, with an offset of 0 once unmounted.
-        if (!isLaidOutRef.current || !scrollViewRef.current) return;
-        const index = Math.round(nativeEvent.contentOffset.x / pageWidth);
-        reportPage(clamp(index, 0, pageCount - 1));
-      }}
+      onScroll={(event) => trackScroll(event.nativeEvent.contentOffset.x)}
       onContentSizeChange={() => {
-        if (!isLaidOutRef.current) turnToPage(latestIndexRef.current);
+        if (!isLaidOutRef.current) scrollToPage(targetIndexRef.current);
         isLaidOutRef.current = true;
       }}
     >
       {range(pageCount).map((index) => (
-        <View
-          key={index}
-          style={{ width: pageWidth }}
-          {...(index !== pageIndex && INERT_PROPS)}
-        >
+        <Page key={index} width={pageWidth} isCurrent={index === pageIndex}>
           {Math.abs(index - pageIndex) <= 1 && renderPage(index)}
-        </View>
+        </Page>
       ))}
     </ScrollView>
   );
