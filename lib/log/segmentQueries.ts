@@ -1,8 +1,7 @@
-import { and, desc, eq, gte, notInArray, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, sql, type SQL } from 'drizzle-orm';
 
 import type { Transaction } from '@/lib/database/database';
 import { attempts, rides, segments, segmentViews } from '@/lib/database/schema';
-import { selectDuplicateClimbIds } from '@/lib/log/duplicateClimbs';
 import { selectSegmentView } from '@/lib/log/segmentStore';
 import { selectFreshness } from '@/lib/log/taskQueue';
 import type {
@@ -52,8 +51,8 @@ async function selectSummaries(
     .offset(offset);
 }
 
-/** A named climb that no ride passes any more is left out, and so is another account's duplicate. */
-export async function selectSegments(
+/** A named climb that no ride passes any more is left out. */
+export function selectSegments(
   tx: Transaction,
   { kind, minAttemptCount = 0, ...page }: SegmentFilter & OffsetPage,
 ): Promise<SegmentSummary[]> {
@@ -63,10 +62,6 @@ export async function selectSegments(
       eq(segments.kind, kind),
       gte(segments.attemptCount, minAttemptCount),
       sql`EXISTS (SELECT 1 FROM attempts WHERE segmentId = ${segments.id})`,
-      notInArray(
-        segments.id,
-        kind === 'climb' ? await selectDuplicateClimbIds(tx) : [],
-      ),
     ),
     page,
   );
@@ -161,10 +156,7 @@ export async function selectRideClimbAttempts(
     .orderBy(attempts.startDistanceM, attempts.segmentId);
   const summaries = await selectSummaries(
     tx,
-    and(
-      sql`${segments.id} IN (SELECT segmentId FROM attempts WHERE rideId = ${rideId})`,
-      notInArray(segments.id, await selectDuplicateClimbIds(tx, rideId)),
-    ),
+    sql`${segments.id} IN (SELECT segmentId FROM attempts WHERE rideId = ${rideId})`,
   );
   const climbAttempts = rows.flatMap(
     ({ segmentId, attempt, otherRidesBestS }) => {

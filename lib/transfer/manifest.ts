@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, isNull, notInArray, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 import * as z from 'zod/mini';
 
@@ -9,7 +9,6 @@ import { climbDocumentSchema, climbViewSchema } from '@/lib/contracts/backup';
 import type { Transaction } from '@/lib/database/database';
 import { rides, segments, segmentViews } from '@/lib/database/schema';
 import { RideFileError } from '@/lib/formats/RideFileError';
-import { selectDuplicateClimbIds } from '@/lib/log/duplicateClimbs';
 import { upsertNamedClimb } from '@/lib/log/segmentStore';
 import type { SegmentGeometry } from '@/types/log';
 
@@ -37,12 +36,7 @@ export async function selectManifest(
     })
     .from(segments)
     .innerJoin(segmentViews, eq(segmentViews.segmentId, segments.id))
-    .where(
-      and(
-        isNotNull(segments.name),
-        notInArray(segments.id, await selectDuplicateClimbIds(tx)),
-      ),
-    );
+    .where(isNotNull(segments.name));
   const ghosts = alias(rides, 'ghosts');
   const ghostLinks = await tx
     .select({ startedAt: rides.startedAt, ghostStartedAt: ghosts.startedAt })

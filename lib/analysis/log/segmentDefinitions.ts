@@ -18,7 +18,7 @@ const MIN_NEW_CLIMB_SHARE = 0.25;
  * the part outside every attempt on a known climb is long enough to be a climb itself.
  */
 export function isNewClimb(
-  { startDistanceM, lengthM }: Pick<RideClimb, 'startDistanceM' | 'lengthM'>,
+  { startDistanceM, lengthM }: RideClimb,
   attempts: readonly DistanceRange[],
 ): boolean {
   let newLengthM = lengthM;
