@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { daysInWeek } from 'date-fns/constants';
-import { useState } from 'react';
 
 import { RideList } from '@/app/log/RideList';
+import { useWeekSelection } from '@/app/log/useWeekSelection';
 import { WeeklyVolumeCard } from '@/app/log/WeeklyVolumeCard';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -15,12 +14,7 @@ import { useGetLogOverviewQuery } from '@/lib/store/logEndpoints';
 export function RidesTab() {
   const navigation = useNavigation();
   const { data: overview } = useGetLogOverviewQuery();
-  const [startDay, setStartDay] = useState<number>();
-  const hasRides = !!overview?.rideCount;
-  const days =
-    hasRides && startDay !== undefined
-      ? { startDay, endDay: startDay + daysInWeek }
-      : undefined;
+  const { pages, days, selectWeek } = useWeekSelection(overview);
 
   const emptyState = days ? (
     <Notice
@@ -52,19 +46,20 @@ export function RidesTab() {
 
   return (
     <RideList filter={{ days }} emptyState={emptyState}>
-      {hasRides && (
+      {!!overview?.rideCount && (
         <>
           <WeeklyVolumeCard
-            overview={overview}
-            selectedStartDay={startDay}
-            onSelectWeek={setStartDay}
+            pages={pages}
+            today={overview.today}
+            selectedStartDay={days?.startDay}
+            onSelectWeek={selectWeek}
           />
           {days ? (
             <Button
               label="Show all rides"
               icon="filter-remove-outline"
               variant="onScreen"
-              onPress={() => setStartDay(undefined)}
+              onPress={() => selectWeek(undefined)}
             />
           ) : (
             <RowGroup>

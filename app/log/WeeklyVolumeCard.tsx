@@ -1,5 +1,5 @@
-import { useCalendars } from 'expo-localization';
-import { useRef, useState } from 'react';
+import { daysInWeek } from 'date-fns/constants';
+import { useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { VOLUME_METRICS } from '@/app/log/volumeMetrics';
@@ -10,43 +10,49 @@ import { TitledCard } from '@/components/ui/Card';
 import { Pager, type PagerHandle } from '@/components/ui/Pager';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SPACING } from '@/constants/design';
-import { getWeekPageDays } from '@/lib/analysis/log/calendar';
-import type { LogOverview, VolumeKey } from '@/types/log';
+import { findWeekPageIndex } from '@/lib/analysis/log/calendar';
+import type { DayRange, VolumeKey } from '@/types/log';
 
-/** expo-localization counts weekdays from 1 for Sunday. */
-const MONDAY = 2;
 const MIN_PAGE_HEIGHT = 196;
 
 interface WeeklyVolumeCardProps {
-  overview: LogOverview;
+  pages: DayRange[];
+  today: number;
   selectedStartDay?: number;
   /** Called without a day when the selected week scrolls out of view. */
   onSelectWeek(startDay?: number): void;
 }
 
 export function WeeklyVolumeCard({
-  overview,
-  selectedStartDay = NaN,
+  pages,
+  today,
+  selectedStartDay,
   onSelectWeek,
 }: WeeklyVolumeCardProps) {
-  const [{ firstWeekday }] = useCalendars();
   const { width, onLayout } = useMeasuredWidth();
   const pagerRef = useRef<PagerHandle>(null);
   const [volumeKey, setVolumeKey] = useState<VolumeKey>('distanceM');
-  const [laterPageCount, setLaterPageCount] = useState(0);
+  // A week, not an index: a new week, an import or a deletion moves the pages.
+  const [visibleStartDay, setVisibleStartDay] = useState<number>();
 
-  const pages = getWeekPageDays(overview.days, (firstWeekday ?? MONDAY) - 1);
   const lastIndex = pages.length - 1;
-  const pageIndex = Math.max(0, lastIndex - laterPageCount);
-  const selectedPageIndex = pages.findIndex(
-    ({ startDay, endDay }) =>
-      selectedStartDay >= startDay && selectedStartDay < endDay,
-  );
+  const visibleIndex = findWeekPageIndex(pages, visibleStartDay);
+  if (visibleIndex === undefined && visibleStartDay !== undefined)
+    setVisibleStartDay(undefined);
+  const pageIndex = visibleIndex ?? lastIndex;
 
   function selectPage(index: number) {
-    setLaterPageCount(lastIndex - index);
+    setVisibleStartDay(pages[index].endDay - daysInWeek);
     onSelectWeek();
   }
+
+  const selectWeek = useCallback(
+    (startDay: number) => {
+      setVisibleStartDay(startDay);
+      onSelectWeek(startDay);
+    },
+    [onSelectWeek],
+  );
 
   const renderPageButton = (
     label: string,
@@ -80,7 +86,7 @@ export function WeeklyVolumeCard({
       <View style={styles.pager} onLayout={onLayout}>
         {width > 0 && (
           <Pager
-            key={`${width}-${pages.length}`}
+            key={`${width}-${pages.length}-${pages[0].startDay}`}
             ref={pagerRef}
             pageWidth={width}
             pageCount={pages.length}
@@ -89,13 +95,13 @@ export function WeeklyVolumeCard({
             renderPage={(index) => (
               <WeekPage
                 {...pages[index]}
-                today={overview.today}
+                today={today}
                 width={width}
                 volumeKey={volumeKey}
                 selectedStartDay={
-                  index === selectedPageIndex ? selectedStartDay : undefined
+                  index === pageIndex ? selectedStartDay : undefined
                 }
-                onSelectWeek={onSelectWeek}
+                onSelectWeek={selectWeek}
               />
             )}
           />

@@ -1,3 +1,8 @@
+/* Otherwise a swipe past the first page of a pager goes back in the browser's history. */
+html {
+  overscroll-behavior-x: none;
+}
+
 .page {
   display: flex;
   flex: 1;

@@ -33,3 +33,17 @@ export function getWeekPageDays(
     .map((endDay) => ({ startDay: endDay - DAYS_PER_PAGE, endDay }))
     .reverse();
 }
+
+/** Undefined if no week of `pages` starts on `weekStartDay`. */
+export function findWeekPageIndex(
+  pages: readonly DayRange[],
+  weekStartDay = NaN,
+): number | undefined {
+  const index = pages.findIndex(
+    ({ startDay, endDay }) =>
+      weekStartDay >= startDay &&
+      weekStartDay < endDay &&
+      (weekStartDay - startDay) % daysInWeek === 0,
+  );
+  return index < 0 ? undefined : index;
+}
