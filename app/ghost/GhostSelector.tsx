@@ -16,7 +16,7 @@ export function GhostSelector({ ghost }: { ghost: Ride | undefined }) {
         label="Race a ghost"
         value={
           ghost
-            ? `${ghost.name}, ${formatStopwatch(ghost.summary.elapsedTimeS)}`
+            ? `${formatStopwatch(ghost.summary.elapsedTimeS)} · ${ghost.name}`
             : 'Off'
         }
         onPress={() =>

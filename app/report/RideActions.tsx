@@ -82,7 +82,8 @@ export function RideActions({ ride }: { ride: Ride }) {
       icon="trash-can-outline"
       tone="error"
       title="Delete this ride?"
-      message={`“${ride.name}” and its route will be erased. This can’t be undone.`}
+      // A leading right-to-left name would set the direction of the whole paragraph.
+      message={`This erases “${ride.name}” and its route. It can’t be undone.`}
       actions={[
         {
           label: 'Delete ride',
