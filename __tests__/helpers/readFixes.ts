@@ -1,7 +1,7 @@
 import { readRideFile } from '@/lib/formats/readRideFile';
 import { RideFileError } from '@/lib/formats/RideFileError';
 
-export const readFixes = (bytes) => readRideFile('ride', bytes).fixes;
+export const readFixes = (bytes) => readRideFile(bytes).fixes;
 
 export function expectRejection(bytes, code) {
   expect(() => readFixes(bytes)).toThrow(expect.objectContaining({ code }));

@@ -1,5 +1,5 @@
 import { readFile, stat } from 'node:fs/promises';
-import { basename, extname } from 'node:path';
+import { extname } from 'node:path';
 
 import { assertFileSize } from '@/lib/formats/limits';
 import type { Fix } from '@/types/track';
@@ -19,5 +19,5 @@ export async function loadFixes(filePath: string): Promise<Fix[]> {
     return replayTrace(parseTrace(new TextDecoder().decode(bytes)));
   }
   const { readRideFile } = await import('@/lib/formats/readRideFile');
-  return readRideFile(basename(filePath), bytes).fixes;
+  return readRideFile(bytes).fixes;
 }

@@ -57,6 +57,6 @@ export function readFileSchedule(
   return createSchedule(
     /\.jsonl$/i.test(fileName)
       ? parseTrace(new TextDecoder().decode(bytes))
-      : convertFixesToEvents(readRideFile(fileName, bytes).fixes),
+      : convertFixesToEvents(readRideFile(bytes).fixes),
   );
 }

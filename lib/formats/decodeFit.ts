@@ -158,12 +158,11 @@ function decodeRecords(
  */
 export function createFitDecoder(
   visit: (message: FitMessage) => void,
-): StreamParser<{ declaredByteCount: number }> {
+): StreamParser<void> {
   let buffer: Uint8Array = new Uint8Array();
   /** Of the next header or record. It is past the buffer's end while bytes are skipped. */
   let offset = 0;
   let file: FileState | null = null;
-  let declaredByteCount = 0;
 
   /** Returns false if it needs more input. */
   function decodeHeader(bytes: Uint8Array): boolean {
@@ -172,7 +171,6 @@ export function createFitDecoder(
     const dataSize = createDataView(bytes).getUint32(4, true) || Infinity;
     file = { definitions: [], remainingByteCount: dataSize };
     offset += isFit(bytes) ? bytes[0] : Infinity;
-    if (isFit(bytes)) declaredByteCount += bytes[0] + dataSize + CRC_BYTES;
     return true;
   }
 
@@ -204,6 +202,6 @@ export function createFitDecoder(
         if (!(file ? decodeData(bytes, file) : decodeHeader(bytes))) return;
       }
     },
-    endInput: () => ({ declaredByteCount }),
+    endInput() {},
   };
 }

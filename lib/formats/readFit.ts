@@ -197,8 +197,7 @@ export function createFitParser(): StreamParser<TrackFile> {
         fileTypes.add(message.type ?? ACTIVITY_FILE_TYPE);
     }
   });
-  return mapResult(decoder, (result) => ({
-    ...result,
+  return mapResult(decoder, () => ({
     tracks: createTracks(content),
     utcOffsetMinutes,
   }));

@@ -109,22 +109,18 @@ function extractRide(
  * `listedSport` comes from an archive's activity list, where the rider may have corrected it.
  */
 export function createRideParser(
-  fileName: string,
   listedSport: string | null = null,
 ): StreamParser<PortableRide> {
   assertNotOtherSport(listedSport);
   const parser = createTrackFileParser(() => {
     throw new RideFileError(
       'unsupportedFormat',
-      `“${fileName}” is not a ride file. Wheelwake reads FIT, and GPX or TCX saved as UTF-8.`,
+      'This is not a ride file. Wheelwake reads FIT, and GPX or TCX saved as UTF-8.',
     );
   });
   return mapResult(parser, (file) => extractRide(file, listedSport));
 }
 
-export function readRideFile(
-  fileName: string,
-  bytes: Uint8Array,
-): PortableRide {
-  return parseBytes(bytes, createRideParser(fileName));
+export function readRideFile(bytes: Uint8Array): PortableRide {
+  return parseBytes(bytes, createRideParser());
 }

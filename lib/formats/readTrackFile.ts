@@ -1,5 +1,9 @@
 import { isFit } from '@/lib/formats/decodeFit';
-import { GZIP_SIGNATURE_BYTES, GzipParser, isGzip } from '@/lib/formats/gzip';
+import {
+  createGzipParser,
+  GZIP_SIGNATURE_BYTES,
+  isGzip,
+} from '@/lib/formats/gzip';
 import { createFitParser } from '@/lib/formats/readFit';
 import { createGpxParser } from '@/lib/formats/readGpx';
 import { createTcxParser } from '@/lib/formats/readTcx';
@@ -47,7 +51,7 @@ export function createTrackFileParser(
     selectContentParser(head, selectFallback),
   );
   return createSniffingParser(GZIP_SIGNATURE_BYTES, (head) =>
-    isGzip(head) ? new GzipParser(contentParser) : contentParser,
+    isGzip(head) ? createGzipParser(contentParser) : contentParser,
   );
 }
 

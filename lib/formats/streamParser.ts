@@ -13,9 +13,9 @@ const READ_BYTES = 262_144;
 /** Bounds the work of one write. DEFLATE expands a ride about 15 times, and anything at most 1,032 times. */
 const WRITE_BYTES = 4096;
 
-export function* splitBytes(bytes: Uint8Array, chunkSize = WRITE_BYTES) {
-  for (let offset = 0; offset < bytes.length; offset += chunkSize)
-    yield bytes.subarray(offset, offset + chunkSize);
+function* splitBytes(bytes: Uint8Array) {
+  for (let offset = 0; offset < bytes.length; offset += WRITE_BYTES)
+    yield bytes.subarray(offset, offset + WRITE_BYTES);
 }
 
 export function parseBytes<Result>(

@@ -25,8 +25,6 @@ export interface TrackFile {
   tracks: FileTrack[];
   utcOffsetMinutes: number | null;
   isTruncatedXml?: boolean;
-  /** The file's size according to its FIT headers. Infinity if the device did not close it. */
-  declaredByteCount?: number;
 }
 
 const MIN_PAUSE_MS = 10_000;

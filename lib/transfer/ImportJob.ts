@@ -186,9 +186,7 @@ export class ImportJob extends TransferJob<ImportProgress> {
     parseFile: (parser: StreamParser<PortableRide>) => Promise<PortableRide>,
   ): Promise<void> {
     const activity = this.activityIndex.findByPath(path);
-    const ride = await parseFile(
-      createRideParser(getBaseName(path), activity?.sport),
-    );
+    const ride = await parseFile(createRideParser(activity?.sport));
     const name =
       activity?.name ??
       this.activityIndex.findNameByStart(findTimeRange(ride.fixes).startedAt) ??

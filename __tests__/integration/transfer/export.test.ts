@@ -204,9 +204,7 @@ test.each([
     '2026-06-14-Home.gpx',
     'application/gpx+xml',
   ]);
-  expect(readRideFile(key, await phone.mediaStore.get(key))).toMatchObject(
-    expected,
-  );
+  expect(readRideFile(await phone.mediaStore.get(key))).toMatchObject(expected);
 });
 
 test('names an unreadable ride and exports the others', async () => {

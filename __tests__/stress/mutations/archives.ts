@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { isDeepStrictEqual } from 'node:util';
-import { gunzipSync } from 'node:zlib';
 
 import { gzipSync, zipSync } from 'fflate';
 
@@ -39,19 +38,6 @@ const GARMIN_ENTRIES = {
   ),
 };
 
-function findGunzipError(bytes) {
-  try {
-    gunzipSync(bytes);
-  } catch (error) {
-    return error.message;
-  }
-}
-
-/** Without one, a damaged stream can pass for a truncated one. The last 4 bytes follow the CRC. */
-const hasWholeGzipTrailer = (bytes) =>
-  !findGunzipError(bytes) ||
-  findGunzipError(bytes.subarray(0, -4)) === 'incorrect data check';
-
 function assertOriginalFixes(fixes) {
   assert(
     TRACKS.some((track) =>
@@ -72,15 +58,5 @@ export async function runCase(random) {
   }
   const entry = mutateBytes(random, entries[path]);
   const bytes = zipSync({ ...entries, [path]: entry }, options);
-  const hasChecksum =
-    !path.endsWith('.gz') ||
-    hasWholeGzipTrailer(entry) ||
-    Buffer.compare(entry.subarray(-8), entries[path].subarray(-8)) === 0;
-  return [
-    await checkImport(
-      'export.zip',
-      bytes,
-      hasChecksum ? assertOriginalFixes : undefined,
-    ),
-  ];
+  return [await checkImport('export.zip', bytes, assertOriginalFixes)];
 }

@@ -17,7 +17,7 @@ import { writeGpx } from '@/lib/formats/writeGpx';
 function assertUsableRide(ride, fixes) {
   assertFiniteNumbers(computeRideReport(fixes, ride));
   rideDocumentSchema.parse(ride);
-  const parser = createRideParser('export.gpx');
+  const parser = createRideParser();
   for (const chunk of writeGpx({ ...ride, fixes })) parser.writeChunk(chunk);
   assert.deepEqual(parser.endInput().fixes, fixes);
 }

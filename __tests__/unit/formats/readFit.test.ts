@@ -21,8 +21,7 @@ const SPORTS = { generic: 0, running: 1, cycling: 2, unassigned: 200 };
 
 const fixes = createFileFixes(9);
 const records = fixes.map(createRecord);
-const readMessages = (...messages) =>
-  readRideFile('ride.fit', encodeFit(messages));
+const readMessages = (...messages) => readRideFile(encodeFit(messages));
 
 describe('timer events', () => {
   const events = [
@@ -153,10 +152,8 @@ test('merges sensor records into the position with the same timestamp', () => {
 
 describe('framing', () => {
   const readChunks = (...chunks) =>
-    readRideFile(
-      'ride.fit',
-      Buffer.concat(chunks.map((chunk) => Buffer.from(chunk))),
-    ).fixes;
+    readRideFile(Buffer.concat(chunks.map((chunk) => Buffer.from(chunk))))
+      .fixes;
   /** A file as a device leaves it while recording: data size 0 and no CRC. */
   const encodeOpenFit = (messages) =>
     encodeFit(messages).fill(0, 4, 8).subarray(0, -2);

@@ -52,7 +52,7 @@ describe.each(Object.entries(RIDE_ENCODERS))('%s', (_format, encodeRide) => {
         fc.constantFrom(plain, gzipSync(plain)),
         fc.integer({ min: 1, max: 5000 }),
         (file, chunkSize) => {
-          const parser = createRideParser('ride');
+          const parser = createRideParser();
           for (let offset = 0; offset < file.length; offset += chunkSize)
             parser.writeChunk(file.subarray(offset, offset + chunkSize));
           expect(parser.endInput().fixes).toEqual(ride);
@@ -165,7 +165,7 @@ test('reads the same XML wherever a chunk ends', () => {
   const bytes = encodeText(xml);
   const startOffset = xml.indexOf('<!--');
   for (let offset = startOffset; offset < startOffset + 250; offset++) {
-    const parser = createRideParser('ride');
+    const parser = createRideParser();
     parser.writeChunk(bytes.subarray(0, offset));
     parser.writeChunk(bytes.subarray(offset));
     expect(parser.endInput()).toMatchObject({ name, fixes });
@@ -180,7 +180,7 @@ test('decodes an entity after many chunks without one', () => {
   const bytes = encodeText(
     xml.replace('<trk>', `${'\n'.repeat(200_000)}<trk>`),
   );
-  expect(readRideFile('ride', bytes).name).toBe('Up & down');
+  expect(readRideFile(bytes).name).toBe('Up & down');
 });
 
 test('gives the line of a malformed element after many chunks', () => {
@@ -203,7 +203,7 @@ test('rejects more than 2 million records', () => {
 
 test('rejects a gzip stream at the chunk that exceeds a limit of its content', () => {
   const bytes = gzipSync(`<gpx><desc>${'a'.repeat(11e6)}`);
-  expect(() => createRideParser('ride').writeChunk(bytes)).toThrow(
+  expect(() => createRideParser().writeChunk(bytes)).toThrow(
     expect.objectContaining({ code: 'tooLarge' }),
   );
 });

@@ -8,7 +8,7 @@ import {
 import { readRideFile } from '@/lib/formats/readRideFile';
 import { readTrackFile } from '@/lib/formats/readTrackFile';
 
-const readXml = (xml) => readRideFile('ride', encodeText(xml));
+const readXml = (xml) => readRideFile(encodeText(xml));
 const fixes = createFileFixes(6);
 
 const EQUIVALENT_FORMS = {

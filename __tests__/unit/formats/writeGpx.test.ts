@@ -20,7 +20,7 @@ const RIDE = {
 
 const formatRide = (changes = {}) =>
   Buffer.concat([...writeGpx({ ...RIDE, ...changes })]).toString();
-const readText = (text) => readRideFile('ride.gpx', encodeText(text));
+const readText = (text) => readRideFile(encodeText(text));
 
 test('reads back a ride that spans several chunks', () => {
   expect(readText(formatRide())).toEqual(RIDE);
