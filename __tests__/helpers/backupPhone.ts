@@ -9,6 +9,7 @@ import {
   interceptFetch,
   throwNetworkError,
 } from '@/__tests__/helpers/interceptFetch';
+import { RIDE_ENCODERS } from '@/__tests__/helpers/rideFiles';
 import {
   createFix,
   createTestPhone,
@@ -119,6 +120,13 @@ export async function createBackupPhone(uid?) {
       const ride = { name: `Day ${day}`, utcOffsetMinutes: 120, fixes };
       const bytes = concatBytes([...writeGpx(ride)]);
       return phone.transfer.importFiles([createFile('ride.gpx', bytes)]);
+    },
+    /** The ride of `importRide` as a FIT file with other altitudes, which a sync cannot merge with it. */
+    importOtherFormat(day, fixes = createRideFixes(day)) {
+      const bytes = RIDE_ENCODERS.fit(
+        fixes.map((fix) => ({ ...fix, altM: fix.altM + 1.4 })),
+      );
+      return phone.transfer.importFiles([createFile('ride.fit', bytes)]);
     },
     getRide: async (id) => (await phone.rides.getRideWithReport(id))?.ride,
     listRides: () => listStoredRides(phone),

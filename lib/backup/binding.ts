@@ -10,7 +10,6 @@ import {
   sql,
 } from 'drizzle-orm';
 
-import { mergeGuestCopies } from '@/lib/backup/duplicates';
 import { showOrphanedRides, showOwnRides } from '@/lib/backup/hiddenRides';
 import {
   hasChange,
@@ -100,7 +99,6 @@ export async function bindAccount(
     .values({ uid, subject, isBound: true, cursors: {} })
     .onConflictDoUpdate({ target: backupAccounts.uid, set: { isBound: true } });
   await showOwnRides(tx, uid);
-  await mergeGuestCopies(tx, uid);
 
   const profileRecord = await selectRecord(tx, PROFILE_RECORD_ID);
   if ((profileRecord?.ownerUid ?? uid) !== uid) await resetProfileRecord(tx);

@@ -1,17 +1,10 @@
 import { and, eq, ne, sql } from 'drizzle-orm';
 
-import { applyRideEdits } from '@/lib/backup/merge';
-import {
-  filterFields,
-  selectChangedFields,
-  selectOwnerUid,
-} from '@/lib/backup/records';
+import { filterFields, selectChangedFields } from '@/lib/backup/records';
 import { rideEditsSchema, type RideEdits } from '@/lib/contracts/backup';
 import type { Transaction } from '@/lib/database/database';
-import { requireRide } from '@/lib/database/finishedRides';
 import { selectFixes } from '@/lib/database/fixBatches';
 import {
-  backupChanges,
   backupRecords,
   rides,
   segments,
@@ -43,29 +36,12 @@ export async function removeLocalRide(
   await tx.delete(backupRecords).where(eq(backupRecords.id, id));
 }
 
-/** Removes a ride from this phone alone, and links the rides that raced it to `replacementId`. */
-export async function replaceLocalRide(
-  tx: Transaction,
-  id: string,
-  replacementId: string,
-): Promise<void> {
-  await removeLocalRide(tx, id);
-  await tx
-    .update(rides)
-    .set({ ghostRideId: replacementId })
-    .where(eq(rides.ghostRideId, id));
-}
-
-/** Removes a ride of `ownerUid` that was never uploaded if `fixes` hold all of its values. Resolves with the edits made to it, or with null if there is none. */
+/** Removes a ride that was never uploaded if `fixes` hold all of its values. Resolves with the edits made to it. */
 export async function removeDuplicate(
   tx: Transaction,
-  {
-    id,
-    ownerUid,
-    startedAt,
-  }: Pick<BackupRecord, 'id' | 'ownerUid' | 'startedAt'>,
+  { id, ownerUid, startedAt }: BackupRecord,
   fixes: Fix[],
-): Promise<Partial<RideEdits> | null> {
+): Promise<Partial<RideEdits>> {
   const candidates = await tx
     .select({ ride: rides })
     .from(rides)
@@ -74,7 +50,7 @@ export async function removeDuplicate(
       and(
         sql`${rides.startedAt} = ${startedAt}`,
         eq(rides.fixCount, fixes.length),
-        sql`${backupRecords.ownerUid} IS ${ownerUid}`,
+        sql`${backupRecords.ownerUid} = ${ownerUid}`,
         eq(backupRecords.isOnServer, false),
       ),
     );
@@ -83,51 +59,16 @@ export async function removeDuplicate(
     if (!fixes.every((fix, index) => containsValues(fix, copies[index])))
       continue;
     const changedFields = await selectChangedFields(tx, ride.id);
-    await replaceLocalRide(tx, ride.id, id);
+    await removeLocalRide(tx, ride.id);
+    await tx
+      .update(rides)
+      .set({ ghostRideId: id })
+      .where(eq(rides.ghostRideId, ride.id));
     return filterFields(rideEditsSchema.parse(ride), (field) =>
       changedFields.has(field),
     );
   }
-  return null;
-}
-
-/** The `field` of the change that marks a ride which replaced a guest's copy since the last pull. */
-export const GUEST_COPY_FIELD = 'guestCopy';
-
-/** An import does not see hidden rides, so the guest may have a copy of a ride that `uid` kept on the phone. */
-export async function mergeGuestCopies(
-  tx: Transaction,
-  uid: string,
-): Promise<void> {
-  const rows = await tx.values<[id: string]>(sql`
-    SELECT own.id FROM ${backupRecords} AS guest CROSS JOIN ${rides} AS own USING (startedAt, fixCount)
-    WHERE guest.ownerUid IS NULL AND ${selectOwnerUid(sql`own.id`)} = ${uid}`);
-  for (const [id] of rows) {
-    const ride = await requireRide(tx, id);
-    const fixes = await selectFixes(tx, id);
-    const edits = await removeDuplicate(tx, { ...ride, ownerUid: null }, fixes);
-    if (!edits) continue;
-    await applyRideEdits(tx, ride, edits);
-    await tx
-      .insert(backupChanges)
-      .values({ recordId: id, field: GUEST_COPY_FIELD })
-      .onConflictDoNothing();
-  }
-}
-
-/** After a complete pull, any deletion that arrives is later than the merge, and applies to the guest's copy too. */
-export async function confirmGuestMerges(
-  tx: Transaction,
-  uid: string,
-): Promise<void> {
-  await tx
-    .delete(backupChanges)
-    .where(
-      and(
-        eq(backupChanges.field, GUEST_COPY_FIELD),
-        eq(selectOwnerUid(backupChanges.recordId), uid),
-      ),
-    );
+  return {};
 }
 
 const getGeometryKey = ({ start, end, lengthM }: SegmentGeometry) =>

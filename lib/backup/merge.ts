@@ -81,32 +81,25 @@ export async function mergeProfile(
   );
 }
 
-export async function applyRideEdits(
-  tx: Transaction,
-  ride: RideRow,
-  edits: Partial<RideEdits>,
-): Promise<void> {
-  const editedFields = Object.keys(edits);
-  if (editedFields.length === 0) return;
-  const hasNewSetup = editedFields.some((field) => field in DEFAULT_SETUP);
-  await tx
-    .update(rides)
-    .set({ ...edits, ...(hasNewSetup && { analysisVersion: null }) })
-    .where(eq(rides.id, ride.id));
-  // Lists show a ride's distance without recomputing it, so a trim cannot wait.
-  if ('trimStartIdx' in edits || 'trimEndIdx' in edits)
-    await reanalyzeRide(tx, { ...ride, ...edits });
-}
-
 export async function mergeRide(
   tx: Transaction,
   local: RideRow,
   ride: RideDocument,
 ): Promise<void> {
+  async function applyUpdates(updates: Partial<RideEdits>) {
+    const hasNewSetup = Object.keys(updates).some(
+      (key) => key in DEFAULT_SETUP,
+    );
+    await tx
+      .update(rides)
+      .set({ ...updates, ...(hasNewSetup && { analysisVersion: null }) })
+      .where(eq(rides.id, local.id));
+    // Lists show a ride's distance without recomputing it, so a trim cannot wait.
+    if ('trimStartIdx' in updates || 'trimEndIdx' in updates)
+      await reanalyzeRide(tx, { ...local, ...updates });
+  }
   const remote = rideEditsSchema.parse(ride);
-  await mergeFields(tx, local.id, { local, remote }, (updates) =>
-    applyRideEdits(tx, local, updates),
-  );
+  await mergeFields(tx, local.id, { local, remote }, applyUpdates);
 }
 
 export async function mergeClimb(

@@ -2,7 +2,6 @@ import { and, desc, eq } from 'drizzle-orm';
 
 import { STREAMS } from '@/lib/backup/backupClient';
 import { markAccountDeleted } from '@/lib/backup/binding';
-import { confirmGuestMerges } from '@/lib/backup/duplicates';
 import { fillMissingWeights, mergeProfile } from '@/lib/backup/merge';
 import { parseRecord } from '@/lib/backup/parseRecord';
 import {
@@ -41,7 +40,7 @@ async function requireProfile(
 
 /** Each page is stored with its cursor, so an interrupted pull resumes there. */
 async function pullStream(
-  { uid, client, createId, runTransaction, reportProgress }: SyncContext,
+  { uid, client, runTransaction, reportProgress }: SyncContext,
   stream: ChangeStream,
   cursors: ChangeCursors,
   endTime: ServerTime,
@@ -53,7 +52,7 @@ async function pullStream(
     await runTransaction(async (tx) => {
       for (const { id, time, fields } of page) {
         const key = { id, kind, ownerUid: uid };
-        await storeRecord(tx, key, parseRecord(kind, fields), createId);
+        await storeRecord(tx, key, parseRecord(kind, fields));
         cursors[stream] = { time, id };
       }
       await updateBoundAccount(tx, { cursors });
@@ -86,7 +85,6 @@ export async function pullChanges(context: SyncContext): Promise<BackupHead> {
   }
   const hasFilledWeights = await runTransaction(async (tx) => {
     await updateBoundAccount(tx, { head, cursors });
-    await confirmGuestMerges(tx, uid);
     return fillMissingWeights(tx, uid);
   });
   reportProgress(hasFilledWeights);
@@ -108,7 +106,7 @@ async function downloadRecord(
 export async function downloadNextRecords(
   context: SyncContext,
 ): Promise<boolean> {
-  const { uid, createId, runTransaction, reportProgress } = context;
+  const { uid, runTransaction, reportProgress } = context;
   const records = await runTransaction(async (tx) =>
     tx
       .select()
@@ -128,7 +126,7 @@ export async function downloadNextRecords(
   for (const [index, result] of results.entries()) {
     if (result.status === 'rejected') continue;
     await runTransaction(async (tx) => {
-      await storeRecord(tx, records[index], result.value, createId);
+      await storeRecord(tx, records[index], result.value);
       await fillMissingWeights(tx, uid);
     });
     reportProgress(true);

@@ -1,9 +1,7 @@
 import {
-  GUEST_COPY_FIELD,
   removeDuplicate,
   removeDuplicateClimb,
   removeLocalRide,
-  replaceLocalRide,
 } from '@/lib/backup/duplicates';
 import { hideOtherCopies } from '@/lib/backup/hiddenRides';
 import { mergeClimb, mergeRide } from '@/lib/backup/merge';
@@ -16,7 +14,6 @@ import {
 import type { ClimbDocument, RideDocument } from '@/lib/contracts/backup';
 import type { Transaction } from '@/lib/database/database';
 import { insertFinishedRide, selectRide } from '@/lib/database/finishedRides';
-import { selectFixes } from '@/lib/database/fixBatches';
 import {
   backupChanges,
   backupRecords,
@@ -25,46 +22,22 @@ import {
 import { upsertNamedClimb } from '@/lib/log/segmentStore';
 import type { Fix } from '@/types/track';
 
-function insertRide(
-  tx: Transaction,
-  ride: RideDocument & { id: string },
-  fixes: Fix[],
-) {
-  const { riderWeightKg, bikeWeightKg, bikeType } = ride;
-  const { trimStartIdx, trimEndIdx } = ride;
-  const setup = { riderWeightKg, bikeWeightKg, bikeType };
-  const trimRange = { trimStartIdx, trimEndIdx };
-  return insertFinishedRide(tx, { ...ride, setup, trimRange }, fixes);
-}
-
 async function restoreRide(
   tx: Transaction,
   record: BackupRecord,
   document: RideDocument,
   fixes: Fix[],
 ) {
-  const { id } = record;
-  const edits = (await removeDuplicate(tx, record, fixes)) ?? {};
-  await insertRide(tx, { ...document, ...edits, id }, fixes);
+  const edits = await removeDuplicate(tx, record, fixes);
+  const ride = { ...document, ...edits, id: record.id };
+  const { riderWeightKg, bikeWeightKg, bikeType } = ride;
+  const { trimStartIdx, trimEndIdx } = ride;
+  const setup = { riderWeightKg, bikeWeightKg, bikeType };
+  const trimRange = { trimStartIdx, trimEndIdx };
+  await insertFinishedRide(tx, { ...ride, setup, trimRange }, fixes);
   for (const field of Object.keys(edits))
-    await tx.insert(backupChanges).values({ recordId: id, field });
-  await hideOtherCopies(tx, id);
-}
-
-/** A guest's copy was never on the server, so it outlasts a deletion of the ride that it was merged into. */
-async function applyDeletion(
-  tx: Transaction,
-  id: string,
-  createId: () => string,
-) {
-  const hasGuestCopy = (await selectChangedFields(tx, id)).has(
-    GUEST_COPY_FIELD,
-  );
-  const ride = hasGuestCopy && (await selectRide(tx, id));
-  if (!ride) return removeLocalRide(tx, id);
-  const copy = { ...ride, id: createId() };
-  await insertRide(tx, copy, await selectFixes(tx, id));
-  await replaceLocalRide(tx, id, copy.id);
+    await tx.insert(backupChanges).values({ recordId: ride.id, field });
+  await hideOtherCopies(tx, [ride.id]);
 }
 
 async function storeClimb(
@@ -101,7 +74,6 @@ export async function storeRecord(
   tx: Transaction,
   key: Pick<BackupRecord, 'id' | 'kind' | 'ownerUid'>,
   remote: RemoteRecord,
-  createId: () => string,
 ): Promise<void> {
   const record =
     (await selectRecord(tx, key.id)) ??
@@ -111,7 +83,7 @@ export async function storeRecord(
       .returning()
       .get());
   if (record.ownerUid !== key.ownerUid || record.kind !== key.kind) return;
-  if (remote.type === 'deletion') return applyDeletion(tx, key.id, createId);
+  if (remote.type === 'deletion') return removeLocalRide(tx, key.id);
 
   await updateRecord(tx, key.id, {
     isOnServer: true,

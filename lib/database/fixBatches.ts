@@ -27,12 +27,13 @@ export async function insertFixBatches(
 export async function selectFixBatches(
   tx: Transaction,
   rideId: string,
+  table = fixBatches,
 ): Promise<Uint8Array[]> {
   const batches = await tx
-    .select({ data: fixBatches.data })
-    .from(fixBatches)
-    .where(eq(fixBatches.rideId, rideId))
-    .orderBy(fixBatches.batchIndex);
+    .select({ data: table.data })
+    .from(table)
+    .where(eq(table.rideId, rideId))
+    .orderBy(table.batchIndex);
   return batches.map(({ data }) => data);
 }
 
@@ -48,6 +49,8 @@ function* decodeFixBatches(batches: Uint8Array[]): Coroutine<Fix[]> {
 export async function selectFixes(
   tx: Transaction,
   rideId: string,
+  table = fixBatches,
 ): Promise<Fix[]> {
-  return runInSlices(tx, decodeFixBatches(await selectFixBatches(tx, rideId)));
+  const batches = await selectFixBatches(tx, rideId, table);
+  return runInSlices(tx, decodeFixBatches(batches));
 }

@@ -1,12 +1,12 @@
 import { bisector } from 'd3-array';
 import { millisecondsInDay } from 'date-fns/constants';
-import { and, between, gte, type SQL } from 'drizzle-orm';
+import { and, between, gte } from 'drizzle-orm';
 
 import { getDistanceM } from '@/lib/analysis/geometry';
 import type { Transaction } from '@/lib/database/database';
 import { selectFixes } from '@/lib/database/fixBatches';
 import { findTimeRange } from '@/lib/database/rideDefaults';
-import { rides } from '@/lib/database/schema';
+import { VISIBLE_TABLES, type RideTables } from '@/lib/database/rideTables';
 import type { Fix } from '@/types/track';
 
 export const MIN_DUPLICATE_FRACTION = 0.9;
@@ -38,14 +38,32 @@ function coversSample(sortedFixes: Fix[], sample: Fix): boolean {
   );
 }
 
+function sampleFixes(fixes: Fix[]): Fix[] {
+  const stride = Math.ceil(fixes.length / MAX_SAMPLE_COUNT);
+  return fixes.filter((_, index) => index % stride === 0);
+}
+
+function findUncoveredSamples(samples: Fix[], fixes: Fix[]): Fix[] {
+  const sortedFixes = [...fixes].sort((a, b) => a.t - b.t);
+  return samples.filter((sample) => !coversSample(sortedFixes, sample));
+}
+
+/** Whether an import of `fixes` would be a duplicate of the ride of `storedFixes`. */
+export function isDuplicate(fixes: Fix[], storedFixes: Fix[]): boolean {
+  if (fixes.length === 0) return false;
+  const samples = sampleFixes(fixes);
+  const uncoveredSamples = findUncoveredSamples(samples, storedFixes);
+  return 1 - uncoveredSamples.length / samples.length >= MIN_DUPLICATE_FRACTION;
+}
+
 /**
- * The fraction of `fixes` that the stored rides meeting `condition` cover, and the name of one. Times
- * and positions are compared, since formats and devices differ in precision and sampling rate.
+ * The fraction of `fixes` that the stored rides cover, and the rides that add to it. Times and
+ * positions are compared, since formats and devices differ in precision and sampling rate.
  */
 export async function findOverlap(
   tx: Transaction,
   fixes: Fix[],
-  condition?: SQL,
+  { rides, fixBatches }: RideTables = VISIBLE_TABLES,
 ) {
   const { startedAt, endedAt } = findTimeRange(fixes);
   const candidates = await tx
@@ -55,24 +73,23 @@ export async function findOverlap(
       and(
         between(rides.startedAt, startedAt - MAX_LOOKBACK_MS, endedAt),
         gte(rides.endedAt, startedAt),
-        condition,
       ),
     );
 
-  const stride = Math.ceil(fixes.length / MAX_SAMPLE_COUNT);
-  const samples = fixes.filter((_, index) => index % stride === 0);
+  const samples = sampleFixes(fixes);
   let uncoveredSamples = samples;
-  let rideName: string | undefined;
-  for (const { id, name } of candidates) {
-    const sortedFixes = (await selectFixes(tx, id)).sort((a, b) => a.t - b.t);
-    const remainingSamples = uncoveredSamples.filter(
-      (sample) => !coversSample(sortedFixes, sample),
+  const coveringRides: typeof candidates = [];
+  for (const ride of candidates) {
+    const remainingSamples = findUncoveredSamples(
+      uncoveredSamples,
+      await selectFixes(tx, ride.id, fixBatches),
     );
-    if (remainingSamples.length < uncoveredSamples.length) rideName ??= name;
+    if (remainingSamples.length < uncoveredSamples.length)
+      coveringRides.push(ride);
     uncoveredSamples = remainingSamples;
   }
   return {
     coveredFraction: 1 - uncoveredSamples.length / samples.length,
-    rideName,
+    coveringRides,
   };
 }

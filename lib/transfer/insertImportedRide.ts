@@ -1,8 +1,11 @@
+import { showHiddenRides } from '@/lib/backup/hiddenRides';
+import { selectBoundAccount } from '@/lib/backup/records';
 import { MAX_NAME_LENGTH, rideNameSchema } from '@/lib/contracts/inputs';
 import type { Transaction } from '@/lib/database/database';
 import { insertFinishedRide } from '@/lib/database/finishedRides';
 import { selectSetup } from '@/lib/database/profileRepository';
 import { findTimeRange } from '@/lib/database/rideDefaults';
+import { HIDDEN_TABLES } from '@/lib/database/rideTables';
 import { RideFileError } from '@/lib/formats/RideFileError';
 import { truncateText } from '@/lib/transfer/fileNames';
 import {
@@ -11,6 +14,7 @@ import {
 } from '@/lib/transfer/findOverlap';
 import type { PortableRide } from '@/types/files';
 import type { Adapters } from '@/types/services';
+import type { Fix } from '@/types/track';
 
 const MAX_NEW_RIDE_FRACTION = 0.1;
 
@@ -47,21 +51,47 @@ export async function insertPortableRide(
   return id;
 }
 
+/** Shows the hidden rides that `fixes` are a duplicate of. Resolves with false if `fixes` are a new ride. */
+async function showHiddenCopy(tx: Transaction, fixes: Fix[]): Promise<boolean> {
+  const { coveredFraction, coveringRides } = await findOverlap(
+    tx,
+    fixes,
+    HIDDEN_TABLES,
+  );
+  if (coveredFraction >= MIN_DUPLICATE_FRACTION) {
+    await showHiddenRides(
+      tx,
+      coveringRides.map(({ id }) => id),
+    );
+    return true;
+  }
+  if (coveredFraction > MAX_NEW_RIDE_FRACTION) {
+    throw new RideFileError(
+      'partialOverlap',
+      'Part of this ride is kept on this phone for an account that is signed out. To use this file, sign in and import again.',
+    );
+  }
+  return false;
+}
+
 /** Resolves with the new ride's id, or with null if the log already has the ride. */
 export async function insertImportedRide(
   tx: Transaction,
   ride: PortableRide,
   adapters: Pick<Adapters, 'clock' | 'createId'>,
 ): Promise<string | null> {
-  const { coveredFraction, rideName } = await findOverlap(tx, ride.fixes);
+  const { coveredFraction, coveringRides } = await findOverlap(tx, ride.fixes);
   if (coveredFraction >= MIN_DUPLICATE_FRACTION) return null;
   // Storing it would count the shared part twice, and calling it a duplicate would hide the rest.
   if (coveredFraction > MAX_NEW_RIDE_FRACTION) {
     throw new RideFileError(
       'partialOverlap',
-      `Part of this ride is in your log as “${rideName}”. To use this file instead, delete that ride and import again.`,
+      `Part of this ride is in your log as “${coveringRides[0].name}”. To use this file instead, delete that ride and import again.`,
     );
   }
+  // A guest's ride joins the next account that signs in, which may be the owner of a hidden copy.
+  const isGuest = !(await selectBoundAccount(tx));
+  if (isGuest && (await showHiddenCopy(tx, ride.fixes))) return null;
 
   return insertPortableRide(tx, ride, adapters);
 }

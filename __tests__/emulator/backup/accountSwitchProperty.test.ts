@@ -5,6 +5,7 @@ import * as fc from 'fast-check';
 
 import {
   createBackupPhone,
+  createRideFixes,
   getProfileRef,
   interceptBackupRequests,
   SYNCED,
@@ -94,6 +95,29 @@ async function signOut({ phone, model }, shouldKeepRides) {
 const ACTIONS = {
   importFile: ({ phone, day }) => phone.importRide(day),
 
+  /** A sync merges only equal readings, so a file differs only where no copy that the phone lacks can meet it. */
+  async importOtherFormat({ phone, model, day }) {
+    const fixes = createRideFixes(day);
+    if (model.uid !== null) {
+      phone.condition = 'online';
+      await phone.syncBackup();
+      await phone.importRide(
+        day,
+        fixes.map((fix) => ({ ...fix, hr: 140 })),
+      );
+      await phone.syncBackup();
+      return;
+    }
+    const copies = model.findCopies({
+      startedAt: fixes[0].t,
+      state: 'required',
+      isOnPhone: true,
+    });
+    if (copies.length === 0) return;
+    await phone.importOtherFormat(day);
+    expect(listStartTimes(await phone.listRides())).toContain(fixes[0].t);
+  },
+
   async recordRide({ phone, stepIndex }) {
     const startS = (stepIndex * HOUR_S) / 4;
     phone.setElapsed(startS);
@@ -120,6 +144,11 @@ const ACTIONS = {
     await ACTIONS.importFile(context);
   },
 
+  async deleteAndImportOtherFormat(context) {
+    await ACTIONS.deleteRide(context);
+    await ACTIONS.importOtherFormat(context);
+  },
+
   async signIn({ phone, model, account: { uid } }) {
     await phone.signIn(uid);
     model.uid = uid;
@@ -144,16 +173,19 @@ const ACTIONS = {
     const { id, startedAt } = rides[rideIndex % rides.length];
     await otherPhone.rides.deleteRide(id);
     await otherPhone.syncBackup();
+    if (model.findCopies({ id, isOnPhone: true }).length > 0)
+      model.updateCopies({ ownerUid: uid, startedAt }, { state: 'optional' });
     model.updateCopies({ id }, { state: 'deleted' });
-    model.updateCopies({ ownerUid: uid, startedAt }, { state: 'optional' });
   },
 };
 
 const ACTION_WEIGHTS: Record<keyof typeof ACTIONS, number> = {
   importFile: 2,
+  importOtherFormat: 1,
   recordRide: 1,
   deleteRide: 2,
-  deleteAndImport: 6,
+  deleteAndImport: 4,
+  deleteAndImportOtherFormat: 4,
   signIn: 6,
   signOutAndKeep: 5,
   signOutAndErase: 1,

@@ -2,12 +2,31 @@
 export const CREATE_HIDDEN_RIDES = `
   CREATE TABLE hiddenRides (
     id TEXT PRIMARY KEY NOT NULL,
-    visibleRideId TEXT NOT NULL,
-    ride TEXT NOT NULL,
-    workout TEXT,
+    name TEXT NOT NULL,
+    startedAt INTEGER NOT NULL,
+    endedAt INTEGER NOT NULL,
+    utcOffsetMinutes INTEGER NOT NULL,
+    fixCount INTEGER NOT NULL,
+    trimStartIdx INTEGER NOT NULL,
+    trimEndIdx INTEGER NOT NULL,
+    riderWeightKg REAL,
+    bikeWeightKg REAL NOT NULL,
+    bikeType TEXT NOT NULL,
+    analysisVersion INTEGER,
+    summary TEXT NOT NULL,
+    thumbnail TEXT NOT NULL,
+    eventEntryId TEXT,
+    isExcluded INTEGER NOT NULL DEFAULT 0,
+    ghostRideId TEXT,
+    visibleRideId TEXT NOT NULL
+  );
+  CREATE INDEX hiddenRidesByStart ON hiddenRides (startedAt);
+  CREATE INDEX hiddenRidesByVisibleRide ON hiddenRides (visibleRideId, id);
+
+  CREATE TABLE hiddenRideReports (
+    rideId TEXT PRIMARY KEY NOT NULL REFERENCES hiddenRides (id) ON DELETE CASCADE,
     report BLOB NOT NULL
   );
-  CREATE INDEX hiddenRidesByVisibleRide ON hiddenRides (visibleRideId);
 
   CREATE TABLE hiddenFixBatches (
     rideId TEXT NOT NULL REFERENCES hiddenRides (id) ON DELETE CASCADE,
@@ -15,6 +34,16 @@ export const CREATE_HIDDEN_RIDES = `
     data BLOB NOT NULL,
     PRIMARY KEY (rideId, batchIndex)
   );
+
+  CREATE TABLE hiddenWorkouts (
+    rideId TEXT PRIMARY KEY NOT NULL REFERENCES hiddenRides (id) ON DELETE CASCADE,
+    isRecorded INTEGER NOT NULL DEFAULT 0,
+    isQueued INTEGER NOT NULL DEFAULT 0,
+    attemptCount INTEGER NOT NULL DEFAULT 0,
+    version INTEGER NOT NULL DEFAULT 0,
+    savedStartIdx INTEGER,
+    savedEndIdx INTEGER
+  ) WITHOUT ROWID;
 
   CREATE TABLE distinctRides (
     ownId TEXT NOT NULL REFERENCES rides (id) ON DELETE CASCADE,

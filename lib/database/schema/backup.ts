@@ -5,9 +5,12 @@ import {
   text,
 } from 'drizzle-orm/sqlite-core';
 
-import { bytes } from '@/lib/database/columns';
-import type { healthWorkouts } from '@/lib/database/schema/health';
-import type { RideRow } from '@/lib/database/schema/rides';
+import { createWorkoutTable } from '@/lib/database/schema/health';
+import {
+  createFixBatchTable,
+  createReportTable,
+  createRideColumns,
+} from '@/lib/database/schema/rides';
 import type { BackupHead, ChangeCursors, RecordKind } from '@/types/backup';
 
 const createFlagColumn = () =>
@@ -39,7 +42,7 @@ export const backupRecords = sqliteTable('backupRecords', {
   downloadState: text().$type<'pending' | 'unreadable'>(),
 });
 
-/** Fields whose value the server does not have yet. 'id' stands for a new record, 'deletedAt' for a deletion, 'guestCopy' for a merged import. */
+/** Fields whose value the server does not have yet. 'id' stands for a new record, 'deletedAt' for a deletion. */
 export const backupChanges = sqliteTable(
   'backupChanges',
   {
@@ -51,26 +54,17 @@ export const backupChanges = sqliteTable(
   (table) => [primaryKey({ columns: [table.recordId, table.field] })],
 );
 
-/** A signed-out account's copy of the ride `visibleRideId`, with its rows of the other tables. */
+/** A signed-out account's copy of the ride `visibleRideId`, which may have been deleted since. */
 export const hiddenRides = sqliteTable('hiddenRides', {
-  id: text().primaryKey(),
+  ...createRideColumns(),
   visibleRideId: text().notNull(),
-  ride: text({ mode: 'json' }).$type<RideRow>().notNull(),
-  workout: text({ mode: 'json' }).$type<typeof healthWorkouts.$inferSelect>(),
-  report: bytes().notNull(),
 });
 
-export const hiddenFixBatches = sqliteTable(
-  'hiddenFixBatches',
-  {
-    rideId: text().notNull(),
-    batchIndex: integer().notNull(),
-    data: bytes().notNull(),
-  },
-  (table) => [primaryKey({ columns: [table.rideId, table.batchIndex] })],
-);
+export const hiddenRideReports = createReportTable('hiddenRideReports');
+export const hiddenFixBatches = createFixBatchTable('hiddenFixBatches');
+export const hiddenWorkouts = createWorkoutTable('hiddenWorkouts');
 
-/** Simultaneous rides of two accounts, where `ownId` does not cover `otherId`. Fixes never change, so a row stays true. */
+/** Simultaneous rides of two accounts, where neither covers the other. Fixes never change, so a row stays true. */
 export const distinctRides = sqliteTable(
   'distinctRides',
   { ownId: text().notNull(), otherId: text().notNull() },

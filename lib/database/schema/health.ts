@@ -10,15 +10,18 @@ export const healthSettings = sqliteTable('healthSettings', {
   lastRecordedRideId: text(),
 });
 
+export const createWorkoutTable = (name: string) =>
+  sqliteTable(name, {
+    rideId: text().primaryKey(),
+    isRecorded: integer({ mode: 'boolean' }).notNull().default(false),
+    isQueued: integer({ mode: 'boolean' }).notNull().default(false),
+    /** Writes begun since the last one that completed. */
+    attemptCount: integer().notNull().default(0),
+    /** Of the latest write, or 0. */
+    version: integer().notNull().default(0),
+    savedStartIdx: integer(),
+    savedEndIdx: integer(),
+  });
+
 /** One row for each ride that was recorded on this phone, or saved on request. */
-export const healthWorkouts = sqliteTable('healthWorkouts', {
-  rideId: text().primaryKey(),
-  isRecorded: integer({ mode: 'boolean' }).notNull().default(false),
-  isQueued: integer({ mode: 'boolean' }).notNull().default(false),
-  /** Writes begun since the last one that completed. */
-  attemptCount: integer().notNull().default(0),
-  /** Of the latest write, or 0. */
-  version: integer().notNull().default(0),
-  savedStartIdx: integer(),
-  savedEndIdx: integer(),
-});
+export const healthWorkouts = createWorkoutTable('healthWorkouts');

@@ -27,7 +27,7 @@ export const profiles = sqliteTable('profiles', {
   ...createSetupColumns(),
 });
 
-export const rides = sqliteTable('rides', {
+export const createRideColumns = () => ({
   id: text().primaryKey(),
   name: text().notNull(),
   startedAt: integer().notNull(),
@@ -46,20 +46,28 @@ export const rides = sqliteTable('rides', {
   ghostRideId: text(),
 });
 
-export const rideReports = sqliteTable('rideReports', {
-  rideId: text().primaryKey(),
-  report: deflatedJson().$type<RideReport>().notNull(),
-});
+export const rides = sqliteTable('rides', createRideColumns());
 
-export const fixBatches = sqliteTable(
-  'fixBatches',
-  {
-    rideId: text().notNull(),
-    batchIndex: integer().notNull(),
-    data: bytes().notNull(),
-  },
-  (table) => [primaryKey({ columns: [table.rideId, table.batchIndex] })],
-);
+export const createReportTable = (name: string) =>
+  sqliteTable(name, {
+    rideId: text().primaryKey(),
+    report: deflatedJson().$type<RideReport>().notNull(),
+  });
+
+export const rideReports = createReportTable('rideReports');
+
+export const createFixBatchTable = (name: string) =>
+  sqliteTable(
+    name,
+    {
+      rideId: text().notNull(),
+      batchIndex: integer().notNull(),
+      data: bytes().notNull(),
+    },
+    (table) => [primaryKey({ columns: [table.rideId, table.batchIndex] })],
+  );
+
+export const fixBatches = createFixBatchTable('fixBatches');
 
 export const deletedRides = sqliteTable('deletedRides', {
   id: text().primaryKey(),
