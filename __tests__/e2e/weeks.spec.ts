@@ -29,6 +29,14 @@ async function importSecondRide(phone, day) {
   await openTab(phone, 'Log');
 }
 
+async function showEarlierWeeks(phone) {
+  const chart = getCard(phone, 'Weeks').getByRole('slider');
+  const latestLabel = await chart.getAttribute('aria-label');
+  await getButton(phone, 'Earlier weeks').click();
+  await expect(chart).not.toHaveAccessibleName(latestLabel);
+  return { chart, latestLabel };
+}
+
 test.beforeEach(({ phone }) => importRide(phone, createDayFixes(-400)));
 
 test('log: each of three immediate presses turns one page of weeks', async ({
@@ -54,10 +62,7 @@ test('log: each of three immediate presses turns one page of weeks', async ({
 test('log: the weeks keep their page when a report opens during a scroll', async ({
   phone,
 }) => {
-  const chart = getCard(phone, 'Weeks').getByRole('slider');
-  const latestLabel = await chart.getAttribute('aria-label');
-  await getButton(phone, 'Earlier weeks').click();
-  await expect(chart).not.toHaveAccessibleName(latestLabel);
+  const { chart, latestLabel } = await showEarlierWeeks(phone);
   await getRideItems(phone).evaluate((row) =>
     addEventListener('scroll', () => setTimeout(() => row.click()), {
       capture: true,
@@ -77,10 +82,7 @@ test('log: the weeks keep their page when a report opens during a scroll', async
 test('log: the weeks keep their page when the width changes during a scroll', async ({
   phone,
 }) => {
-  const chart = getCard(phone, 'Weeks').getByRole('slider');
-  const latestLabel = await chart.getAttribute('aria-label');
-  await getButton(phone, 'Earlier weeks').click();
-  await expect(chart).not.toHaveAccessibleName(latestLabel);
+  const { chart, latestLabel } = await showEarlierWeeks(phone);
   await phone.evaluate(({ style }) =>
     addEventListener('scroll', () => (style.width = '330px'), {
       capture: true,

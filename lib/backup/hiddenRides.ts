@@ -121,11 +121,13 @@ export async function selectSimultaneousRides(
   ownIds?: string[],
 ): Promise<RidePair[]> {
   if ((await tx.$count(backupAccounts)) < 2) return [];
-  const uid = (await selectBoundAccount(tx))?.uid ?? null;
   const ownUid = selectOwnerUid(sql`own.id`);
+  const isOwnRide = ownIds
+    ? sql`own.id IN ${selectValues(ownIds)}`
+    : sql`${ownUid} = ${(await selectBoundAccount(tx))?.uid ?? null}`;
   return tx.values<RidePair>(sql`
     SELECT own.id, other.id FROM ${rides} AS own CROSS JOIN ${rides} AS other
-    WHERE ${ownIds ? sql`own.id IN ${selectValues(ownIds)}` : sql`${ownUid} = ${uid}`}
+    WHERE ${isOwnRide}
       AND other.startedAt BETWEEN own.startedAt - ${MAX_LOOKBACK_MS} AND own.endedAt
       AND other.endedAt >= own.startedAt
       AND ${selectOwnerUid(sql`other.id`)} <> ${ownUid}

@@ -5,7 +5,11 @@ import type { Transaction } from '@/lib/database/database';
 import { insertFinishedRide } from '@/lib/database/finishedRides';
 import { selectSetup } from '@/lib/database/profileRepository';
 import { findTimeRange } from '@/lib/database/rideDefaults';
-import { HIDDEN_TABLES } from '@/lib/database/rideTables';
+import {
+  HIDDEN_TABLES,
+  VISIBLE_TABLES,
+  type RideTables,
+} from '@/lib/database/rideTables';
 import { RideFileError } from '@/lib/formats/RideFileError';
 import { truncateText } from '@/lib/transfer/fileNames';
 import {
@@ -51,28 +55,34 @@ export async function insertPortableRide(
   return id;
 }
 
-/** Shows the hidden rides that `fixes` are a duplicate of. Resolves with false if `fixes` are a new ride. */
-async function showHiddenCopy(tx: Transaction, fixes: Fix[]): Promise<boolean> {
+/** The ids of the rides in `tables` that `fixes` are a duplicate of. Throws for a partial overlap. */
+async function findDuplicateIds(
+  tx: Transaction,
+  fixes: Fix[],
+  tables: RideTables,
+  describeOverlap: (rideName: string) => string,
+): Promise<string[]> {
   const { coveredFraction, coveringRides } = await findOverlap(
     tx,
     fixes,
-    HIDDEN_TABLES,
+    tables,
   );
-  if (coveredFraction >= MIN_DUPLICATE_FRACTION) {
-    await showHiddenRides(
-      tx,
-      coveringRides.map(({ id }) => id),
-    );
-    return true;
-  }
-  if (coveredFraction > MAX_NEW_RIDE_FRACTION) {
+  if (coveredFraction >= MIN_DUPLICATE_FRACTION)
+    return coveringRides.map(({ id }) => id);
+  // Storing it would count the shared part twice, and calling it a duplicate would hide the rest.
+  if (coveredFraction > MAX_NEW_RIDE_FRACTION)
     throw new RideFileError(
       'partialOverlap',
-      'Part of this ride is kept on this phone for an account that is signed out. To use this file, sign in and import again.',
+      describeOverlap(coveringRides[0].name),
     );
-  }
-  return false;
+  return [];
 }
+
+const describeVisibleOverlap = (rideName: string) =>
+  `Part of this ride is in your log as “${rideName}”. To use this file instead, delete that ride and import again.`;
+
+const describeHiddenOverlap = () =>
+  'Part of this ride is kept on this phone for an account that is signed out. To use this file, sign in and import again.';
 
 /** Resolves with the new ride's id, or with null if the log already has the ride. */
 export async function insertImportedRide(
@@ -80,18 +90,28 @@ export async function insertImportedRide(
   ride: PortableRide,
   adapters: Pick<Adapters, 'clock' | 'createId'>,
 ): Promise<string | null> {
-  const { coveredFraction, coveringRides } = await findOverlap(tx, ride.fixes);
-  if (coveredFraction >= MIN_DUPLICATE_FRACTION) return null;
-  // Storing it would count the shared part twice, and calling it a duplicate would hide the rest.
-  if (coveredFraction > MAX_NEW_RIDE_FRACTION) {
-    throw new RideFileError(
-      'partialOverlap',
-      `Part of this ride is in your log as “${coveringRides[0].name}”. To use this file instead, delete that ride and import again.`,
-    );
-  }
+  const visibleIds = await findDuplicateIds(
+    tx,
+    ride.fixes,
+    VISIBLE_TABLES,
+    describeVisibleOverlap,
+  );
+  if (visibleIds.length > 0) return null;
+
   // A guest's ride joins the next account that signs in, which may be the owner of a hidden copy.
   const isGuest = !(await selectBoundAccount(tx));
-  if (isGuest && (await showHiddenCopy(tx, ride.fixes))) return null;
+  const hiddenIds = isGuest
+    ? await findDuplicateIds(
+        tx,
+        ride.fixes,
+        HIDDEN_TABLES,
+        describeHiddenOverlap,
+      )
+    : [];
+  if (hiddenIds.length > 0) {
+    await showHiddenRides(tx, hiddenIds);
+    return null;
+  }
 
   return insertPortableRide(tx, ride, adapters);
 }
